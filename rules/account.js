@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { text } from './fields.js';
+import { isStorable } from './text.js';
+
+export const PASSWORD_LENGTH = { min: 8, max: 128 };
+
+// The server works out the one stored spelling; phone metadata is too heavy for the app.
+export const typedLogin = text({ min: 1, max: 254 });
+
+const passwordLength = (password) => [...password].length;
+
+export const typedPassword = z
+  .string()
+  .min(1, 'required')
+  .refine(isStorable, 'unreadable')
+  .refine(
+    (value) => passwordLength(value) <= PASSWORD_LENGTH.max,
+    `tooLong:${PASSWORD_LENGTH.max}`,
+  );
+
+export const newPassword = typedPassword.refine(
+  (value) => passwordLength(value) >= PASSWORD_LENGTH.min,
+  `tooShort:${PASSWORD_LENGTH.min}`,
+);
+
+export const signInSchema = z.object({ login: typedLogin, password: typedPassword });
+
+export const signUpSchema = z.object({
+  login: typedLogin,
+  password: newPassword,
+  acceptTerms: z.literal(true, 'acceptTerms'),
+});
