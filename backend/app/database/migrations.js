@@ -1,0 +1,4 @@
+import { fileURLToPath } from 'node:url';
+
+export const migrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
+export const drizzleOptions = { casing: 'snake_case' };

@@ -1,0 +1,71 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { drizzleOptions, migrationsFolder } from './migrations.js';
+
+const RECONNECT_DELAY = 500;
+
+// A broken connection also fails its running query, which is where the error is handled.
+const ignore = () => {};
+
+async function connect(settings) {
+  const client = new pg.Client(settings).on('error', ignore);
+  await client.connect();
+  return client;
+}
+
+async function migrateAlone(settings) {
+  const client = await connect(settings);
+  try {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle(client), { migrationsFolder });
+  } finally {
+    await client.end();
+  }
+}
+
+/** Keeps listening through restarts. `onGap` says that messages may have been missed. */
+async function listen(settings, channel, { onMessage, onGap }) {
+  let client;
+  let retry;
+  let stopped = false;
+
+  async function subscribe() {
+    client = await connect(settings);
+    if (stopped) return client.end();
+    client.on('notification', ({ payload }) => onMessage(payload));
+    await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    client.once('end', resubscribe);
+  }
+
+  function resubscribe() {
+    if (!stopped) retry = setTimeout(() => subscribe().then(onGap, resubscribe), RECONNECT_DELAY);
+  }
+
+  await subscribe();
+  return async () => {
+    stopped = true;
+    clearTimeout(retry);
+    await client.end();
+  };
+}
+
+export async function openPostgres(connectionString) {
+  // Compiling a query costs more than any of ours takes to run.
+  const settings = {
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    options: '-c jit=off',
+  };
+  await migrateAlone(settings);
+  const pool = new pg.Pool(settings)
+    .on('error', ignore)
+    .on('connect', (client) => client.on('error', ignore));
+  return {
+    db: drizzle(pool, drizzleOptions),
+    embedded: false,
+    listen: (channel, handlers) => listen(settings, channel, handlers),
+    close: () => pool.end(),
+  };
+}

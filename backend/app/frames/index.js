@@ -1,0 +1,3 @@
+import heartbeat from './heartbeat.js';
+
+export default [...heartbeat];

@@ -1,0 +1,34 @@
+import multipart from '@fastify/multipart';
+import Fastify from 'fastify';
+import { JSON_BODY_BYTES, PHOTO_BYTES } from '#rules/limits.js';
+import { buildContext } from './context.js';
+import frames from './frames/index.js';
+import { handleErrors } from './http/errorHandler.js';
+import { publishOpenApi } from './http/openApi.js';
+import { mountRoutes } from './http/router.js';
+import { addSecurityHeaders } from './http/securityHeaders.js';
+import { serveWebApp } from './http/webApp.js';
+import { loggerOptions } from './logging.js';
+import { serveSocket } from './realtime/socket.js';
+import routes from './routes/index.js';
+
+export async function buildServer({ config, database, clock }) {
+  const app = Fastify({
+    logger: loggerOptions(config),
+    bodyLimit: JSON_BODY_BYTES,
+    trustProxy: config.trustProxy,
+  });
+  const ctx = await buildContext({ config, database, clock, log: app.log });
+  app.decorate('ctx', ctx);
+
+  handleErrors(app);
+  await addSecurityHeaders(app);
+  await app.register(multipart, {
+    limits: { fileSize: PHOTO_BYTES, files: 1, fields: 4, fieldSize: 1024 },
+  });
+  await publishOpenApi(app);
+  await serveSocket(app, ctx, frames);
+  await serveWebApp(app);
+  await mountRoutes(app, ctx, routes);
+  return app;
+}

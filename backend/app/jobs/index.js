@@ -1,0 +1,3 @@
+import housekeeping from './housekeeping.js';
+
+export default [...housekeeping];

@@ -1,0 +1,32 @@
+import { eq } from 'drizzle-orm';
+import { CENTRE_IDS } from '#rules/vocabulary.js';
+import { first } from './sql.js';
+import { centres } from './tables/centres.js';
+
+const open = (weekdays, from, until) =>
+  weekdays.map((weekday) => ({ weekday, open: from, close: until }));
+
+const tuesdayToSaturday = open([2, 3, 4, 5, 6], '13:30', '21:30');
+const shortWeekends = [
+  ...open([1, 2, 3, 4, 5], '14:00', '21:00'),
+  ...open([6, 0], '14:00', '18:00'),
+];
+
+const AT_FIRST = [
+  { id: 'taipei', city: 'taipei', hours: tuesdayToSaturday },
+  { id: 'hsinchu', city: 'hsinchuCity', hours: shortWeekends },
+  { id: 'taichung', city: 'taichung', hours: shortWeekends },
+  { id: 'tainan', city: 'tainan', hours: open([1, 2, 3, 4, 5, 6, 0], '14:00', '21:00') },
+  { id: 'kaohsiung', city: 'kaohsiung', hours: tuesdayToSaturday },
+];
+
+export const seedCentres = ({ db }) => db.insert(centres).values(AT_FIRST).onConflictDoNothing();
+
+export const findCentre = ({ db }, id) =>
+  first(db.select().from(centres).where(eq(centres.id, id)));
+
+/** North to south. */
+export async function listCentres({ db }) {
+  const rows = await db.select().from(centres);
+  return CENTRE_IDS.map((id) => rows.find((centre) => centre.id === id));
+}

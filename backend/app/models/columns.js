@@ -1,0 +1,6 @@
+import { timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const primaryId = () => uuid().primaryKey().defaultRandom();
+
+// No default: the time always comes from the injected clock. Milliseconds, as a Date and a cursor hold.
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });

@@ -1,0 +1,77 @@
+import { and, count, eq, inArray, isNull, lt, or } from 'drizzle-orm';
+import { DAY, earlier } from '#rules/time.js';
+import { fetchPage } from './paging.js';
+import { first } from './sql.js';
+import { users } from './tables/accounts.js';
+import { notifications } from './tables/notifications.js';
+import { profiles } from './tables/profiles.js';
+import { visibleTo } from './visibility.js';
+
+const SHOWN_WHILE_SUSPENDED = ['ticketAnswered'];
+
+const { id, position, userId, kind, params, aboutMemberId, read, createdAt } = notifications;
+const columns = {
+  id,
+  position,
+  userId,
+  kind,
+  params,
+  read,
+  createdAt,
+  memberId: aboutMemberId,
+  nickname: profiles.nickname,
+};
+
+const select = ({ db }, fields) =>
+  db
+    .select(fields)
+    .from(notifications)
+    .innerJoin(users, eq(users.id, userId))
+    .leftJoin(profiles, eq(profiles.userId, aboutMemberId));
+
+const isShown = and(
+  or(isNull(aboutMemberId), visibleTo(userId)),
+  or(eq(users.status, 'active'), inArray(kind, SHOWN_WHILE_SUSPENDED)),
+);
+
+/** Gives the new ones that their readers may see. */
+export async function insertNotifications(ctx, rows) {
+  const added = await ctx.db
+    .insert(notifications)
+    .values(rows)
+    .onConflictDoNothing()
+    .returning({ id });
+  return select(ctx, columns).where(
+    and(
+      inArray(
+        id,
+        added.map((row) => row.id),
+      ),
+      isShown,
+    ),
+  );
+}
+
+export const pageNotifications = (ctx, readerId, page) =>
+  fetchPage(
+    select(ctx, columns),
+    { where: and(eq(userId, readerId), isShown), by: [position], keyOf: (row) => [row.position] },
+    page,
+  );
+
+export const countUnread = (ctx, readerId) =>
+  first(
+    select(ctx, { unread: count() }).where(and(eq(userId, readerId), eq(read, false), isShown)),
+  );
+
+export const markRead = ({ db }, readerId, ids) =>
+  db
+    .update(notifications)
+    .set({ read: true })
+    .where(and(eq(userId, readerId), eq(read, false), ids && inArray(id, ids)));
+
+export const deleteNotificationsOf = ({ db }, memberId) =>
+  db.delete(notifications).where(or(eq(userId, memberId), eq(aboutMemberId, memberId)));
+
+export const forgetOldNotifications = ({ db, clock }) =>
+  db.delete(notifications).where(lt(createdAt, earlier(clock.now(), 90 * DAY)));

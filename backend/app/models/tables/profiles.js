@@ -1,0 +1,47 @@
+import { boolean, date, integer, jsonb, pgTable, smallint, text } from 'drizzle-orm/pg-core';
+import { SETTING_DEFAULTS } from '#rules/profile.js';
+import { instant } from '../columns.js';
+import { userId } from './accounts.js';
+
+const settings = Object.fromEntries(
+  Object.entries(SETTING_DEFAULTS).map(([name, initial]) => [
+    name,
+    boolean().notNull().default(initial),
+  ]),
+);
+
+export const profiles = pgTable('profiles', {
+  userId: userId().primaryKey(),
+  nickname: text().notNull(),
+  searchName: text().notNull(),
+  gender: text().notNull(),
+  birthDate: date({ mode: 'string' }).notNull(),
+  zodiac: text().notNull(),
+  heightCm: smallint().notNull(),
+  education: text().notNull(),
+  city: text().notNull(),
+  bio: text().notNull(),
+  photos: jsonb().notNull(),
+  verification: text().notNull().default('unverified'),
+  // Why the badge was refused or revoked. The member sees it.
+  verificationReason: text(),
+  verifiedAt: instant(),
+  verifiedCentreId: text(),
+  popularity: integer().notNull().default(0),
+  // Active and past the wizard, kept here so that lists need no join.
+  listed: boolean().notNull().default(false),
+  createdAt: instant().notNull(),
+  ...settings,
+});
+
+export const criteria = pgTable('criteria', {
+  userId: userId().primaryKey(),
+  ageMin: smallint().notNull(),
+  ageMax: smallint().notNull(),
+  heightMin: smallint().notNull(),
+  heightMax: smallint().notNull(),
+  educations: text().array().notNull(),
+  cities: text().array().notNull(),
+  zodiacs: text().array().notNull(),
+  mustHaves: text().array().notNull(),
+});

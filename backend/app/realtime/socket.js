@@ -1,0 +1,53 @@
+import websocket from '@fastify/websocket';
+import { FRAME_BYTES } from '#rules/limits.js';
+import { SECOND } from '#rules/time.js';
+import { CLOSE, Connection } from './connection.js';
+import { CHANNEL } from './publish.js';
+
+const HEARTBEAT = 30 * SECOND;
+
+function deliver(hub, { to, frame, recheck }) {
+  for (const address of to) {
+    for (const connection of hub.connectionsAt(address)) {
+      if (recheck) connection.recheck();
+      else connection.send(frame);
+    }
+  }
+}
+
+function dropSilentSockets(server) {
+  const silent = new WeakSet();
+  function heard() {
+    silent.delete(this);
+  }
+  server.on('connection', (socket) => socket.on('pong', heard));
+  return setInterval(() => {
+    for (const socket of server.clients) {
+      if (silent.has(socket)) socket.terminate();
+      silent.add(socket);
+      socket.ping();
+    }
+  }, HEARTBEAT);
+}
+
+/** A frame handler is { type, access, schema, handle(ctx, connection, frame), refuse?(frame, refusal) }. */
+export async function serveSocket(app, ctx, frames) {
+  await app.register(websocket, { options: { maxPayload: FRAME_BYTES } });
+  const server = app.websocketServer;
+  const handlers = new Map(frames.map((handler) => [handler.type, handler]));
+
+  app.get('/ws', { websocket: true, schema: { hide: true } }, (socket) => {
+    new Connection(ctx, socket, handlers);
+  });
+
+  const heartbeat = dropSilentSockets(server);
+  const stopListening = await ctx.database.listen(CHANNEL, {
+    onMessage: (payload) => deliver(ctx.hub, JSON.parse(payload)),
+    // Apps catch up whenever they reconnect.
+    onGap: () => server.clients.forEach((socket) => socket.close(CLOSE.tryAgain)),
+  });
+  app.addHook('onClose', async () => {
+    clearInterval(heartbeat);
+    await stopListening();
+  });
+}

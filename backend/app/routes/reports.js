@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { reportSchema } from '#rules/report.js';
+import { fileReport } from '../services/reports.js';
+import { idParams } from './schemas/common.js';
+
+export default [
+  {
+    method: 'POST',
+    url: '/members/:id/reports',
+    access: 'member',
+    summary: "Report a member's profile",
+    params: idParams,
+    body: reportSchema,
+    response: z.object({ id: z.string(), state: z.string() }),
+    status: 201,
+    handle: (ctx, { user, params, body }) =>
+      fileReport(ctx, { ...body, reporterId: user.id, targetId: params.id, source: 'profile' }),
+  },
+];

@@ -1,0 +1,32 @@
+import { insertNotifications, markRead } from '../models/notifications.js';
+import { publishChange, publishEach } from '../realtime/publish.js';
+
+const BATCH = 500;
+
+/**
+ * Stores and pushes { userId, kind, params?, aboutMemberId?, onceKey? }. Nobody gets one `onceKey`
+ * twice. `params` hold ids and times; never a message's text or another member's name.
+ */
+export async function notifyEach(ctx, notices) {
+  const createdAt = ctx.clock.now();
+  for (let start = 0; start < notices.length; start += BATCH) {
+    const rows = notices
+      .slice(start, start + BATCH)
+      .map((notice) => ({ params: {}, ...notice, createdAt }));
+    const shown = await insertNotifications(ctx, rows);
+    await publishEach(
+      ctx,
+      shown.map(({ userId, position, ...notification }) => ({
+        to: [userId],
+        frame: { type: 'notification', notification },
+      })),
+    );
+  }
+}
+
+export const notify = (ctx, notice) => notifyEach(ctx, [notice]);
+
+export async function readNotifications(ctx, userId, ids) {
+  await markRead(ctx, userId, ids);
+  await publishChange(ctx, [userId], ['Notifications']);
+}

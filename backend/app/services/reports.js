@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { DAY } from '#rules/time.js';
+import { conflict, notFound } from '../errors.js';
+import { addHolder } from '../models/photos.js';
+import { findProfile } from '../models/profiles.js';
+import { insertReport } from '../models/reports.js';
+import { findUser } from '../models/users.js';
+import { publishChange } from '../realtime/publish.js';
+import { spend } from './allowances.js';
+import { inTransaction } from './transaction.js';
+
+const REPORTS = { code: 'tooManyReports', limit: 50, window: DAY, what: 'reports a day' };
+
+/**
+ * Works on a hidden or deleted member too. `messages` are { fromReported, text, photo, sentAt }, and
+ * `nickname` is what the reporter knew them as. The report holds its photos beyond their deletion.
+ */
+export function fileReport(
+  outer,
+  { reporterId, targetId, source, reason, details = '', messages = [], nickname },
+) {
+  if (reporterId === targetId) throw conflict('yourself', 'That is your own profile.');
+  return inTransaction(outer, async (ctx) => {
+    if ((await findUser(ctx, targetId))?.role !== 'member') throw notFound();
+    await spend(ctx, REPORTS, reporterId);
+    const profile = await findProfile(ctx, targetId);
+    const evidence = {
+      nickname: profile?.nickname ?? nickname ?? null,
+      bio: profile?.bio ?? '',
+      photos: profile?.photos ?? [],
+      messages,
+    };
+    const id = randomUUID();
+    const ids = [...evidence.photos, ...messages.map((message) => message.photo)]
+      .filter(Boolean)
+      .map((photo) => photo.id);
+    for (const ownerId of [targetId, reporterId])
+      await addHolder(ctx, { ownerId, ids, holder: `report:${id}` });
+    await publishChange(ctx, ['staff'], ['Reports']);
+    return insertReport(ctx, { id, reporterId, targetId, source, reason, details, evidence });
+  });
+}

@@ -1,0 +1,27 @@
+import closeWithGrace from 'close-with-grace';
+import { SECOND } from '#rules/time.js';
+import { systemClock } from '../app/clock.js';
+import { openDatabase } from '../app/database/index.js';
+import { buildServer } from '../app/index.js';
+import { startJobs } from '../app/scheduler.js';
+import { describeSampleSignIns } from '../sample/signIns.js';
+
+export async function serve(config) {
+  console.log('Opening the database…');
+  const database = await openDatabase(config);
+  const app = await buildServer({ config, database, clock: systemClock });
+  if (config.sampleData) {
+    const { loadSampleData } = await import('../sample/index.js');
+    await loadSampleData(app.ctx, console.log);
+  }
+  const signIns = await describeSampleSignIns(app.ctx);
+
+  const address = await app.listen({ host: config.host, port: config.port });
+  const stopJobs = startJobs(app.ctx);
+  closeWithGrace({ delay: 20 * SECOND, logger: app.log }, async ({ err }) => {
+    if (err) app.log.fatal({ err }, 'stopping');
+    await Promise.all([app.close(), stopJobs()]);
+    await database.close();
+  });
+  console.log(`${signIns}\nVerified Singles is at ${address}/app/`);
+}

@@ -1,0 +1,19 @@
+import './install.js';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
+import { filesUnder, run, whenChanged } from './tasks.js';
+
+const app = ['src', 'assets', 'public', 'App.js', 'index.js', 'app.config.js'].map(
+  (part) => `mobile/${part}`,
+);
+
+await whenChanged({ sources: [...app, 'rules', 'package-lock.json'], stamp: 'web/.built' }, () => {
+  console.log('Building the web app (about a minute)…');
+  run('npx expo export --platform web --output-dir ../web', {
+    cwd: 'mobile',
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  for (const file of filesUnder('web').filter((name) => /\.(js|css|ttf)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+});

@@ -1,0 +1,9 @@
+import './buildWeb.js';
+import { existsSync } from 'node:fs';
+
+if (existsSync('.env')) process.loadEnvFile();
+if (!process.env.DATABASE_URL) process.env.SAMPLE_DATA ||= '1';
+process.env.LOG_LEVEL ||= 'warn';
+
+process.argv = [...process.argv.slice(0, 2), 'serve'];
+await import('../backend/run.js');
