@@ -144,6 +144,43 @@ CREATE TABLE "list_entries" (
 	CONSTRAINT "list_entries_owner_id_kind_target_id_pk" PRIMARY KEY("owner_id","kind","target_id")
 );
 --> statement-breakpoint
+CREATE TABLE "candidates" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"traits" bigint NOT NULL,
+	"wants" bigint NOT NULL,
+	"shuffle" integer NOT NULL,
+	"birth_date" date NOT NULL,
+	"segment" smallint NOT NULL,
+	"height_cm" smallint NOT NULL,
+	"age_min" smallint NOT NULL,
+	"age_max" smallint NOT NULL,
+	"height_min" smallint NOT NULL,
+	"height_max" smallint NOT NULL,
+	"must_haves" smallint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "exposures" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"weight" real NOT NULL,
+	"weighed_on" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passes" (
+	"owner_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "passes_owner_id_target_id_pk" PRIMARY KEY("owner_id","target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "suggestion_lists" (
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"member_ids" uuid[] NOT NULL,
+	"seen_ids" uuid[] NOT NULL,
+	"chosen_by" text NOT NULL,
+	CONSTRAINT "suggestion_lists_user_id_day_pk" PRIMARY KEY("user_id","day")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -156,6 +193,9 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN K
 ALTER TABLE "follows" ADD CONSTRAINT "follows_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "list_entries" ADD CONSTRAINT "list_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "list_entries" ADD CONSTRAINT "list_entries_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passes" ADD CONSTRAINT "passes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passes" ADD CONSTRAINT "passes_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "suggestion_lists" ADD CONSTRAINT "suggestion_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_time" ON "audit_log" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_member" ON "audit_log" USING btree ("member_id","at","id");--> statement-breakpoint
@@ -168,4 +208,7 @@ CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_i
 CREATE INDEX "photos_by_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_to_purge" ON "photos" USING btree ("purge_at") WHERE purge_at is not null;--> statement-breakpoint
 CREATE INDEX "follows_by_target" ON "follows" USING btree ("target_id","created_at","follower_id");--> statement-breakpoint
-CREATE INDEX "list_entries_by_target" ON "list_entries" USING btree ("target_id","kind","owner_id");
+CREATE INDEX "list_entries_by_target" ON "list_entries" USING btree ("target_id","kind","owner_id");--> statement-breakpoint
+CREATE INDEX "candidates_by_segment" ON "candidates" USING btree ("segment","shuffle","birth_date","age_min","age_max","height_cm","height_min","height_max","must_haves","traits","wants","user_id");--> statement-breakpoint
+CREATE INDEX "passes_by_owner" ON "passes" USING btree ("owner_id","created_at","target_id");--> statement-breakpoint
+CREATE INDEX "passes_by_target" ON "passes" USING btree ("target_id");

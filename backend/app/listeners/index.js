@@ -1,1 +1,3 @@
-export default [];
+import candidates from './candidates.js';
+
+export default [candidates];
