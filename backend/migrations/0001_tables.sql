@@ -43,6 +43,51 @@ CREATE TABLE "centres" (
 	"slot_capacity" smallint DEFAULT 2 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"accepted" boolean DEFAULT false NOT NULL,
+	"requester_id" uuid,
+	"introduced" boolean DEFAULT false NOT NULL,
+	"active_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"conversation_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"edited" boolean DEFAULT false NOT NULL,
+	"kind" text NOT NULL,
+	"text" text,
+	"search_text" text,
+	"photo" jsonb,
+	"reply_to" jsonb,
+	"reactions" jsonb,
+	"caution" text,
+	CONSTRAINT "messages_conversation_id_seq_pk" PRIMARY KEY("conversation_id","seq"),
+	CONSTRAINT "messages_client_id" UNIQUE("sender_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_seats" (
+	"conversation_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"peer_id" uuid NOT NULL,
+	"peer_nickname" text,
+	"peer_deleted" boolean DEFAULT false NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"opened" boolean DEFAULT false NOT NULL,
+	"dismissed" boolean DEFAULT false NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	"archived_seq" integer,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "chat_seats_conversation_id_member_id_pk" PRIMARY KEY("conversation_id","member_id"),
+	CONSTRAINT "chat_seats_pair" UNIQUE("member_id","peer_id")
+);
+--> statement-breakpoint
 CREATE TABLE "job_runs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"slot" bigint NOT NULL
@@ -182,6 +227,9 @@ CREATE TABLE "suggestion_lists" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_peer_id_users_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -197,6 +245,8 @@ ALTER TABLE "passes" ADD CONSTRAINT "passes_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "passes" ADD CONSTRAINT "passes_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestion_lists" ADD CONSTRAINT "suggestion_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "messages_edited" ON "messages" USING btree ("conversation_id","revision") WHERE edited;--> statement-breakpoint
+CREATE INDEX "chat_seats_naming_deleted" ON "chat_seats" USING btree ("conversation_id") WHERE peer_deleted and peer_nickname is not null;--> statement-breakpoint
 CREATE INDEX "audit_log_by_time" ON "audit_log" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_member" ON "audit_log" USING btree ("member_id","at","id");--> statement-breakpoint
 CREATE INDEX "reports_queue" ON "reports" USING btree ("state","at","id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import chat from './chat.js';
 import heartbeat from './heartbeat.js';
 
-export default [...heartbeat];
+export default [...chat, ...heartbeat];

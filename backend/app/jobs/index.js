@@ -1,3 +1,4 @@
+import chat from './chat.js';
 import housekeeping from './housekeeping.js';
 
-export default [...housekeeping];
+export default [...chat, ...housekeeping];

@@ -1,3 +1,4 @@
 import candidates from './candidates.js';
+import chat from './chat.js';
 
-export default [candidates];
+export default [candidates, chat];

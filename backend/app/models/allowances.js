@@ -28,3 +28,8 @@ export const uncountUse = ({ db }, key) =>
 
 export const forgetEndedAllowances = ({ db, clock }) =>
   db.delete(allowances).where(lte(allowances.resetsAt, clock.now()));
+
+export async function countUsed({ db, clock }, key) {
+  const running = and(eq(allowances.key, key), gt(allowances.resetsAt, clock.now()));
+  return (await first(db.select().from(allowances).where(running)))?.used ?? 0;
+}

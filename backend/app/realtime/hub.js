@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 /** This process's signed-in sockets. A connection is { user, send(frame), close(code) }. */
 export function createHub() {
   const byAddress = new Map();
   const addressesOf = ({ user }) => (user.role === 'member' ? [user.id] : [user.id, user.role]);
 
   return {
+    id: randomUUID(),
     add(connection) {
       for (const address of addressesOf(connection)) {
         if (!byAddress.has(address)) byAddress.set(address, new Set());

@@ -15,6 +15,17 @@ function deliver(hub, { to, frame, recheck }) {
   }
 }
 
+/** An envelope may instead be { origin, relay, news }: a handler's own news, already shown at its origin. */
+function openEnvelopes(ctx, handlers) {
+  const ownOpening = `{"origin":"${ctx.hub.id}"`;
+  return (payload) => {
+    if (payload.startsWith(ownOpening)) return;
+    const envelope = JSON.parse(payload);
+    if (envelope.relay) handlers.get(envelope.relay).relay(ctx, envelope.news);
+    else deliver(ctx.hub, envelope);
+  };
+}
+
 function dropSilentSockets(server) {
   const silent = new WeakSet();
   function heard() {
@@ -30,7 +41,10 @@ function dropSilentSockets(server) {
   }, HEARTBEAT);
 }
 
-/** A frame handler is { type, access, schema, handle(ctx, connection, frame), refuse?(frame, refusal) }. */
+/**
+ * A frame handler is { type, access, schema, handle(ctx, connection, frame), refuse?(frame, refusal),
+ * relay?(ctx, news) }.
+ */
 export async function serveSocket(app, ctx, frames) {
   await app.register(websocket, { options: { maxPayload: FRAME_BYTES } });
   const server = app.websocketServer;
@@ -42,7 +56,7 @@ export async function serveSocket(app, ctx, frames) {
 
   const heartbeat = dropSilentSockets(server);
   const stopListening = await ctx.database.listen(CHANNEL, {
-    onMessage: (payload) => deliver(ctx.hub, JSON.parse(payload)),
+    onMessage: openEnvelopes(ctx, handlers),
     // Apps catch up whenever they reconnect.
     onGap: () => server.clients.forEach((socket) => socket.close(CLOSE.tryAgain)),
   });

@@ -1,9 +1,23 @@
 import auth from './auth.js';
+import chatReports from './chatReports.js';
+import conversations from './conversations.js';
 import health from './health.js';
 import me from './me.js';
+import messages from './messages.js';
 import notifications from './notifications.js';
 import photos from './photos.js';
 import relations from './relations.js';
 import reports from './reports.js';
 
-export default [...auth, ...health, ...me, ...notifications, ...photos, ...relations, ...reports];
+export default [
+  ...auth,
+  ...chatReports,
+  ...conversations,
+  ...health,
+  ...me,
+  ...messages,
+  ...notifications,
+  ...photos,
+  ...relations,
+  ...reports,
+];

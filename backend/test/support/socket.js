@@ -4,6 +4,7 @@ import WebSocket from 'ws';
 /** A real socket to /ws. With an `accessToken` it is signed in by the time you get it. */
 export async function openSocket(address, accessToken) {
   const socket = new WebSocket(`${address.replace(/^http/, 'ws')}/ws`);
+  socket.setMaxListeners(0);
   const frames = [];
   socket.on('message', (data) => {
     frames.push(JSON.parse(data));

@@ -1,0 +1,123 @@
+// Each of these reads one member's seats, so its cost follows their own chats, not the membership.
+import { and, eq, getTableColumns, gt, gte, inArray, not, or, sql } from 'drizzle-orm';
+import { UNREAD_CEILING } from '#rules/chat.js';
+import { memberColumns } from '../members.js';
+import { fetchPage } from '../paging.js';
+import { areFriends, hasFavourite, isFollowing } from '../relations.js';
+import { first } from '../sql.js';
+import { conversations, messages, seats } from '../tables/chat.js';
+import { profiles } from '../tables/profiles.js';
+import { follows } from '../tables/relations.js';
+import { visibleTo } from '../visibility.js';
+import { openTo, selectSeats } from './conversations.js';
+
+const isIncoming = sql`(not ${conversations.accepted} and ${conversations.requesterId} is not distinct from ${seats.peerId})`;
+const isArchived = sql`(${seats.archivedSeq} is not null and (${seats.muted} or ${seats.archivedSeq} >= ${conversations.lastSeq}))`;
+const isChat = and(not(isIncoming), or(gt(conversations.lastSeq, 0), conversations.introduced));
+const isFavourite = hasFavourite(seats.memberId, seats.peerId);
+
+const BOXES = {
+  chats: { holds: and(isChat, not(isArchived)), pinned: isFavourite },
+  archived: { holds: and(isChat, isArchived), pinned: isFavourite },
+  requests: {
+    holds: and(isIncoming, not(seats.dismissed)),
+    pinned: eq(profiles.verification, 'verified'),
+  },
+};
+
+const unread = sql`(select count(*)::int from (select 1 from messages waiting
+  where waiting.conversation_id = ${seats.conversationId} and waiting.seq > ${seats.readSeq}
+    and waiting.sender_id = ${seats.peerId} and waiting.kind <> 'unsent'
+  limit ${UNREAD_CEILING}) counted)`;
+
+const summaryColumns = {
+  ...getTableColumns(conversations),
+  peerId: seats.peerId,
+  peerDeleted: seats.peerDeleted,
+  muted: seats.muted,
+  readSeq: seats.readSeq,
+  peerReadSeq: sql`case when ${conversations.accepted} then (select theirs.read_seq from chat_seats theirs
+    where theirs.conversation_id = ${seats.conversationId} and theirs.member_id = ${seats.peerId}) else 0 end`,
+  unread,
+  archived: isArchived,
+  favourite: isFavourite,
+  friend: areFriends(seats.memberId, seats.peerId),
+  member: memberColumns(),
+  lastMessage: getTableColumns(messages),
+};
+
+/** Those of `ids` that the member may see. */
+export const findSummaries = (ctx, memberId, ids) =>
+  selectSeats(ctx, summaryColumns)
+    .leftJoin(
+      messages,
+      and(eq(messages.conversationId, conversations.id), eq(messages.seq, conversations.lastSeq)),
+    )
+    .where(and(inArray(seats.conversationId, ids), openTo(memberId)));
+
+export function pageConversationIds(ctx, memberId, box, page) {
+  const pinned = sql`(${BOXES[box].pinned})::int`;
+  const { id, activeAt } = conversations;
+  return fetchPage(
+    selectSeats(ctx, { pinned, activeAt, id }),
+    {
+      where: and(openTo(memberId), BOXES[box].holds),
+      by: [pinned, activeAt, id],
+      keyOf: (row) => [row.pinned, row.activeAt, row.id],
+      present: (row) => row.id,
+    },
+    page,
+  );
+}
+
+export const countUnreadChats = (ctx, memberId) =>
+  first(
+    selectSeats(ctx, {
+      chats: sql`coalesce(sum(${unread}) filter (where ${BOXES.chats.holds}), 0)::int`,
+      requests: sql`(count(*) filter (where ${BOXES.requests.holds} and ${unread} > 0))::int`,
+    }).where(and(openTo(memberId), not(seats.muted), gt(conversations.lastSeq, seats.readSeq))),
+  );
+
+export function pageFriends({ db }, memberId, present, page) {
+  const ordinary = sql`(not ${hasFavourite(memberId, profiles.userId)})::int`;
+  const { searchName } = profiles;
+  return fetchPage(
+    db
+      .select({ ...memberColumns(), ordinary, searchName, conversationId: seats.conversationId })
+      .from(follows)
+      .innerJoin(profiles, eq(profiles.userId, follows.targetId))
+      .leftJoin(seats, and(eq(seats.memberId, memberId), eq(seats.peerId, follows.targetId))),
+    {
+      where: and(
+        eq(follows.followerId, memberId),
+        isFollowing(follows.targetId, memberId),
+        visibleTo(memberId),
+      ),
+      by: [ordinary, searchName, profiles.userId],
+      ascending: true,
+      keyOf: (row) => [row.ordinary, row.searchName, row.id],
+      present: (row) => present({ ...row, favourite: !row.ordinary }),
+    },
+    page,
+  );
+}
+
+/** Hidden or not, so it reads nothing from their profiles. */
+export const peopleChattedWith = (ctx, memberId, since) =>
+  selectSeats(ctx, {
+    memberId: seats.peerId,
+    nickname: seats.peerNickname,
+    at: conversations.activeAt,
+  }).where(
+    and(
+      eq(seats.memberId, memberId),
+      or(gt(conversations.lastSeq, 0), conversations.introduced),
+      gte(conversations.activeAt, since),
+    ),
+  );
+
+/** Everything that is in one of the three boxes. */
+export const inSomeBox = (memberId) => and(openTo(memberId), or(isChat, BOXES.requests.holds));
+
+export const listedConversationIds = async (ctx, memberId) =>
+  (await selectSeats(ctx, { id: conversations.id }).where(inSomeBox(memberId))).map(({ id }) => id);
