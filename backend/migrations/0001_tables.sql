@@ -88,6 +88,94 @@ CREATE TABLE "chat_seats" (
 	CONSTRAINT "chat_seats_pair" UNIQUE("member_id","peer_id")
 );
 --> statement-breakpoint
+CREATE TABLE "introduction_events" (
+	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "introduction_events_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"introduction_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"reason" text NOT NULL,
+	"version" integer NOT NULL,
+	"centre_id" text NOT NULL,
+	"room" text NOT NULL,
+	"meeting_at" timestamp (3) with time zone NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "introduction_sides" (
+	"introduction_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"nickname" text,
+	"answer" text,
+	"reason" text NOT NULL,
+	"wants_move" boolean NOT NULL,
+	"arrived_at" timestamp (3) with time zone,
+	"no_show" boolean NOT NULL,
+	"feedback" jsonb,
+	CONSTRAINT "introduction_sides_introduction_id_user_id_pk" PRIMARY KEY("introduction_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "introductions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"partner_id" uuid NOT NULL,
+	"matchmaker_id" uuid NOT NULL,
+	"centre_id" text NOT NULL,
+	"room" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"minutes" smallint NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"room_free_at" timestamp (3) with time zone NOT NULL,
+	"note" text NOT NULL,
+	"state" text NOT NULL,
+	"version" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"respond_by" timestamp (3) with time zone NOT NULL,
+	"lapses_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	"move_asked_at" timestamp (3) with time zone,
+	"displaced_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"end_reason" text,
+	"ended_by" uuid,
+	"mutual_at" timestamp (3) with time zone,
+	CONSTRAINT "introductions_schedule" UNIQUE("id","state","at","ends_at")
+);
+--> statement-breakpoint
+CREATE TABLE "match_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"centre_id" text NOT NULL,
+	"notes" text NOT NULL,
+	"availability" text[] NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"owner_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"claimed_at" timestamp (3) with time zone,
+	"waiting_since" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"closed_reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "matchmaker_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "request_candidates" (
+	"request_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"member_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "request_candidates_request_id_kind_member_id_pk" PRIMARY KEY("request_id","kind","member_id")
+);
+--> statement-breakpoint
 CREATE TABLE "job_runs" (
 	"name" text PRIMARY KEY NOT NULL,
 	"slot" bigint NOT NULL
@@ -230,6 +318,19 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_peer_id_users_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "introduction_events" ADD CONSTRAINT "introduction_events_introduction_id_introductions_id_fk" FOREIGN KEY ("introduction_id") REFERENCES "public"."introductions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "introduction_sides" ADD CONSTRAINT "introduction_sides_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "introduction_sides" ADD CONSTRAINT "introduction_sides_schedule" FOREIGN KEY ("introduction_id","state","at","ends_at") REFERENCES "public"."introductions"("id","state","at","ends_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "introductions" ADD CONSTRAINT "introductions_request_id_match_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."match_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "introductions" ADD CONSTRAINT "introductions_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "introductions" ADD CONSTRAINT "introductions_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "introductions" ADD CONSTRAINT "introductions_matchmaker_id_users_id_fk" FOREIGN KEY ("matchmaker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_requests" ADD CONSTRAINT "match_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match_requests" ADD CONSTRAINT "match_requests_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matchmaker_notes" ADD CONSTRAINT "matchmaker_notes_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "matchmaker_notes" ADD CONSTRAINT "matchmaker_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_candidates" ADD CONSTRAINT "request_candidates_request_id_match_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."match_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_candidates" ADD CONSTRAINT "request_candidates_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -247,6 +348,20 @@ ALTER TABLE "suggestion_lists" ADD CONSTRAINT "suggestion_lists_user_id_users_id
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "messages_edited" ON "messages" USING btree ("conversation_id","revision") WHERE edited;--> statement-breakpoint
 CREATE INDEX "chat_seats_naming_deleted" ON "chat_seats" USING btree ("conversation_id") WHERE peer_deleted and peer_nickname is not null;--> statement-breakpoint
+CREATE INDEX "introduction_events_by_introduction" ON "introduction_events" USING btree ("introduction_id","position");--> statement-breakpoint
+CREATE INDEX "introduction_sides_by_user" ON "introduction_sides" USING btree ("user_id","at","introduction_id");--> statement-breakpoint
+CREATE INDEX "introduction_sides_named" ON "introduction_sides" USING btree ("at") WHERE nickname is not null;--> statement-breakpoint
+CREATE INDEX "introductions_by_request" ON "introductions" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "introductions_by_centre" ON "introductions" USING btree ("centre_id","at");--> statement-breakpoint
+CREATE INDEX "introductions_by_proposal" ON "introductions" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "introductions_live" ON "introductions" USING btree ("at") WHERE state in ('proposed', 'accepted');--> statement-breakpoint
+CREATE UNIQUE INDEX "match_requests_one_live" ON "match_requests" USING btree ("user_id") WHERE state <> 'closed';--> statement-breakpoint
+CREATE INDEX "match_requests_by_user" ON "match_requests" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "match_requests_new" ON "match_requests" USING btree ("waiting_since","id") WHERE state = 'open' and owner_id is null;--> statement-breakpoint
+CREATE INDEX "match_requests_claimed" ON "match_requests" USING btree ("waiting_since","id") WHERE state = 'open' and owner_id is not null;--> statement-breakpoint
+CREATE INDEX "match_requests_by_owner" ON "match_requests" USING btree ("owner_id","waiting_since","id") WHERE state = 'open';--> statement-breakpoint
+CREATE INDEX "matchmaker_notes_by_member" ON "matchmaker_notes" USING btree ("member_id","at");--> statement-breakpoint
+CREATE INDEX "request_candidates_by_member" ON "request_candidates" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_time" ON "audit_log" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_member" ON "audit_log" USING btree ("member_id","at","id");--> statement-breakpoint
 CREATE INDEX "reports_queue" ON "reports" USING btree ("state","at","id");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import chat from './chat.js';
 import housekeeping from './housekeeping.js';
+import introductions from './introductions.js';
 
-export default [...chat, ...housekeeping];
+export default [...chat, ...housekeeping, ...introductions];

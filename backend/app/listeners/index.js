@@ -1,4 +1,5 @@
 import candidates from './candidates.js';
 import chat from './chat.js';
+import introductions from './introductions.js';
 
-export default [candidates, chat];
+export default [candidates, chat, introductions];

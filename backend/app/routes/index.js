@@ -2,22 +2,30 @@ import auth from './auth.js';
 import chatReports from './chatReports.js';
 import conversations from './conversations.js';
 import health from './health.js';
+import introductions from './introductions.js';
+import matchRequests from './matchRequests.js';
 import me from './me.js';
 import messages from './messages.js';
 import notifications from './notifications.js';
 import photos from './photos.js';
 import relations from './relations.js';
 import reports from './reports.js';
+import staffIntroductions from './staffIntroductions.js';
+import staffMatchRequests from './staffMatchRequests.js';
 
 export default [
   ...auth,
   ...chatReports,
   ...conversations,
   ...health,
+  ...introductions,
+  ...matchRequests,
   ...me,
   ...messages,
   ...notifications,
   ...photos,
   ...relations,
   ...reports,
+  ...staffIntroductions,
+  ...staffMatchRequests,
 ];

@@ -1,6 +1,5 @@
-import { timingSafeEqual } from 'node:crypto';
 import { DAY, SECOND } from '#rules/time.js';
-import { keyedHash } from '../keys.js';
+import { isSameSignature, keyedHash } from '../keys.js';
 
 const sign = (ctx, id, expires) => keyedHash(ctx.keys.photo, `${id}:${expires}`).slice(0, 22);
 
@@ -13,14 +12,8 @@ export function photoUrl(ctx, { id, thumbhash }) {
   return `/photos/${id}/full.jpg?expires=${expires}&signature=${sign(ctx, id, expires)}&thumbhash=${thumbhash}`;
 }
 
-export function isSigned(ctx, id, { expires, signature }) {
-  const [given, expected] = [signature, sign(ctx, id, expires)].map((text) => Buffer.from(text));
-  return (
-    expires * SECOND > ctx.clock.now() &&
-    given.length === expected.length &&
-    timingSafeEqual(given, expected)
-  );
-}
+export const isSigned = (ctx, id, { expires, signature }) =>
+  expires * SECOND > ctx.clock.now() && isSameSignature(signature, sign(ctx, id, expires));
 
 export const photoIdIn = (url) =>
   url.match(/\/photos\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\//)?.[1];

@@ -1,0 +1,139 @@
+// What a matchmaker does to an introduction.
+import { randomUUID } from 'node:crypto';
+import { sideOf } from '#rules/introduction.js';
+import { propose } from '#rules/introductionMachine.js';
+import {
+  endOf,
+  OFFER_DAYS,
+  freeSlotsOn,
+  offerSlots,
+  placeRefusal,
+} from '#rules/introductionSlots.js';
+import { DAY, later, taiwanDate, taiwanInstant } from '#rules/time.js';
+import { found, invalid } from '../../errors.js';
+import { audit } from '../../models/audit.js';
+import { findCentre } from '../../models/centres.js';
+import {
+  bookedMeetings,
+  findIntroduction,
+  historyOf,
+  insertIntroduction,
+  liveBetween,
+} from '../../models/introductions/introductions.js';
+import { deleteCandidate, liveRequestsOf } from '../../models/introductions/requests.js';
+import { findVisibleMember } from '../../models/members.js';
+import { namingClashes } from './clashes.js';
+import { apply, changeIntroduction, inDiary, recordChange } from './changes.js';
+import { assign } from './desk.js';
+import { refusal } from './refusals.js';
+import { refuseUnsuited, requireLiveRequest } from './requests.js';
+import { clientsById, presentToStaff } from './staffView.js';
+
+async function describe(ctx, id) {
+  const [shown] = await presentToStaff(ctx, [found(await findIntroduction(ctx, id))]);
+  const events = await historyOf(ctx, id);
+  return { ...shown, history: events.map(({ event, staffName }) => ({ ...event, staffName })) };
+}
+
+async function auditBoth(ctx, staff, action, { id, sides }, details) {
+  for (const { userId } of sides)
+    await audit(ctx, staff, action, { memberId: userId, introductionId: id, ...details });
+}
+
+export async function showToStaff(ctx, staff, id) {
+  const shown = await describe(ctx, id);
+  await auditBoth(ctx, staff, 'readIntroduction', shown);
+  return shown;
+}
+
+async function refuseUnfitPlace(ctx, meeting) {
+  const code = placeRefusal(await findCentre(ctx, meeting.centreId), meeting, ctx.clock.now());
+  if (code) throw refusal(code);
+}
+
+async function requirePair(ctx, memberId, partnerId) {
+  const clients = await clientsById(ctx, [memberId, partnerId]);
+  const [member, partner] = [memberId, partnerId].map((id) => found(clients.get(id)));
+  refuseUnsuited(member, partner);
+  if (!(await findVisibleMember(ctx, memberId, partnerId))) throw refusal('partnerUnavailable');
+  if (!partner.openToIntroductions) throw refusal('partnerOptedOut');
+  const [live] = await liveBetween(ctx, memberId, partnerId);
+  if (live) throw refusal('alreadyIntroduced', { introductionId: live.id });
+  return clients;
+}
+
+/** Proposing for a request that nobody has claimed claims it. */
+export async function proposeIntroduction(outer, staff, proposal) {
+  const { requestId, partnerId } = proposal;
+  const { userId: memberId } = await requireLiveRequest(outer, requestId);
+  const work = async (ctx) => {
+    const request = await requireLiveRequest(ctx, requestId);
+    const clients = await requirePair(ctx, memberId, partnerId);
+    await refuseUnfitPlace(ctx, proposal);
+    const now = ctx.clock.now();
+    const matchmakerId = request.ownerId ?? staff.id;
+    const made = propose(
+      { ...proposal, id: randomUUID(), memberId, matchmakerId, createdAt: now },
+      now,
+    );
+    if (made.refused) throw refusal(made.refused);
+
+    const sides = made.sides.map((side) => ({
+      ...side,
+      nickname: clients.get(side.userId).nickname,
+    }));
+    await namingClashes(ctx, made, (inner) => insertIntroduction(inner, { ...made, sides }));
+    if (!request.ownerId) await assign(ctx, staff, request, staff.id);
+    await deleteCandidate(ctx, { requestId, memberId: partnerId });
+    const action = { type: 'propose', staffId: staff.id };
+    await recordChange(ctx, null, { ...made, ownerId: matchmakerId }, action);
+    await auditBoth(ctx, staff, 'proposeIntroduction', made);
+    return describe(ctx, made.id);
+  };
+  return inDiary(outer, work, [memberId, partnerId]);
+}
+
+/** `action` is the state machine's move, keepTime, arrive, hold, noShow or cancel. */
+export async function actAsStaff(outer, staff, id, action) {
+  await changeIntroduction(outer, id, async (ctx, before) => {
+    const named = action.memberIds ?? [action.memberId].filter(Boolean);
+    if (!named.every((memberId) => sideOf(before, memberId)))
+      throw invalid({ [action.memberIds ? 'memberIds' : 'memberId']: 'invalid' });
+    if (action.place) await refuseUnfitPlace(ctx, { ...before, ...action.place });
+    const after = await apply(ctx, before, { ...action, staffId: staff.id });
+    if (after !== before)
+      await auditBoth(ctx, staff, 'changeIntroduction', after, { change: action.type });
+    return after;
+  });
+  return describe(outer, id);
+}
+
+async function findSlots(ctx, memberIds, { centreId, minutes, date }, moving) {
+  const now = ctx.clock.now();
+  const from = taiwanInstant(date ?? taiwanDate(now));
+  const until = later(from, (date ? 1 : OFFER_DAYS) * DAY);
+  const requests = await liveRequestsOf(ctx, memberIds);
+  const search = {
+    minutes,
+    centre: await findCentre(ctx, centreId),
+    booked: await bookedMeetings(ctx, { centreId, memberIds, from, until, exceptId: moving?.id }),
+    people: memberIds.map((id) => ({
+      id,
+      availability: requests.find(({ userId }) => userId === id)?.availability ?? [],
+    })),
+  };
+  const slots = date ? freeSlotsOn(search, date, now) : offerSlots(search, now, moving?.at);
+  const items = slots.map((slot) => ({ ...slot, endsAt: endOf({ at: slot.at, minutes }) }));
+  return { centreId, minutes, items };
+}
+
+export async function slotsForProposal(ctx, requestId, { partnerId, ...query }) {
+  const { userId, centreId } = await requireLiveRequest(ctx, requestId);
+  return findSlots(ctx, [userId, partnerId], { centreId, ...query });
+}
+
+export async function slotsForMove(ctx, id, query) {
+  const meeting = found(await findIntroduction(ctx, id));
+  const { memberId, partnerId, centreId, minutes } = meeting;
+  return findSlots(ctx, [memberId, partnerId], { centreId, minutes, ...query }, meeting);
+}
