@@ -174,3 +174,21 @@ export function advance(introduction, action, now) {
     return refuse('staleVersion');
   return ACTIONS[action.type](introduction, action, now);
 }
+
+function historyKind(before, after, { type, answer, cause }) {
+  if (type === 'move' && after.version === before.version) return 'edit';
+  if (type === 'checkPlace') return after.displacedAt ? 'displaced' : 'keepTime';
+  return answer ?? cause ?? type;
+}
+
+/** The line that an action adds to the history, with the version, time and place that it left. */
+export function historyEntry(before, after, action, now) {
+  const { id: introductionId, version, centreId, room, at: meetingAt } = after;
+  return {
+    ...{ introductionId, version, centreId, room, meetingAt },
+    kind: historyKind(before, after, action),
+    actorId: action.staffId ?? action.by ?? null,
+    reason: action.reason ?? '',
+    at: now,
+  };
+}

@@ -100,6 +100,7 @@ test('request, another time, moved, accepted, held, mutual yes; each told once',
   assert.equal((await hao.ok.post(`${pair.url}/feedback`, YES)).step, 'mutual');
   const { following, followsMe } = await findRelation(world.ctx, mei.id, hao.id);
   assert.deepEqual([following, followsMe], [true, true]);
+  assert.equal((await mei.ok.get('/conversations')).items[0].member.id, hao.id);
   assert.deepEqual(
     await inbox(hao),
     ['Proposed', 'Moved', 'Confirmed', 'FeedbackDue', 'Mutual'].map(

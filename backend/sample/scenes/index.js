@@ -1,1 +1,3 @@
-export default [];
+import introductions from './introductions.js';
+
+export default [introductions];

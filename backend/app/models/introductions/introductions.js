@@ -135,11 +135,13 @@ const withEnds = (introduction) => ({
   roomFreeAt: roomFreeAfter(introduction),
 });
 
-export async function insertIntroduction({ db }, introduction) {
-  const { sides: both, ...row } = withEnds(introduction);
-  const schedule = { introductionId: row.id, state: row.state, at: row.at, endsAt: row.endsAt };
-  await db.insert(introductions).values(row);
-  await db.insert(sides).values(both.map((side) => ({ ...side, ...schedule })));
+export async function insertIntroductions({ db }, list) {
+  const rows = list.map(withEnds);
+  const sideRows = rows.flatMap(({ id, state, at, endsAt, sides: both }) =>
+    both.map((side) => ({ ...side, introductionId: id, state, at, endsAt })),
+  );
+  await db.insert(introductions).values(rows);
+  await db.insert(sides).values(sideRows);
 }
 
 export async function updateIntroduction({ db }, introduction) {
@@ -153,10 +155,7 @@ export async function updateIntroduction({ db }, introduction) {
   }
 }
 
-export function insertEvent({ db, clock }, { id, version, centreId, room, at }, event) {
-  const left = { introductionId: id, version, centreId, room, meetingAt: at };
-  return db.insert(events).values({ ...left, ...event, at: clock.now() });
-}
+export const insertEvents = ({ db }, rows) => db.insert(events).values(rows);
 
 export const historyOf = ({ db }, introductionId) =>
   db

@@ -1,12 +1,12 @@
 // Runs an action through the state machine, stores the result and tells whom it concerns.
 import { isDeepStrictEqual } from 'node:util';
 import { isLive } from '#rules/introduction.js';
-import { advance, bothWantMore } from '#rules/introductionMachine.js';
+import { advance, bothWantMore, historyEntry } from '#rules/introductionMachine.js';
 import { newsForMatchmaker, newsForMember, seenBy } from '#rules/introductionView.js';
 import { found } from '../../errors.js';
 import {
   findIntroduction,
-  insertEvent,
+  insertEvents,
   liveOfRequest,
   lockDiary,
   overdueProposals,
@@ -16,6 +16,7 @@ import { findRequest, updateRequest } from '../../models/introductions/requests.
 import { findVisibleMembers } from '../../models/members.js';
 import { lockPair } from '../../models/sql.js';
 import { publishChange } from '../../realtime/publish.js';
+import { openConversation } from '../chat/conversations.js';
 import { notifyEach } from '../notifications.js';
 import { makeFriends } from '../relations.js';
 import { inTransaction } from '../transaction.js';
@@ -58,20 +59,12 @@ async function syncRequest(ctx, requestId) {
     await updateRequest(ctx, requestId, { state: wanted, waitingSince: ctx.clock.now() });
 }
 
-function eventKind(before, after, { type, answer, cause }) {
-  if (type === 'move' && after.version === before.version) return 'edit';
-  if (type === 'checkPlace') return after.displacedAt ? 'displaced' : 'keepTime';
-  if (type === 'arrive') return null;
-  return answer ?? cause ?? type;
-}
-
 /** What follows any stored change. `before` is null for a proposal. */
 export async function recordChange(ctx, before, after, action) {
-  const kind = eventKind(before, after, action);
-  const actorId = action.staffId ?? action.by;
-  if (kind) await insertEvent(ctx, after, { kind, actorId, reason: action.reason ?? '' });
+  const event = historyEntry(before, after, action, ctx.clock.now());
+  if (action.type !== 'arrive') await insertEvents(ctx, [event]);
   if (!before || isLive(before) !== isLive(after)) await syncRequest(ctx, after.requestId);
-  await tell(ctx, before, after, actorId);
+  await tell(ctx, before, after, event.actorId);
 }
 
 /** The caller holds the diary's lock. */
@@ -113,6 +106,7 @@ async function reveal(ctx, introduction) {
   const stillSeen = await findVisibleMembers(ctx, memberId, [memberId, partnerId]);
   if (stillSeen.length < 2) return introduction;
   await makeFriends(ctx, memberId, partnerId);
+  await openConversation(ctx, memberId, partnerId);
   return apply(ctx, introduction, { type: 'reveal' });
 }
 

@@ -8,6 +8,7 @@ import {
   findIntroductions,
   pageIntroductionIds,
 } from '../../models/introductions/introductions.js';
+import { recentEvidence } from '../chat/reports.js';
 import { visibleMembersById } from '../members.js';
 import { fileReport } from '../reports.js';
 import { calendarUrl } from './calendar.js';
@@ -66,7 +67,8 @@ export function giveFeedback(outer, userId, id, feedback) {
     if (after !== before && feedback.safetyConcern) {
       const { userId: targetId, nickname } = otherSideOf(after, userId);
       const report = { source: 'meeting', reason: 'safety', details: feedback.comments, nickname };
-      await fileReport(ctx, { ...report, reporterId: userId, targetId });
+      const messages = await recentEvidence(ctx, userId, targetId);
+      await fileReport(ctx, { ...report, reporterId: userId, targetId, messages });
     }
     return after;
   });

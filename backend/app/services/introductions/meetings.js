@@ -17,7 +17,7 @@ import {
   bookedMeetings,
   findIntroduction,
   historyOf,
-  insertIntroduction,
+  insertIntroductions,
   liveBetween,
 } from '../../models/introductions/introductions.js';
 import { deleteCandidate, liveRequestsOf } from '../../models/introductions/requests.js';
@@ -82,7 +82,7 @@ export async function proposeIntroduction(outer, staff, proposal) {
       ...side,
       nickname: clients.get(side.userId).nickname,
     }));
-    await namingClashes(ctx, made, (inner) => insertIntroduction(inner, { ...made, sides }));
+    await namingClashes(ctx, made, (inner) => insertIntroductions(inner, [{ ...made, sides }]));
     if (!request.ownerId) await assign(ctx, staff, request, staff.id);
     await deleteCandidate(ctx, { requestId, memberId: partnerId });
     const action = { type: 'propose', staffId: staff.id };
