@@ -67,7 +67,7 @@ export default defineConfig([
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
-      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_$' }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
       // The resolver cannot follow packages' export maps; Node and Metro fail loudly on those.

@@ -67,7 +67,7 @@ export async function mountRoutes(app, ctx, routes) {
   const limitRequests = requestLimiter(app, ctx);
 
   const admit = (access) => async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers({ 'cache-control': 'no-store', 'x-server-time': ctx.clock.now().toISOString() });
     if (access === 'anyone') return;
     request.user = await authenticate(ctx, request.headers.authorization?.replace(/^Bearer /i, ''));
     await limitRequests(request);

@@ -1,0 +1,46 @@
+import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashScreen from './src/components/layout/crashScreen';
+import DialogHost from './src/components/layout/dialogHost';
+import Splash from './src/components/layout/splash';
+import Root from './src/navigation/root';
+import { session } from './src/services/backend';
+import { reportCrash } from './src/services/crashReports';
+import { restoreLanguage } from './src/services/language';
+import { colors, monoFont } from './src/theme';
+
+export default function App() {
+  useFonts({ [monoFont]: IBMPlexMono_500Medium });
+  const [isRestored, setRestored] = useState(false);
+
+  useEffect(() => {
+    Promise.all([session.restore(), restoreLanguage()])
+      .catch(reportCrash)
+      .finally(() => setRestored(true));
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style="dark" />
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => reportCrash(error)}>
+            {isRestored ? <Root /> : <Splash />}
+            <DialogHost />
+          </ErrorBoundary>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1, backgroundColor: colors.tint },
+});

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space } from '../../theme';
+import { useIsWide } from '../layout/hooks/useIsWide';
+import InboxButton from '../layout/inboxButton';
+import Logo from '../layout/logo';
+import Row from '../layout/row';
+import Text from '../layout/text';
+import ConsoleMenu from './consoleMenu';
+
+/** The sidebar around the console's stack, when there is room for one. */
+export default function ConsoleFrame({ state, navigation, children }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={styles.frame}>
+      {useIsWide() && (
+        <View role="navigation" style={[styles.sidebar, { paddingTop: top }]}>
+          <Row style={styles.brand}>
+            <Logo size={28} />
+            <Text bold style={styles.fill}>
+              {t('console.title')}
+            </Text>
+            <InboxButton />
+          </Row>
+          <ConsoleMenu
+            current={state.routes[state.index].name}
+            onOpen={(name) => navigation.reset({ routes: [{ name }] })}
+          />
+        </View>
+      )}
+      <View style={styles.fill}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  sidebar: {
+    width: 220,
+    backgroundColor: colors.card,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  brand: {
+    minHeight: 56,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../theme';
+import IconButton from './iconButton';
+import Pages from './pages';
+
+/** Swipes through an array of keyed pages. `style` gives its size; the arrows serve a mouse or a screen reader. */
+export default function Carousel({ style, children }) {
+  const { t } = useTranslation();
+  const pages = useRef(null);
+  const [index, setIndex] = useState(0);
+  return (
+    <View style={[styles.frame, style]}>
+      <Pages ref={pages} onPage={setIndex}>
+        {children}
+      </Pages>
+      {index > 0 && (
+        <IconButton
+          icon="chevron-back-circle"
+          size={30}
+          color="scrim"
+          label={t('common.previous')}
+          style={[styles.arrow, styles.left]}
+          onPress={() => pages.current.show(index - 1)}
+        />
+      )}
+      {index < children.length - 1 && (
+        <IconButton
+          icon="chevron-forward-circle"
+          size={30}
+          color="scrim"
+          label={t('common.next')}
+          style={[styles.arrow, styles.right]}
+          onPress={() => pages.current.show(index + 1)}
+        />
+      )}
+      {children.length > 1 && (
+        <View style={styles.marks}>
+          {children.map((page, position) => (
+            <View key={page.key} style={[styles.mark, position === index && styles.current]} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  arrow: { position: 'absolute', top: '50%', marginTop: -22 },
+  left: { left: 0 },
+  right: { right: 0 },
+  marks: {
+    position: 'absolute',
+    top: space.md,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: space.xs,
+    padding: space.xs,
+    borderRadius: 7,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+  mark: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.card, opacity: 0.55 },
+  current: { width: 16, opacity: 1 },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, space } from '../../theme';
+import Row from './row';
+import Stack from './stack';
+import Text from './text';
+
+/** A label above any control, and its hint or error below. */
+export default function Field({ label, hint, error, corner, grow, children }) {
+  return (
+    <Stack grow={grow} style={styles.field}>
+      {Boolean(label) && (
+        <Row spread>
+          <Text variant="small" color="body" bold>
+            {label}
+          </Text>
+          {corner}
+        </Row>
+      )}
+      {children}
+      {Boolean(error) && (
+        <Text variant="small" color="danger" role="alert">
+          {error}
+        </Text>
+      )}
+      {Boolean(hint && !error) && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export const inputBox = (error) => [styles.box, Boolean(error) && styles.wrong];
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    minHeight: 50,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.control,
+    backgroundColor: colors.page,
+  },
+  wrong: { borderColor: colors.danger },
+});

@@ -1,0 +1,3 @@
+import { useSyncExternalStore } from 'react';
+
+export const useSignal = (signal) => useSyncExternalStore(signal.subscribe, signal.get);

@@ -1,0 +1,43 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme';
+import EmptyState from './emptyState';
+import { useIsWide } from './hooks/useIsWide';
+
+/**
+ * A list beside its detail when wide, and one then the other on a phone. The selection is the
+ * route's `id`. `list({ selectedId, select })` and `detail(id)` give the two sides.
+ */
+export default function ListDetail({ list, detail, listWidth = 360 }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name, params } = useRoute();
+  const selectedId = params?.id;
+
+  if (!useIsWide()) {
+    return selectedId
+      ? detail(selectedId)
+      : list({ select: (id) => navigation.push(name, { ...params, id }) });
+  }
+  return (
+    <View style={styles.split}>
+      <View style={[styles.list, { width: listWidth }]}>
+        {list({ selectedId, select: (id) => navigation.setParams({ id }) })}
+      </View>
+      <View key={selectedId} style={styles.detail}>
+        {selectedId ? (
+          detail(selectedId)
+        ) : (
+          <EmptyState icon="albums-outline" text={t('common.chooseFromList')} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row' },
+  list: { backgroundColor: colors.card, borderRightWidth: 1, borderRightColor: colors.border },
+  detail: { flex: 1 },
+});

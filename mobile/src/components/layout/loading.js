@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, space } from '../../theme';
+
+export default function Loading() {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.primary}
+      style={styles.spinner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, padding: space.xl },
+});

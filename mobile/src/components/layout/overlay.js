@@ -1,0 +1,56 @@
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, phoneWidth, radii, space } from '../../theme';
+import { useIsWide } from './hooks/useIsWide';
+
+/** A panel over the dimmed screen: at the foot on a phone, in the middle when `centered` or wide. */
+export default function Overlay({ label, centered, onClose, above, children }) {
+  const insets = useSafeAreaInsets();
+  const isFloating = useIsWide() || centered;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          style={[
+            styles.fill,
+            styles.stage,
+            isFloating && styles.floatingStage,
+            { paddingTop: insets.top + space.xl },
+          ]}
+        >
+          <View
+            style={[styles.panel, isFloating ? styles.floating : { paddingBottom: insets.bottom }]}
+          >
+            {children}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  fill: { flex: 1, pointerEvents: 'box-none' },
+  stage: { alignItems: 'center', justifyContent: 'flex-end' },
+  floatingStage: { justifyContent: 'center', padding: space.xl },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: phoneWidth,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.dialog,
+    borderTopRightRadius: radii.dialog,
+  },
+  floating: { borderRadius: radii.dialog },
+});

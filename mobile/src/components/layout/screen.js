@@ -1,0 +1,112 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space } from '../../theme';
+import IconButton from './iconButton';
+import OfflineBanner from './offlineBanner';
+import Row from './row';
+import Stack from './stack';
+import Text from './text';
+
+/**
+ * Every screen's frame. `title` is text or an element, and `actions` sit to its right. With `scroll`
+ * the children are padded, spaced and kept above the keyboard; `pinned` and `footer` do not scroll.
+ */
+export default function Screen({
+  title,
+  actions,
+  onBack,
+  pinned,
+  footer,
+  scroll,
+  ground = 'page',
+  children,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = isTab ? 0 : insets.bottom;
+  const isFirst = isTab || navigation.getState().routes[0].key === route.key;
+  const goBack = onBack ?? (isFirst ? null : () => navigation.goBack());
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors[ground] }]}>
+      <View style={[styles.top, { paddingTop: insets.top }]}>
+        {Boolean(title || goBack || actions) && (
+          <Row
+            gap="xs"
+            style={[styles.header, !goBack && styles.indented, !pinned && styles.ruled]}
+          >
+            {goBack && (
+              <IconButton
+                icon="chevron-back"
+                label={t('common.back')}
+                color="primary"
+                onPress={goBack}
+              />
+            )}
+            <View style={styles.fill}>
+              {typeof title === 'string' ? (
+                <Text variant={goBack ? 'subheading' : 'heading'} numberOfLines={2}>
+                  {title}
+                </Text>
+              ) : (
+                title
+              )}
+            </View>
+            {actions}
+          </Row>
+        )}
+      </View>
+      {pinned}
+      <OfflineBanner />
+      <View style={[styles.fill, !footer && { paddingBottom: bottom }]}>
+        {scroll ? (
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + space.xl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {Boolean(footer) && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <Stack
+            gap="sm"
+            style={[styles.footer, { paddingBottom: bottom + space.md }]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </Stack>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  top: { backgroundColor: colors.card },
+  header: { minHeight: 56, paddingHorizontal: space.xs },
+  indented: { paddingLeft: space.lg },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

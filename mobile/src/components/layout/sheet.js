@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../theme';
+import DialogHost from './dialogHost';
+import IconButton from './iconButton';
+import Overlay from './overlay';
+import Row from './row';
+import Stack from './stack';
+import Text from './text';
+
+/** Open for as long as it is rendered. */
+export default function Sheet({ title, onClose, footer, children }) {
+  const { t } = useTranslation();
+  return (
+    <Overlay label={title} onClose={onClose} above={<DialogHost />}>
+      <Row spread style={styles.header}>
+        <Text variant="subheading">{title}</Text>
+        <IconButton icon="close" label={t('common.close')} color="muted" onPress={onClose} />
+      </Row>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer && (
+        <Stack gap="sm" style={styles.footer}>
+          {footer}
+        </Stack>
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: space.xl, paddingRight: space.md, paddingTop: space.md },
+  content: { gap: space.lg, padding: space.xl, paddingTop: space.sm },
+  footer: { paddingHorizontal: space.xl, paddingBottom: space.lg },
+});

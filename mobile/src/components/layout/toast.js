@@ -1,0 +1,72 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SECOND } from '#rules/time.js';
+import { shownToast } from '../../services/dialogs';
+import { colors, phoneWidth, radii, space, touchSize } from '../../theme';
+import Row from './row';
+import Text from './text';
+import Touchable from './touchable';
+
+// Clear of the header, so that Back stays in reach.
+const BELOW_HEADER = 60;
+
+export default function Toast({ toast }) {
+  const { text, actionLabel, onPress } = toast;
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(() => shownToast.set(null), (toast.onPress ? 6 : 3.5) * SECOND);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function press() {
+    shownToast.set(null);
+    onPress();
+  }
+
+  const Body = onPress ? Touchable : Row;
+  return (
+    <Animated.View
+      entering={FadeIn}
+      role="status"
+      style={[styles.stage, { top: insets.top + BELOW_HEADER }]}
+    >
+      <Body style={[styles.toast, !onPress && styles.passive]} {...(onPress && { onPress: press })}>
+        <Text variant="small" color="inverse">
+          {text}
+        </Text>
+        {Boolean(actionLabel) && (
+          <Text variant="small" color="tint" bold style={styles.action}>
+            {actionLabel}
+          </Text>
+        )}
+      </Body>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    maxWidth: phoneWidth - 2 * space.lg,
+    minHeight: touchSize,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.strong,
+  },
+  passive: { pointerEvents: 'none' },
+  action: { flexShrink: 0, textDecorationLine: 'underline' },
+});

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Carousel from '../layout/carousel';
+import Photo from '../layout/photo';
+
+export default function PhotoCarousel({ member, style }) {
+  const { t } = useTranslation();
+  return (
+    <Carousel key={member.id} style={[styles.frame, style]}>
+      {member.photos.map((url, index) => (
+        <Photo
+          key={url.split('?')[0]}
+          url={url}
+          size="full"
+          label={t('people.photo', { nickname: member.nickname, number: index + 1 })}
+          style={styles.photo}
+        />
+      ))}
+    </Carousel>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', aspectRatio: 1 },
+  photo: { width: '100%', height: '100%' },
+});

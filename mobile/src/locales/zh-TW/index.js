@@ -1,0 +1,7 @@
+import auth from './auth.json';
+import common from './common.json';
+import inbox from './inbox.json';
+import people from './people.json';
+import vocabulary from './vocabulary.json';
+
+export default [auth, common, inbox, people, vocabulary];

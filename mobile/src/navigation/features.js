@@ -1,0 +1,9 @@
+import auth from '../components/auth/feature';
+import chats from '../components/chats/feature';
+import discover from '../components/discover/feature';
+import events from '../components/events/feature';
+import home from '../components/home/feature';
+import inbox from '../components/inbox/feature';
+import me from '../components/me/feature';
+
+export default [auth, chats, discover, events, home, inbox, me];

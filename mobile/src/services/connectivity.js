@@ -1,0 +1,36 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+import { session, socket } from './backend';
+import { createSignal } from './signal';
+
+// Its probe would call a third party's server every minute.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const offline = createSignal(false);
+
+/** Keeps the socket up and `offline` true to life, until the returned function is called. */
+export function stayConnected() {
+  let hasNetwork = true;
+  // NetInfo can be wrong after a resume, so a live socket overrules it.
+  const update = () => offline.set(!socket.live.get() && !(hasNetwork && session.reachable.get()));
+
+  const appState = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && socket.wake(),
+  );
+  const stops = [
+    socket.live.subscribe(update),
+    session.reachable.subscribe(update),
+    NetInfo.addEventListener(({ isConnected }) => {
+      if (hasNetwork === (isConnected !== false)) return;
+      hasNetwork = !hasNetwork;
+      socket.reconnect();
+      update();
+    }),
+    () => appState.remove(),
+    socket.stop,
+    () => offline.set(false),
+  ];
+  socket.start();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,1 @@
+export const reportCrash = (error) => console.error(error);

@@ -1,0 +1,1 @@
+export const asFormFile = async ({ uri }) => (await fetch(uri)).blob();

@@ -1,0 +1,43 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { setItemAsync } from 'expo-secure-store';
+import { Linking } from 'react-native';
+import { standInForTests } from './standIn';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** The whole app against a stand-in server: `openApp(account, path)` starts it as a deep link would. */
+export function appForTests() {
+  const standIn = standInForTests();
+  let errors;
+
+  beforeEach(() => {
+    errors = [];
+    // A real server answers whenever it likes, which React's act() warning cannot allow for.
+    jest
+      .spyOn(console, 'error')
+      .mockImplementation((...words) => /\bact\(/.test(words[0]) || errors.push(words));
+  });
+
+  afterEach(async () => {
+    await act(() => require('../../src/services/backend').session.leave());
+    await AsyncStorage.clear();
+    expect(errors).toEqual([]);
+  });
+
+  async function openApp(account, path) {
+    process.env.EXPO_PUBLIC_API_URL = standIn.address;
+    if (account)
+      await setItemAsync('session.v1', JSON.stringify(await standIn.newSession(account)));
+    Linking.getInitialURL.mockResolvedValue(path ? `verifiedsingles://app/${path}` : null);
+    const App = require('../../App').default;
+    return render(<App />);
+  }
+
+  return { standIn, openApp };
+}
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
