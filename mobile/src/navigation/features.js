@@ -4,6 +4,7 @@ import discover from '../components/discover/feature';
 import events from '../components/events/feature';
 import home from '../components/home/feature';
 import inbox from '../components/inbox/feature';
+import introductions from '../components/introductions/feature';
 import me from '../components/me/feature';
 
-export default [auth, chats, discover, events, home, inbox, me];
+export default [auth, chats, discover, events, home, inbox, introductions, me];

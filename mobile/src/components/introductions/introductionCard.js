@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatDayTime } from '../../services/format';
+import { useMe } from '../../store/me';
+import { colors } from '../../theme';
+import Card from '../layout/card';
+import Icon from '../layout/icon';
+import Row from '../layout/row';
+import Stack from '../layout/stack';
+import Text from '../layout/text';
+import MemberName from '../people/memberName';
+import PortraitPair from '../people/portraitPair';
+import StepTag from './stepTag';
+
+export default function IntroductionCard({ introduction }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { profile } = useMe();
+  const { id, step, partner, at, centreId, respondBy } = introduction;
+  return (
+    <Card
+      style={['answer', 'feedback'].includes(step) && styles.due}
+      onPress={() => navigation.navigate('Introduction', { id })}
+    >
+      <Row gap="md">
+        <PortraitPair members={[profile, partner]} size={52} />
+        <Stack gap="xs" align="flex-start" grow>
+          <StepTag step={step} />
+          {partner && <MemberName member={partner} />}
+          <Text variant="small" color="body">
+            {formatDayTime(at)} · {t(`centre.${centreId}`)}
+          </Text>
+          {step === 'answer' && (
+            <Text variant="caption" color="waiting" bold>
+              {t('introductions.answerBy', { when: formatDayTime(respondBy) })}
+            </Text>
+          )}
+        </Stack>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  due: { borderWidth: 1.5, borderColor: colors.primary },
+});

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import {
+  useCurrentIntroductionsQuery,
+  useMatchRequestQuery,
+  usePastIntroductionsInfiniteQuery,
+} from '../../store/introductions';
+import { itemsOf } from '../../store/api';
+import Button from '../layout/button';
+import QueryView from '../layout/queryView';
+import Screen from '../layout/screen';
+import Text from '../layout/text';
+import HowItWorks from './howItWorks';
+import IntroductionCard from './introductionCard';
+import RequestCard from './requestCard';
+
+const cardOf = (introduction) => (
+  <IntroductionCard key={introduction.id} introduction={introduction} />
+);
+const isDue = ({ step }) => Number(step === 'answer' || step === 'feedback');
+
+function Past() {
+  const { t } = useTranslation();
+  const query = usePastIntroductionsInfiniteQuery();
+  const past = itemsOf(query);
+  return (
+    <QueryView query={query}>
+      {() => (
+        <>
+          {past.length > 0 && <Text variant="subheading">{t('introductions.past')}</Text>}
+          {past.map(cardOf)}
+          {query.hasNextPage && (
+            <Button
+              variant="quiet"
+              title={t('introductions.earlier')}
+              loading={query.isFetchingNextPage}
+              onPress={() => query.fetchNextPage()}
+            />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+export default function IntroductionsScreen() {
+  const { t } = useTranslation();
+  const current = useCurrentIntroductionsQuery();
+  const request = useMatchRequestQuery();
+  return (
+    <Screen scroll title={t('introductions.title')}>
+      <QueryView query={current}>
+        {(introductions) => (
+          <>
+            {[...introductions].sort((one, other) => isDue(other) - isDue(one)).map(cardOf)}
+            <QueryView query={request}>
+              {(latest) =>
+                latest && latest.state !== 'closed' ? (
+                  <RequestCard request={latest} />
+                ) : (
+                  <HowItWorks closed={latest} />
+                )
+              }
+            </QueryView>
+            <Past />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

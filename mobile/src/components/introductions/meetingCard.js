@@ -1,0 +1,52 @@
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { endOf } from '#rules/introductionSlots.js';
+import { serverAddress } from '../../env';
+import { toast } from '../../services/dialogs';
+import { formatDay, formatTime } from '../../services/format';
+import Button from '../layout/button';
+import Card from '../layout/card';
+import ListRow from '../layout/listRow';
+
+export default function MeetingCard({ introduction }) {
+  const { t, i18n } = useTranslation();
+  const { at, minutes, centreId, room, centre, state, calendarUrl } = introduction;
+  const open = (url) => openURL(url).catch(() => toast(t('introductions.meeting.cannotOpen')));
+  return (
+    <Card>
+      <View>
+        <ListRow
+          flush
+          icon="calendar-outline"
+          title={`${formatDay(at)} ${formatTime(at)}–${formatTime(endOf(introduction))}`}
+          subtitle={t('introductions.meeting.length', { minutes })}
+        />
+        <ListRow
+          flush
+          icon="location-outline"
+          title={t('introductions.meeting.place', { centre: t(`centre.${centreId}`), room })}
+          subtitle={centre.address}
+        />
+        {state === 'accepted' && Boolean(centre.phone) && (
+          <ListRow
+            flush
+            chevron
+            icon="call-outline"
+            title={centre.phone}
+            subtitle={t('introductions.meeting.call')}
+            onPress={() => open(`tel:${centre.phone.replace(/[^\d+,]/g, '')}`)}
+          />
+        )}
+      </View>
+      {Boolean(calendarUrl) && (
+        <Button
+          variant="secondary"
+          icon="calendar"
+          title={t('introductions.meeting.addToCalendar')}
+          onPress={() => open(`${serverAddress}${calendarUrl}&language=${i18n.language}`)}
+        />
+      )}
+    </Card>
+  );
+}

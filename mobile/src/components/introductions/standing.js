@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../store/me';
+import Stack from '../layout/stack';
+import Text from '../layout/text';
+import PortraitPair from '../people/portraitPair';
+import StepTag from './stepTag';
+
+/** The two of them, where things stand, and what happens next. */
+export default function Standing({ introduction }) {
+  const { t } = useTranslation();
+  const { profile } = useMe();
+  const { step, partner, matchmakerName, version, endedByMe } = introduction;
+  const words = {
+    name: matchmakerName,
+    nickname: partner?.nickname ?? t('introductions.someone'),
+    context: (endedByMe && 'byMe') || (step === 'answer' && version > 1 && 'moved') || undefined,
+  };
+  return (
+    <Stack gap="sm" align="center" aria-live="polite">
+      <PortraitPair members={[profile, partner]} size={104} />
+      <StepTag step={step} />
+      <Text variant="heading" center>
+        {t(`introductions.step.${step}.title`, words)}
+      </Text>
+      <Text variant="small" color="body" center>
+        {t(`introductions.step.${step}.text`, words)}
+      </Text>
+    </Stack>
+  );
+}
