@@ -42,8 +42,8 @@ function trackMoveWish(introduction, now) {
 
 export const isOverdue = ({ state, lapsesAt }, now) => state === 'proposed' && now >= lapsesAt;
 
-export const hasMet = ({ state, at }, now) =>
-  state === 'held' || (state === 'accepted' && now >= at);
+export const hasMet = ({ state, at, displacedAt }, now) =>
+  state === 'held' || (state === 'accepted' && !displacedAt && now >= at);
 
 export const bothWantMore = ({ state, sides }) =>
   state === 'held' && sides.every(({ feedback }) => feedback?.tookPlace && feedback.meetAgain);

@@ -1,4 +1,5 @@
 // Alert.alert does nothing on the web, so these are drawn by our own DialogHost everywhere.
+import { i18n } from './language';
 import { createSignal } from './signal';
 import { describeFailure } from './wording';
 
@@ -7,6 +8,14 @@ export const shownToast = createSignal(null);
 
 /** Resolves to whether they agreed. Takes { title, body?, confirmLabel, cancelLabel?, danger? }. */
 export const confirm = (question) => new Promise((answer) => shownDialog.set({ question, answer }));
+
+export const confirmDiscard = () =>
+  confirm({
+    title: i18n.t('common.discardTitle'),
+    confirmLabel: i18n.t('common.discard'),
+    cancelLabel: i18n.t('common.keepEditing'),
+    danger: true,
+  });
 
 /** Takes { title?, actions: [{ label, icon?, danger?, onPress }] }; false entries are left out. */
 export const showMenu = (menu) => shownDialog.set({ menu });

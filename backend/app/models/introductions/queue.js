@@ -9,8 +9,8 @@ const rank = (task) => sql.raw(String(QUEUE_TASKS.indexOf(task)));
 
 function introductionTasks(now, filter) {
   const cases = [
-    ['outcomeDue', sql`meeting.state = 'accepted' and meeting.at <= ${now}`, sql`meeting.at`],
     ['displaced', sql`displaced_at is not null`, sql`displaced_at`],
+    ['outcomeDue', sql`meeting.state = 'accepted' and meeting.at <= ${now}`, sql`meeting.at`],
     ['anotherTime', sql`move_asked_at is not null`, sql`move_asked_at`],
     ['booked', sql`meeting.state = 'accepted'`, sql`accepted_at`],
     ['aboutToLapse', sql`lapses_at <= ${later(now, LAPSE_WARNING)}`, sql`meeting.created_at`],

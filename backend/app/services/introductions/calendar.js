@@ -16,7 +16,7 @@ const CITY_NAMES = {
 const WORDS = {
   'zh-TW': {
     title: '排約見面',
-    place: (id, room) => `${CITY_NAMES[id]}服務中心 包廂 ${room}`,
+    place: (id, room) => `${CITY_NAMES[id]}中心 包廂 ${room}`,
     advice: '請提早 10 分鐘到櫃檯報到。',
   },
   en: {

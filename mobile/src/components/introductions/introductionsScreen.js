@@ -18,9 +18,8 @@ const cardOf = (introduction) => (
 );
 const isDue = ({ step }) => Number(step === 'answer' || step === 'feedback');
 
-function Past() {
+function Past({ query }) {
   const { t } = useTranslation();
-  const query = usePastIntroductionsInfiniteQuery();
   const past = itemsOf(query);
   return (
     <QueryView query={query}>
@@ -46,6 +45,7 @@ export default function IntroductionsScreen() {
   const { t } = useTranslation();
   const current = useCurrentIntroductionsQuery();
   const request = useMatchRequestQuery();
+  const past = usePastIntroductionsInfiniteQuery();
   return (
     <Screen scroll title={t('introductions.title')}>
       <QueryView query={current}>
@@ -61,7 +61,7 @@ export default function IntroductionsScreen() {
                 )
               }
             </QueryView>
-            <Past />
+            <Past query={past} />
           </>
         )}
       </QueryView>

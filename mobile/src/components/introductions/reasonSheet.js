@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { REASON_LENGTH, reasonSchema } from '#rules/introduction.js';
-import { confirm } from '../../services/dialogs';
+import { confirmDiscard } from '../../services/dialogs';
 import { useActOnIntroductionMutation } from '../../store/introductions';
 import FormInput from '../layout/formInput';
 import { useSchemaForm } from '../layout/hooks/useSchemaForm';
@@ -29,13 +29,7 @@ export default function ReasonSheet({ id, version, purpose, onClose }) {
   }
 
   async function close() {
-    const question = {
-      title: t('common.discardTitle'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      danger: true,
-    };
-    if (!form.getValues('reason').trim() || (await confirm(question))) onClose();
+    if (!form.getValues('reason').trim() || (await confirmDiscard())) onClose();
   }
 
   return (

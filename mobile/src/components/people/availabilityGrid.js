@@ -80,14 +80,14 @@ export default function AvailabilityGrid({ value, onChange, centre, ...field }) 
         {WEEK_FROM_MONDAY.map((day) => (
           <Row key={day} gap="xs">
             <Text variant="small" color="body" style={styles.day}>
-              {t(`availability.day.${day}`)}
+              {t(`weekday.${day}`)}
             </Text>
             {periods.map((period) => {
               const cell = cellOf(day, period);
               return (
                 <Cell
                   key={cell}
-                  label={`${t(`availability.day.${day}`)} ${t(`period.${period}`)}`}
+                  label={`${t(`weekday.${day}`)} ${t(`period.${period}`)}`}
                   isChosen={value.includes(cell)}
                   isClosed={!open.has(cell)}
                   onPress={onChange && (() => toggle(cell))}
