@@ -16,7 +16,7 @@ const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
 
 // Only answers are stored, the most recent ones, and none from an endpoint in `unstored`.
-const recentAnswers = createTransform(({ queries, provided }) => {
+function recentAnswers({ queries, provided }) {
   const kept = Object.entries(queries)
     .filter(([, query]) => query.data && !unstored.has(query.endpointName))
     .sort(([, a], [, b]) => recency(b) - recency(a))
@@ -35,7 +35,7 @@ const recentAnswers = createTransform(({ queries, provided }) => {
       keys: Object.fromEntries(kept.map(([key]) => [key, provided.keys[key] ?? []])),
     },
   };
-});
+}
 
 /** Each sign-in gets its own store, so that nothing can pass from one account to the next. */
 export function createAccountStore(account) {
@@ -46,7 +46,9 @@ export function createAccountStore(account) {
     key: cacheKey(account?.id),
     keyPrefix: '',
     storage: AsyncStorage,
-    transforms: [recentAnswers],
+    transforms: [createTransform(recentAnswers, null, { whitelist: [api.reducerPath] })],
+    // RTK Query takes what was stored into its own state.
+    stateReconciler: false,
     throttle: 200,
     timeout: 0,
   };
