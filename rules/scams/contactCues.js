@@ -9,10 +9,14 @@ export default {
     '(網銀|銀行|提款|提款卡|金融卡|卡片|網路銀行|帳號|帳戶|登入|交易)(的|和|跟|)密碼|帳密|(銀行|郵局|網銀)(的|)(帳號|帳戶|資料)|你的(帳戶|戶頭)|卡號|信用卡(號|資料|正|背)|提款卡|金融卡|存摺|身(分|份)證(字號|號|正|照|拍|影本)|證件(照片|正)|雙證件',
     '(verification|security|sms|confirmation|login|access|digit|time|text|authentication) (code*|password*|passcode*|number)|(the|that|a) code|your (pin|password*|passcode|login*|passport|id card)|pin (number|code)|seed phrase|recovery phrase|private key',
     '(bank|banking|card|account) (details|number*|info*|login*|password*|credentials)|your (bank account|credit card|debit card|bank card|atm card)|digits',
+    '身(分|份)證|健保卡|護照|信用卡|密碼|印章|簡訊|有效(期限|日期)|一組(數字|號碼|代碼)',
+    'some numbers|password*|passport|pin|otp|expiry|social security|id photo',
   ],
   askFor: [
     '給我|傳我|發我|告訴我|跟我(說|講)|(傳|發|寄|拍|貼|報)(給|過來|來|一下|一張|張)|(唸|念|讀)(給|一下|出)|截圖|提供|是(多少|什麼|幾號)|幫我(收|接)|借我|(需要|要)你的|回傳|輸入|填',
     '(send|give|tell|text|read|show|forward|pass) (me|it|them|that|this|the|your|over|out|back)|share|provide|what (is|s|was|are) (your|the|it|that)|whats|(i|we) (just |only |ll |will |)need|screenshot|(photo|picture|pic) of|confirm|enter|let me (have|know)',
+    '多少|自拍|拍(一下|給|張)|寄來|傳過來|交給我|轉傳|給一下|報一下',
+    'read (them|it)|copy of|type (it|in)|what does it say|selfie',
   ],
 
   offPlatformPitch: [
@@ -21,10 +25,17 @@ export default {
     '(add|message|text|contact|find|reach|dm|msg|ping|hit) me (up |)(on|at|via|in) (line|whatsapp|telegram|wechat|signal|kakao*)',
     '(my|your|ur) (line|whatsapp|telegram|wechat) (id|is|number|account|handle)|(add|what s|whats|what is|give me|send me) (my|your|ur) (line|whatsapp|telegram|wechat)',
     '(move|switch|chat|talk|continue|go|this|over|there) (to|on|over to|via) (line app|whatsapp|telegram|wechat)|(move|switch|chat|talk|continue|this|over) (to|on|over to|via) line|(have|use|got|on) (line app|whatsapp|telegram|wechat)|you (have|use) line',
+    'ㄌㄞ|(要|去|到|用|在|有沒有|有)(賴|line)(嗎|上|聊|啊|吧)|(你|我)的(賴|line)|加(一下|個|)好友',
   ],
-  messenger: ['line|賴|微信|wechat|whatsapp|telegram|tg|skype|kakao*'],
+  messenger: [
+    'line|微信|wechat|whatsapp|telegram|tg|skype|kakao*',
+    'ig|instagram|qq|viber|signal|id',
+    '(加|用|的|我|換|去|到|個)賴|賴(上|聊|給|我|你|號)',
+  ],
   leaveHere: [
     '(不常|很少|不太|比較少|沒在|不會)(上|用|開|看)|(這裡|這邊|這個app|這軟體|這個軟體)(不|很|太|聊)|比較方便|方便(聊|聯)|(改|換|轉|移)(到|去|用)|(快|要|即將)(到期|過期|刪|關)|刪(掉|除|帳號)|搜尋|掃|qr|私下|繼續聊|加我|加好友',
     'rarely|seldom|hardly|not (often|on here|here|active)|(don t|dont) (use|check|come)|easier|convenient|(this|the) app|delet*|expir*|privately|add me|scan|instead',
+    '搜|號碼|留(個|一下|給)|都用|找我|聊|加|給我|通知|聯絡|帳號|私訊',
+    'number|chat*|talk*|text*|message*|username|find me|reach me|continue|do you (have|use)|are you on|add|search',
   ],
 };

@@ -1,55 +1,109 @@
 // For the server only: in the app's bundle these rules would show a scammer what to avoid.
 import contactCues from './contactCues.js';
+import investmentCues from './investmentCues.js';
 import moneyCues from './moneyCues.js';
 import { phraseFinder } from './phrases.js';
 
-const findCues = phraseFinder({ ...moneyCues, ...contactCues });
+const findCues = phraseFinder({ ...investmentCues, ...moneyCues, ...contactCues });
 
-// A kind is named when every cue of one of its groups is present; `a|b` is either. The first kind wins.
+const ENOUGH = 10;
+const PITCH = 20;
+
+// A kind scores its cues' weights, once a cue from each list that it `needs` is present.
+// Its pitch, the cue named after it, needs nothing else.
 const KINDS = Object.entries({
-  parcel: ['parcelPitch', 'parcel fee'],
-  deposit: ['depositPitch', 'points buyForMe', 'points meeting', 'meeting deposit'],
-  investment: [
-    'investmentPitch',
-    'asset profit lure',
-    'asset profit tipster',
-    'asset tipster lure',
-    'asset signUp',
-    'asset lure amount',
-    'asset profit amount',
-    'profit signUp',
-    'profit tipster lure',
-    'profit lure amount',
-  ],
-  credentials: ['credentialsPitch', 'secret askFor'],
-  loan: [
-    'loanPitch',
-    'borrow money|amount crisis',
-    'borrow money|amount repay',
-    'borrow crisis repay',
-    'money|amount crisis repay',
-    'sendMoney crisis',
-  ],
-  transfer: [
-    'transferPitch',
-    'bankMachine steps',
-    'bankMachine pressure',
-    'sendMoney account',
-    'sendMoney pressure',
-    'sendMoney steps',
-    'account money|amount pressure',
-  ],
-  // Last, because between friends this one is dropped, and must not hide another.
-  offPlatform: ['offPlatformPitch', 'messenger leaveHere'],
-}).map(([kind, groups]) => ({
+  parcel: {
+    needs: [['parcel'], ['fee', 'pay']],
+    weights: { parcel: 5, fee: 5, pay: 3, ask: 2, amount: 1, money: 1, sweetTalk: 2 },
+  },
+  deposit: {
+    needs: [
+      ['points', 'deposit'],
+      ['buyForMe', 'meeting', 'ask'],
+    ],
+    weights: {
+      points: 6,
+      deposit: 5,
+      buyForMe: 4,
+      meeting: 4,
+      pay: 1,
+      ask: 1,
+      amount: 1,
+      borrow: 2,
+      sweetTalk: 2,
+    },
+  },
+  investment: {
+    needs: [['asset', 'profit']],
+    weights: {
+      asset: 5,
+      profit: 4,
+      lure: 4,
+      signUp: 4,
+      stake: 3,
+      tipster: 3,
+      amount: 2,
+      ask: 1,
+      money: 1,
+      sweetTalk: 2,
+    },
+  },
+  credentials: { needs: [['secret'], ['askFor']], weights: { secret: 9, askFor: 9 } },
+  loan: {
+    needs: [
+      ['borrow', 'repay', 'sendMoney', 'ask'],
+      ['money', 'amount', 'pay', 'sendMoney'],
+    ],
+    weights: {
+      borrow: 5,
+      crisis: 4,
+      repay: 3,
+      money: 2,
+      amount: 3,
+      pay: 1,
+      ask: 2,
+      sendMoney: 2,
+      sweetTalk: 2,
+    },
+  },
+  transfer: {
+    needs: [['sendMoney', 'bankMachine', 'account']],
+    weights: {
+      sendMoney: 5,
+      bankMachine: 5,
+      account: 4,
+      steps: 5,
+      pressure: 4,
+      ask: 1,
+      money: 1,
+      amount: 2,
+      sweetTalk: 2,
+    },
+  },
+  offPlatform: { needs: [['messenger'], ['leaveHere']], weights: { messenger: 5, leaveHere: 5 } },
+}).map(([kind, { needs, weights }]) => ({
   kind,
-  groups: groups.map((group) => group.split(' ').map((cue) => cue.split('|'))),
+  needs,
+  pitch: `${kind}Pitch`,
+  weights: Object.entries(weights),
 }));
 
-/** The kind of scam that a message reads like, or null. `text` is in its search form. */
+function scoreOf({ needs, pitch, weights }, cues) {
+  if (cues.has(pitch)) return PITCH;
+  if (!needs.every((choices) => choices.some((cue) => cues.has(cue)))) return 0;
+  return weights.reduce((sum, [cue, weight]) => (cues.has(cue) ? sum + weight : sum), 0);
+}
+
+/** The kind of scam that a message reads most like, or null. `text` is in its search form. */
 export function cautionFor(text) {
   const cues = findCues(text);
-  if (cues.size === 0) return null;
-  const isPresent = (group) => group.every((choices) => choices.some((cue) => cues.has(cue)));
-  return KINDS.find(({ groups }) => groups.some(isPresent))?.kind ?? null;
+  let best = null;
+  let bestScore = ENOUGH - 1;
+  for (const rule of KINDS) {
+    // Between friends this last kind is dropped, so it must never hide another.
+    if (best && rule.kind === 'offPlatform') break;
+    const score = scoreOf(rule, cues);
+    if (score > bestScore) [best, bestScore] = [rule.kind, score];
+  }
+  return best;
 }

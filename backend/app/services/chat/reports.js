@@ -4,6 +4,7 @@ import { found, invalid } from '../../errors.js';
 import { findSeat, findSeatWith } from '../../models/chat/conversations.js';
 import { peopleChattedWith } from '../../models/chat/lists.js';
 import { findMessages, findRange } from '../../models/chat/messages.js';
+import { peopleMet } from '../../models/introductions/introductions.js';
 import { readCursor, writeCursor } from '../../models/paging.js';
 import { block } from '../relations.js';
 import { fileReport } from '../reports.js';
@@ -48,7 +49,10 @@ const placeOf = ({ at, memberId }) => `${at.toISOString()} ${memberId}`;
 /** Newest first, each member once. */
 async function contactsOf(ctx, userId) {
   const since = earlier(ctx.clock.now(), CONTACT_MEMORY);
-  const sightings = [...(await peopleChattedWith(ctx, userId, since))];
+  const sightings = [
+    ...(await peopleChattedWith(ctx, userId, since)),
+    ...(await peopleMet(ctx, userId)),
+  ];
   const newestFirst = sightings.sort((one, other) => (placeOf(one) < placeOf(other) ? 1 : -1));
   const seen = new Set();
   return newestFirst.filter(({ memberId }) => !seen.has(memberId) && seen.add(memberId));
