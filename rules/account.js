@@ -30,3 +30,14 @@ export const signUpSchema = z.object({
   password: newPassword,
   acceptTerms: z.literal(true, 'acceptTerms'),
 });
+
+export const passwordCheckSchema = z.object({ password: typedPassword });
+
+export const passwordChangeSchema = z.object({ password: typedPassword, newPassword });
+
+// The server reads the code's digits however they were typed.
+export const passwordResetSchema = z.object({
+  login: typedLogin,
+  code: text({ min: 1, max: 40 }),
+  password: newPassword,
+});

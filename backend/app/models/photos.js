@@ -1,7 +1,16 @@
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { first } from './sql.js';
 import { photos } from './tables/photos.js';
 
 export const insertPhoto = ({ db }, values) => db.insert(photos).values(values);
+
+export const findOwnPhoto = ({ db }, ownerId, id) =>
+  first(
+    db
+      .select()
+      .from(photos)
+      .where(and(eq(photos.id, id), eq(photos.ownerId, ownerId))),
+  );
 
 /** Gives the references of those that the owner has. */
 export function addHolder({ db }, { ownerId, ids, holder }) {

@@ -1,3 +1,4 @@
+import account from './account.js';
 import auth from './auth.js';
 import chatReports from './chatReports.js';
 import conversations from './conversations.js';
@@ -14,6 +15,7 @@ import staffIntroductions from './staffIntroductions.js';
 import staffMatchRequests from './staffMatchRequests.js';
 
 export default [
+  ...account,
   ...auth,
   ...chatReports,
   ...conversations,

@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { typedPassword } from '#rules/account.js';
+import { passwordCheckSchema } from '#rules/account.js';
 import { criteriaSchema } from '#rules/criteria.js';
 import { profileSchema, settingsSchema } from '#rules/profile.js';
 import { deleteAccount } from '../services/deletion.js';
@@ -47,7 +46,7 @@ export default [
     url: '/me',
     access: 'customer',
     summary: 'Delete my account',
-    body: z.object({ password: typedPassword }),
+    body: passwordCheckSchema,
     handle: (ctx, { user, body }) => deleteAccount(ctx, user.id, body.password),
   },
 ];

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { id } from '#rules/fields.js';
-import { PHOTO_SIZES, readPhoto, receivePhoto } from '../services/photos.js';
+import { describeOwnPhoto, PHOTO_SIZES, readPhoto, receivePhoto } from '../services/photos.js';
+
+const upload = z.object({ id: z.string(), url: z.string(), width: z.int(), height: z.int() });
 
 export default [
   {
@@ -8,9 +10,18 @@ export default [
     url: '/photos',
     access: 'account',
     summary: 'Upload a JPEG or PNG as the multipart field `file`',
-    response: z.object({ id: z.string(), url: z.string(), width: z.int(), height: z.int() }),
+    response: upload,
     status: 201,
     handle: (ctx, request) => receivePhoto(ctx, request.user.id, request),
+  },
+  {
+    method: 'GET',
+    url: '/me/photos/:id',
+    access: 'account',
+    summary: 'A fresh address for one of my uploads',
+    params: z.object({ id }),
+    response: upload,
+    handle: (ctx, { user, params }) => describeOwnPhoto(ctx, user.id, params.id),
   },
   {
     method: 'GET',

@@ -3,8 +3,14 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { PHOTO_BYTES, UPLOADS_A_DAY } from '#rules/limits.js';
 import { DAY, later } from '#rules/time.js';
-import { invalid, notFound, tooLarge } from '../errors.js';
-import { addHolder, deleteDuePhotos, insertPhoto, removeHolder } from '../models/photos.js';
+import { found, invalid, notFound, tooLarge } from '../errors.js';
+import {
+  addHolder,
+  deleteDuePhotos,
+  findOwnPhoto,
+  insertPhoto,
+  removeHolder,
+} from '../models/photos.js';
 import { spend } from './allowances.js';
 import { isSigned, photoIdIn, photoUrl } from './photoAddresses.js';
 import { encodePhoto } from './photoEncoding.js';
@@ -46,6 +52,11 @@ export async function receivePhoto(ctx, ownerId, request) {
     throw tooLarge('photoTooLarge', `A photo is at most ${limit} MB.`, { limit });
   }
   return storePhoto(ctx, ownerId, bytes);
+}
+
+export async function describeOwnPhoto(ctx, ownerId, id) {
+  const photo = found(await findOwnPhoto(ctx, ownerId, id));
+  return { ...photo, url: photoUrl(ctx, photo) };
 }
 
 export async function readPhoto(ctx, { id, size }, signed) {

@@ -5,6 +5,8 @@ import events from '../components/events/feature';
 import home from '../components/home/feature';
 import inbox from '../components/inbox/feature';
 import introductions from '../components/introductions/feature';
+import legal from '../components/legal/feature';
 import me from '../components/me/feature';
+import settings from '../components/settings/feature';
 
-export default [auth, chats, discover, events, home, inbox, introductions, me];
+export default [auth, chats, discover, events, home, inbox, introductions, legal, me, settings];

@@ -38,6 +38,7 @@ export const PushGateway = {
       socket.on('notification', ({ notification }) => deliver(notification)),
       socket.on('ready', deliverMissed),
     ];
+    if (socket.live.get()) deliverMissed();
     return () => {
       isRegistered = false;
       stops.forEach((stop) => stop());

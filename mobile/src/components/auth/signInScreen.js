@@ -7,6 +7,7 @@ import Button from '../layout/button';
 import FormInput from '../layout/formInput';
 import { useSchemaForm } from '../layout/hooks/useSchemaForm';
 import Stack from '../layout/stack';
+import LegalLinks from '../layout/legalLinks';
 import SubmitButton from '../layout/submitButton';
 import Text from '../layout/text';
 import AuthScreen from './authScreen';
@@ -29,6 +30,12 @@ export default function SignInScreen({ navigation }) {
         onSubmitEditing={form.submit(signIn)}
       />
       <SubmitButton form={form} title={t('auth.signIn')} onSave={signIn} />
+      <Button
+        compact
+        variant="quiet"
+        title={t('auth.forgot')}
+        onPress={() => navigation.navigate('ResetPassword')}
+      />
       <Stack gap="none" style={styles.belowDivider}>
         <Text variant="small" color="muted" center>
           {t('auth.noAccount')}
@@ -39,6 +46,7 @@ export default function SignInScreen({ navigation }) {
           onPress={() => navigation.navigate('SignUp')}
         />
       </Stack>
+      <LegalLinks />
     </AuthScreen>
   );
 }

@@ -5,6 +5,7 @@ import CheckRow from '../layout/checkRow';
 import Field from '../layout/field';
 import FormInput from '../layout/formInput';
 import { useSchemaForm } from '../layout/hooks/useSchemaForm';
+import LegalLinks from '../layout/legalLinks';
 import SubmitButton from '../layout/submitButton';
 import AuthScreen from './authScreen';
 import LoginInput from './loginInput';
@@ -35,6 +36,7 @@ export default function SignUpScreen() {
         title={t('auth.createAccount')}
         onSave={(values) => session.enter('/auth/register', values)}
       />
+      <LegalLinks />
     </AuthScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { signOut, useMe } from '../../store/me';
@@ -7,11 +8,13 @@ import ListRow from '../layout/listRow';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
+import PasswordSheet from '../people/passwordSheet';
 import { sectionsFor } from './sectionsFor';
 
 export default function ConsoleMenu({ current, onOpen }) {
   const { t } = useTranslation();
   const { user } = useMe();
+  const [isChangingPassword, setChangingPassword] = useState(false);
   return (
     <ScrollView>
       {sectionsFor(user.role).map(({ title, icon, screens }) => (
@@ -32,9 +35,16 @@ export default function ConsoleMenu({ current, onOpen }) {
         </Text>
         <Row wrap gap="none">
           <LanguageSwitch />
+          <Button
+            compact
+            variant="quiet"
+            title={t('settings.changePassword')}
+            onPress={() => setChangingPassword(true)}
+          />
           <Button compact variant="quiet" title={t('common.signOut')} onPress={signOut} />
         </Row>
       </Stack>
+      {isChangingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
     </ScrollView>
   );
 }

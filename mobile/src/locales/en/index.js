@@ -2,7 +2,10 @@ import auth from './auth.json';
 import common from './common.json';
 import inbox from './inbox.json';
 import introductions from './introductions.json';
+import legal from './legal.json';
 import people from './people.json';
+import settings from './settings.json';
 import vocabulary from './vocabulary.json';
+import wizard from './wizard.json';
 
-export default [auth, common, inbox, introductions, people, vocabulary];
+export default [auth, common, inbox, introductions, legal, people, settings, vocabulary, wizard];

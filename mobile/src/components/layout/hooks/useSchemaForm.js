@@ -19,5 +19,6 @@ export function useSchemaForm(schema, defaultValues) {
 
   const submit = (save) => () =>
     form.handleSubmit((values) => Promise.resolve(save(values)).catch(showFailure))();
-  return { ...form, submit, showFailure };
+  // The same object every render, as useForm's is.
+  return Object.assign(form, { submit, showFailure });
 }

@@ -1,0 +1,32 @@
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { useOperatorQuery } from '../../store/account';
+import Card from '../layout/card';
+import ListRow from '../layout/listRow';
+import QueryView from '../layout/queryView';
+
+/** Whom to ask for a code, for someone who cannot sign in. */
+export default function CentrePhones() {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('auth.askForCode')} gap="none">
+      <QueryView query={useOperatorQuery()}>
+        {({ contact, centres }) => (
+          <>
+            {centres.map(({ id, phone }) => (
+              <ListRow
+                key={id}
+                flush
+                icon="call-outline"
+                title={t(`centre.${id}`)}
+                subtitle={phone || t('auth.visitInPerson')}
+                onPress={phone ? () => openURL(`tel:${phone.replace(/[^\d+]/g, '')}`) : undefined}
+              />
+            ))}
+            {contact && <ListRow flush icon="mail-outline" title={contact} />}
+          </>
+        )}
+      </QueryView>
+    </Card>
+  );
+}

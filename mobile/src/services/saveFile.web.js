@@ -1,0 +1,7 @@
+import { MINUTE } from '#rules/time.js';
+
+export async function saveFile({ name, mimeType, text }) {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE);
+}
