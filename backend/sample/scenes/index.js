@@ -1,3 +1,4 @@
+import chat from './chat.js';
 import introductions from './introductions.js';
 
-export default [introductions];
+export default [chat, introductions];
