@@ -202,6 +202,15 @@ CREATE TABLE "reports" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "news" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"picture" jsonb,
+	"published_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -367,6 +376,8 @@ CREATE INDEX "audit_log_by_member" ON "audit_log" USING btree ("member_id","at",
 CREATE INDEX "reports_queue" ON "reports" USING btree ("state","at","id");--> statement-breakpoint
 CREATE INDEX "reports_by_target" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "news_by_creation" ON "news" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "news_published" ON "news" USING btree ("published_at","id") WHERE published_at is not null;--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_about" ON "notifications" USING btree ("about_member_id") WHERE about_member_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE once_key is not null;--> statement-breakpoint

@@ -7,6 +7,7 @@ import introductions from './introductions.js';
 import matchRequests from './matchRequests.js';
 import me from './me.js';
 import messages from './messages.js';
+import news from './news.js';
 import notifications from './notifications.js';
 import photos from './photos.js';
 import relations from './relations.js';
@@ -24,6 +25,7 @@ export default [
   ...matchRequests,
   ...me,
   ...messages,
+  ...news,
   ...notifications,
   ...photos,
   ...relations,

@@ -7,6 +7,19 @@ import inbox from '../components/inbox/feature';
 import introductions from '../components/introductions/feature';
 import legal from '../components/legal/feature';
 import me from '../components/me/feature';
+import news from '../components/news/feature';
 import settings from '../components/settings/feature';
 
-export default [auth, chats, discover, events, home, inbox, introductions, legal, me, settings];
+export default [
+  auth,
+  chats,
+  discover,
+  events,
+  home,
+  inbox,
+  introductions,
+  legal,
+  me,
+  news,
+  settings,
+];

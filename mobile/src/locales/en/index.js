@@ -3,9 +3,21 @@ import common from './common.json';
 import inbox from './inbox.json';
 import introductions from './introductions.json';
 import legal from './legal.json';
+import news from './news.json';
 import people from './people.json';
 import settings from './settings.json';
 import vocabulary from './vocabulary.json';
 import wizard from './wizard.json';
 
-export default [auth, common, inbox, introductions, legal, people, settings, vocabulary, wizard];
+export default [
+  auth,
+  common,
+  inbox,
+  introductions,
+  legal,
+  news,
+  people,
+  settings,
+  vocabulary,
+  wizard,
+];
