@@ -11,12 +11,13 @@ export const ACCESS = {
   employee: { roles: EMPLOYEE_ROLES },
   staff: { roles: ['staff'] },
   agent: { roles: ['staff', 'agent'] },
+  support: { roles: ['staff', 'agent'], inHouse: true },
   editor: { roles: ['staff', 'editor'] },
 };
 
 export function checkAccess(user, access) {
-  const { roles, whileSuspended, beforeWizard } = ACCESS[access];
-  if (!roles.includes(user.role)) throw forbidden();
+  const { roles, whileSuspended, beforeWizard, inHouse } = ACCESS[access];
+  if (!roles.includes(user.role) || (inHouse && user.vendorName)) throw forbidden();
   if (user.status !== 'active' && !whileSuspended) {
     throw forbidden('suspended', 'This account is suspended, and can only reach customer service.');
   }

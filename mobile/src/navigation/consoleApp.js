@@ -7,8 +7,8 @@ import SignedInStack from './signedInStack';
 const home = { name: 'Console', path: 'console', component: ConsoleHomeScreen, first: true };
 const layout = (stack) => <ConsoleFrame {...stack} />;
 
-export default function ConsoleApp({ role }) {
-  const features = [inbox, ...sectionsFor(role)];
+export default function ConsoleApp({ user }) {
+  const features = [inbox, ...sectionsFor(user)];
   return (
     <SignedInStack
       wide

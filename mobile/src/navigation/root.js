@@ -37,7 +37,7 @@ function SignedInApp() {
       {me.user.role === 'member' ? (
         <MemberApp key={audienceOf(me)} audience={audienceOf(me)} />
       ) : (
-        <ConsoleApp role={me.user.role} />
+        <ConsoleApp user={me.user} />
       )}
     </Suspense>
   );

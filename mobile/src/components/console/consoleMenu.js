@@ -17,7 +17,7 @@ export default function ConsoleMenu({ current, onOpen }) {
   const [isChangingPassword, setChangingPassword] = useState(false);
   return (
     <ScrollView>
-      {sectionsFor(user.role).map(({ title, icon, screens }) => (
+      {sectionsFor(user).map(({ title, icon, screens }) => (
         <ListRow
           key={title}
           icon={icon}
