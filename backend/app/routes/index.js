@@ -1,5 +1,6 @@
 import account from './account.js';
 import auth from './auth.js';
+import centres from './centres.js';
 import chatReports from './chatReports.js';
 import conversations from './conversations.js';
 import health from './health.js';
@@ -18,6 +19,7 @@ import staffMatchRequests from './staffMatchRequests.js';
 export default [
   ...account,
   ...auth,
+  ...centres,
   ...chatReports,
   ...conversations,
   ...health,
