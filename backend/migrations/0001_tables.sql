@@ -88,6 +88,32 @@ CREATE TABLE "chat_seats" (
 	CONSTRAINT "chat_seats_pair" UNIQUE("member_id","peer_id")
 );
 --> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"theme" text NOT NULL,
+	"indoor" boolean NOT NULL,
+	"venue" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"fee_twd" integer NOT NULL,
+	"capacity_male" integer NOT NULL,
+	"capacity_female" integer NOT NULL,
+	"verified_only" boolean NOT NULL,
+	"state" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "registrations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"gender" text NOT NULL,
+	"state" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "registrations_once" UNIQUE("user_id","event_id")
+);
+--> statement-breakpoint
 CREATE TABLE "introduction_events" (
 	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "introduction_events_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"introduction_id" uuid NOT NULL,
@@ -223,6 +249,28 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "perk_questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "perk_questions_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"perk_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"reply" text,
+	"replied_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "perks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"vendor_name" text NOT NULL,
+	"vendor_key" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"valid_until" date NOT NULL,
+	"published" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -323,10 +371,31 @@ CREATE TABLE "suggestion_lists" (
 	CONSTRAINT "suggestion_lists_user_id_day_pk" PRIMARY KEY("user_id","day")
 );
 --> statement-breakpoint
+CREATE TABLE "ticket_messages" (
+	"position" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ticket_messages_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"ticket_id" uuid NOT NULL,
+	"from" text NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"body" text NOT NULL,
+	"screenshot" jsonb,
+	"state" text NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_peer_id_users_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "introduction_events" ADD CONSTRAINT "introduction_events_introduction_id_introductions_id_fk" FOREIGN KEY ("introduction_id") REFERENCES "public"."introductions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "introduction_sides" ADD CONSTRAINT "introduction_sides_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "introduction_sides" ADD CONSTRAINT "introduction_sides_schedule" FOREIGN KEY ("introduction_id","state","at","ends_at") REFERENCES "public"."introductions"("id","state","at","ends_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
@@ -344,6 +413,8 @@ ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_users_id_fk" FOREIGN 
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "perk_questions" ADD CONSTRAINT "perk_questions_perk_id_perks_id_fk" FOREIGN KEY ("perk_id") REFERENCES "public"."perks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "perk_questions" ADD CONSTRAINT "perk_questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "criteria" ADD CONSTRAINT "criteria_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -354,9 +425,13 @@ ALTER TABLE "list_entries" ADD CONSTRAINT "list_entries_target_id_users_id_fk" F
 ALTER TABLE "passes" ADD CONSTRAINT "passes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passes" ADD CONSTRAINT "passes_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suggestion_lists" ADD CONSTRAINT "suggestion_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "messages_edited" ON "messages" USING btree ("conversation_id","revision") WHERE edited;--> statement-breakpoint
 CREATE INDEX "chat_seats_naming_deleted" ON "chat_seats" USING btree ("conversation_id") WHERE peer_deleted and peer_nickname is not null;--> statement-breakpoint
+CREATE INDEX "events_by_start" ON "events" USING btree ("start_at","id");--> statement-breakpoint
+CREATE INDEX "registrations_seats" ON "registrations" USING btree ("event_id","gender","state");--> statement-breakpoint
 CREATE INDEX "introduction_events_by_introduction" ON "introduction_events" USING btree ("introduction_id","position");--> statement-breakpoint
 CREATE INDEX "introduction_sides_by_user" ON "introduction_sides" USING btree ("user_id","at","introduction_id");--> statement-breakpoint
 CREATE INDEX "introduction_sides_named" ON "introduction_sides" USING btree ("at") WHERE nickname is not null;--> statement-breakpoint
@@ -381,10 +456,19 @@ CREATE INDEX "news_published" ON "news" USING btree ("published_at","id") WHERE 
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_about" ON "notifications" USING btree ("about_member_id") WHERE about_member_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE once_key is not null;--> statement-breakpoint
+CREATE INDEX "perk_questions_threads" ON "perk_questions" USING btree ("user_id","perk_id","position");--> statement-breakpoint
+CREATE INDEX "perk_questions_by_perk" ON "perk_questions" USING btree ("perk_id");--> statement-breakpoint
+CREATE INDEX "perk_questions_waiting" ON "perk_questions" USING btree ("position") WHERE reply is null;--> statement-breakpoint
+CREATE INDEX "perk_questions_answered" ON "perk_questions" USING btree ("position") WHERE reply is not null;--> statement-breakpoint
+CREATE INDEX "perks_by_creation" ON "perks" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "perks_by_vendor" ON "perks" USING btree ("vendor_key");--> statement-breakpoint
 CREATE INDEX "photos_by_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_to_purge" ON "photos" USING btree ("purge_at") WHERE purge_at is not null;--> statement-breakpoint
 CREATE INDEX "follows_by_target" ON "follows" USING btree ("target_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "list_entries_by_target" ON "list_entries" USING btree ("target_id","kind","owner_id");--> statement-breakpoint
 CREATE INDEX "candidates_by_segment" ON "candidates" USING btree ("segment","shuffle","birth_date","age_min","age_max","height_cm","height_min","height_max","must_haves","traits","wants","user_id");--> statement-breakpoint
 CREATE INDEX "passes_by_owner" ON "passes" USING btree ("owner_id","created_at","target_id");--> statement-breakpoint
-CREATE INDEX "passes_by_target" ON "passes" USING btree ("target_id");
+CREATE INDEX "passes_by_target" ON "passes" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "ticket_messages_threads" ON "ticket_messages" USING btree ("ticket_id","position");--> statement-breakpoint
+CREATE INDEX "tickets_queue" ON "tickets" USING btree ("state","since","id");--> statement-breakpoint
+CREATE INDEX "tickets_by_member" ON "tickets" USING btree ("user_id","since","id");

@@ -3,6 +3,7 @@ import auth from './auth.js';
 import centres from './centres.js';
 import chatReports from './chatReports.js';
 import conversations from './conversations.js';
+import events from './events.js';
 import health from './health.js';
 import introductions from './introductions.js';
 import matchRequests from './matchRequests.js';
@@ -10,11 +11,13 @@ import me from './me.js';
 import messages from './messages.js';
 import news from './news.js';
 import notifications from './notifications.js';
+import perks from './perks.js';
 import photos from './photos.js';
 import relations from './relations.js';
 import reports from './reports.js';
 import staffIntroductions from './staffIntroductions.js';
 import staffMatchRequests from './staffMatchRequests.js';
+import tickets from './tickets.js';
 
 export default [
   ...account,
@@ -22,6 +25,7 @@ export default [
   ...centres,
   ...chatReports,
   ...conversations,
+  ...events,
   ...health,
   ...introductions,
   ...matchRequests,
@@ -29,9 +33,11 @@ export default [
   ...messages,
   ...news,
   ...notifications,
+  ...perks,
   ...photos,
   ...relations,
   ...reports,
   ...staffIntroductions,
   ...staffMatchRequests,
+  ...tickets,
 ];

@@ -1,0 +1,6 @@
+import { exportTickets, forgetTickets } from '../services/tickets.js';
+
+export default {
+  deleting: (ctx, { userId }) => forgetTickets(ctx, userId),
+  exporting: (ctx, { userId }) => exportTickets(ctx, userId),
+};
