@@ -1,6 +1,7 @@
 -- Stores a batch of messages, at most one for each conversation, and announces them to other processes.
 -- It is a function so that one round trip can take the locks and only then read what they protect.
--- The planner settings keep a plan made while the tables were small from scanning them once they are large.
+-- Its plan is kept, and may be made while the tables are small. The settings, the lateral joins and the scalar
+-- subqueries (EXISTS may hash a whole table) leave the planner nothing but one index probe a message.
 CREATE FUNCTION store_messages(
   conversation_ids uuid[], drafts json, stored_at timestamptz, origin text,
   request_messages integer, quote_length integer
@@ -35,13 +36,13 @@ BEGIN
       conversation.accepted AS was_accepted,
       conversation.accepted OR coalesce(conversation.requester_id <> "senderId", false) AS accepted,
       CASE
-        WHEN EXISTS (SELECT FROM messages WHERE sender_id = "senderId" AND client_id = "clientId") THEN 'repeated'
+        WHEN (SELECT true FROM messages WHERE sender_id = "senderId" AND client_id = "clientId") THEN 'repeated'
         -- The rule of models/visibility.js, for both members.
         WHEN peer.member_id IS NULL
           OR (SELECT listed FROM profiles WHERE user_id = "senderId") IS NOT TRUE
           OR (SELECT listed FROM profiles WHERE user_id = peer.member_id) IS NOT TRUE
-          OR EXISTS (SELECT FROM list_entries WHERE owner_id = "senderId" AND kind = 'block' AND target_id = peer.member_id)
-          OR EXISTS (SELECT FROM list_entries WHERE owner_id = peer.member_id AND kind = 'block' AND target_id = "senderId")
+          OR (SELECT true FROM list_entries WHERE owner_id = "senderId" AND kind = 'block' AND target_id = peer.member_id)
+          OR (SELECT true FROM list_entries WHERE owner_id = peer.member_id AND kind = 'block' AND target_id = "senderId")
           THEN 'hidden'
         WHEN NOT conversation.accepted AND conversation.requester_id = "senderId"
           AND conversation.last_seq >= request_messages THEN 'requestFull'
@@ -50,16 +51,18 @@ BEGIN
         ELSE 'stored'
       END AS verdict
     FROM completed
-    LEFT JOIN conversations conversation ON conversation.id = "conversationId"
-    LEFT JOIN chat_seats peer ON peer.conversation_id = "conversationId" AND peer.peer_id = "senderId"
+    LEFT JOIN LATERAL (SELECT * FROM conversations WHERE id = "conversationId" LIMIT 1) conversation ON true
+    LEFT JOIN LATERAL (
+      SELECT * FROM chat_seats WHERE conversation_id = "conversationId" AND peer_id = "senderId" LIMIT 1
+    ) peer ON true
   ), passed AS MATERIALIZED (
     SELECT "conversationId", seq, revision, "senderId", "clientId", stored_at AS "sentAt",
       CASE WHEN photo IS NULL THEN 'text' ELSE 'photo' END AS kind,
       text, "searchText", photo, reply_to AS "replyTo",
       -- Friends may swap LINE ids in peace.
       CASE WHEN caution = 'offPlatform'
-        AND EXISTS (SELECT FROM follows WHERE follower_id = "senderId" AND target_id = recipient_id)
-        AND EXISTS (SELECT FROM follows WHERE follower_id = recipient_id AND target_id = "senderId")
+        AND (SELECT true FROM follows WHERE follower_id = "senderId" AND target_id = recipient_id)
+        AND (SELECT true FROM follows WHERE follower_id = recipient_id AND target_id = "senderId")
         THEN NULL ELSE caution END AS caution,
       recipient_id AS "recipientId", muted, dismissed, was_accepted AS "wasAccepted", accepted
     FROM judged WHERE verdict = 'stored'

@@ -11,6 +11,8 @@ export default {
     '(bank|banking|card|account) (details|number*|info*|login*|password*|credentials)|your (bank account|credit card|debit card|bank card|atm card)|digits',
     '身(分|份)證|健保卡|護照|信用卡|密碼|印章|簡訊|有效(期限|日期)|一組(數字|號碼|代碼)',
     'some numbers|password*|passport|pin|otp|expiry|social security|id photo',
+    '簿子|卡片|短信|使用者代號|(那|三|四|六|幾)(個|組|串|位)(數字|號碼|數)|到期日|圖形鎖|自然人憑證|戶口名簿|駕照|網銀|憑證',
+    'your id|of your (id|card|licen*)|driver s licen*|username|routing number|security question*|maiden name|recovery|2fa',
   ],
   askFor: [
     '給我|傳我|發我|告訴我|跟我(說|講)|(傳|發|寄|拍|貼|報)(給|過來|來|一下|一張|張)|(唸|念|讀)(給|一下|出)|截圖|提供|是(多少|什麼|幾號)|幫我(收|接)|借我|(需要|要)你的|回傳|輸入|填',
@@ -26,6 +28,7 @@ export default {
     '(my|your|ur) (line|whatsapp|telegram|wechat) (id|is|number|account|handle)|(add|what s|whats|what is|give me|send me) (my|your|ur) (line|whatsapp|telegram|wechat)',
     '(move|switch|chat|talk|continue|go|this|over|there) (to|on|over to|via) (line app|whatsapp|telegram|wechat)|(move|switch|chat|talk|continue|this|over) (to|on|over to|via) line|(have|use|got|on) (line app|whatsapp|telegram|wechat)|you (have|use) line',
     'ㄌㄞ|(要|去|到|用|在|有沒有|有)(賴|line)(嗎|上|聊|啊|吧)|(你|我)的(賴|line)|加(一下|個|)好友',
+    '賴我|有(微信|whatsapp|telegram|tg)|line上|加我好友|(掃|scan)(我的|一下|這個|my|the|)qr',
   ],
   messenger: [
     'line|微信|wechat|whatsapp|telegram|tg|skype|kakao*',
@@ -37,5 +40,7 @@ export default {
     'rarely|seldom|hardly|not (often|on here|here|active)|(don t|dont) (use|check|come)|easier|convenient|(this|the) app|delet*|expir*|privately|add me|scan|instead',
     '搜|號碼|留(個|一下|給)|都用|找我|聊|加|給我|通知|聯絡|帳號|私訊',
     'number|chat*|talk*|text*|message*|username|find me|reach me|continue|do you (have|use)|are you on|add|search',
+    '不習慣|不玩|隱私|有嗎|你有',
+    'me on|take this',
   ],
 };

@@ -8,13 +8,14 @@ const findCues = phraseFinder({ ...investmentCues, ...moneyCues, ...contactCues 
 
 const ENOUGH = 10;
 const PITCH = 20;
+const ADDRESSED = { you: 1, sweetTalk: 2 };
 
 // A kind scores its cues' weights, once a cue from each list that it `needs` is present.
 // Its pitch, the cue named after it, needs nothing else.
 const KINDS = Object.entries({
   parcel: {
     needs: [['parcel'], ['fee', 'pay']],
-    weights: { parcel: 5, fee: 5, pay: 3, ask: 2, amount: 1, money: 1, sweetTalk: 2 },
+    weights: { parcel: 5, fee: 4, pay: 2, ask: 1, amount: 2, money: 1 },
   },
   deposit: {
     needs: [
@@ -25,59 +26,50 @@ const KINDS = Object.entries({
       points: 6,
       deposit: 5,
       buyForMe: 4,
-      meeting: 4,
+      meeting: 3,
       pay: 1,
       ask: 1,
       amount: 1,
       borrow: 2,
-      sweetTalk: 2,
+      sendMoney: 2,
     },
   },
   investment: {
-    needs: [['asset', 'profit']],
+    needs: [
+      ['asset', 'profit'],
+      ['lure', 'tipster', 'signUp', 'stake', 'you'],
+    ],
     weights: {
-      asset: 5,
+      asset: 4,
+      riskyAsset: 3,
       profit: 4,
-      lure: 4,
-      signUp: 4,
-      stake: 3,
+      lure: 3,
+      signUp: 3,
+      stake: 2,
       tipster: 3,
       amount: 2,
-      ask: 1,
       money: 1,
-      sweetTalk: 2,
     },
   },
-  credentials: { needs: [['secret'], ['askFor']], weights: { secret: 9, askFor: 9 } },
+  credentials: { needs: [['secret'], ['askFor']], weights: { secret: 7, askFor: 6 } },
   loan: {
     needs: [
       ['borrow', 'repay', 'sendMoney', 'ask'],
       ['money', 'amount', 'pay', 'sendMoney'],
     ],
-    weights: {
-      borrow: 5,
-      crisis: 4,
-      repay: 3,
-      money: 2,
-      amount: 3,
-      pay: 1,
-      ask: 2,
-      sendMoney: 2,
-      sweetTalk: 2,
-    },
+    weights: { borrow: 4, crisis: 4, repay: 3, money: 2, amount: 3, pay: 1, ask: 2, sendMoney: 2 },
   },
   transfer: {
     needs: [['sendMoney', 'bankMachine', 'account']],
     weights: {
-      sendMoney: 5,
-      bankMachine: 5,
+      sendMoney: 4,
+      bankMachine: 4,
       account: 4,
-      steps: 5,
-      pressure: 4,
+      steps: 6,
+      pressure: 3,
       ask: 1,
       money: 1,
       amount: 2,
-      sweetTalk: 2,
     },
   },
   offPlatform: { needs: [['messenger'], ['leaveHere']], weights: { messenger: 5, leaveHere: 5 } },
@@ -85,7 +77,7 @@ const KINDS = Object.entries({
   kind,
   needs,
   pitch: `${kind}Pitch`,
-  weights: Object.entries(weights),
+  weights: Object.entries({ ...ADDRESSED, ...weights }),
 }));
 
 function scoreOf({ needs, pitch, weights }, cues) {

@@ -10,18 +10,24 @@ export default {
     'cash machine|online banking|banking app|teller|bank asks',
     '櫃(檯|台|員)|郵局|銀行|超商機台',
     'bank|officer|machine',
+    '手機銀行|行動銀行|存款機|轉帳(畫面|頁面|功能)',
+    'mobile bank*',
   ],
   steps: [
     '操作|(照|按|依|聽)(照|著|)(我|指示|客服|步驟|專員)|指示|步驟|輸入|英文(介面|模式)|(不要|別)掛|取消(訂單|扣款|分期|設定|會員)|就說|(不要|別)(說|講|告訴)|教你|怎麼按',
     'follow (my|the|these)|instruction*|steps|enter|press|type in|stay on the|walk you through|tell them|just say|(don t|dont|do not) (tell|mention)',
     '用途|(別|不要)提|照我|按(鍵|下)|畫面|打給我|帶你(弄|做|用)|代碼|約定(帳|轉)|設定|更正|取消',
     'button*|call me|what to (do|say)|cancel|say it s|say it is',
+    '我說的|一步(一|)步|跟著(我|做|按|點)|專員|客服|幫你解|分(兩|三|幾|批|開)|不要超過|關切|明細|收據|水單|備註|不要寫|親戚|帶著卡',
+    'what i (say|tell)|exactly|step by step|split|receipt|reference|never mention|agent|support',
   ],
   sendMoney: [
     '匯款|轉帳|(匯|轉|打|存)(錢|款|一筆|點錢)|匯(到|入|進|給|過來|過去)|轉(入|進|給我|到這|到我|到以下|到下)|先匯|(錢|存款|款項)(先|都|全部|)(轉|匯|移|領出)|匯(個|)(1|2|3|4|5|6|7|8|9|一萬|兩|三|五|十|幾)|轉(一|兩|三|五|十|幾)(萬|千)',
     '(bank|the|a) transfer|transfer (it|everything|to this|to my)|wire|remit*|(transfer|send|move|deposit) (me |)(the |some |your |that |)(money|funds|cash|savings|payment|nt|usd|usdt|1|2|3|4|5|6|7|8|9)',
     '打到|存(到|入|進)|領出來|提領|代收|轉(出|走|過來|過去|一下)|幫我(轉|匯)|匯',
     'move (it|them|everything)|send it|forward (it|the)|withdraw*|pay (it |)into|paypal|zelle',
+    '打進|打過|款項|進你|轉帳|轉(給|到)(他|她|這|那|我)|入帳|過帳|交給(他|專員|警)',
+    'forward|transfer*|payment|pay in',
   ],
   account: [
     '(這個|以下|下面|下列|我的|我給你的|我朋友的|他的|我|朋友|公司|另一個|海外|私人)(的|)(銀行|)(帳戶|帳號|戶頭|錢包地址)|錢包地址|銀行代碼|帳號(是|如下)',
@@ -34,6 +40,8 @@ export default {
     'right (now|away)|immediately|urgent*|asap|before (midnight|tonight|it)|otherwise|or else|frozen|(don t|dont|do not) tell|secret|love me|trust me|prove|laundering',
     '檢察官|警官|地檢|金管會|法院|任何人|千萬(別|不)|截止|最後|只剩|今晚|今天|明天(就|前|之前)|扣款|誤設|警示',
     'today|tonight|tomorrow|police|prosecutor|not safe|aren t safe|isn t safe|hurry|quickly|anyone|deadline',
+    '(中午|下午|晚上|點|點半|下班)(之|以|)前|盜用|警察|保管|風控|出問題|被扣',
+    'before (noon|five|three|the bank)|compromised|hacked|fraud|at risk|now',
   ],
   depositPitch: [
     '(見面|約會|誠意|出場|贖身|身分|身份|安全)(保證|驗證|認證|)(金|押金)|(見面|出場|贖身)費',
@@ -42,22 +50,30 @@ export default {
   points: [
     '點數|點卡|遊戲(點|幣|卡)|(禮品|禮物|儲值|蘋果|充值)卡|gash|mycard|my card點|itunes|貝殼幣|(apple|google|steam|razer|amazon) (store |play |gift |gold |)(卡|card*|點)|google play',
     'gift card*|game (point*|card*|credit*)|prepaid card*|voucher*|points card*',
+    'app store(卡|)|遊戲(幣|點|儲值)|禮券|禮物卡|蘋果(卡|點)|line point*|星城幣|虛寶|抖幣|打賞|儲值|vip',
+    '(apple|steam|itunes|amazon|razer|xbox|sephora) (card*|gift*|wallet)',
   ],
   buyForMe: [
     '(幫|替|給)我(去|)(超商|便利商店|)(買|儲|刷)|先(去|幫我|)(超商|便利商店|)買|(去|到)(超商|便利商店|全家|小七|711|7 11)(幫我|)買|序號|卡號|拍(給我|照給我|照傳|下來)|刮開|買(個|張|)(1|2|3|5|一|兩|三|五|幾)',
     '(buy|get|grab|send|purchase|pick up) me|for me|i need|serial|scratch|code*|(photo|picture|pic) of|(please|you|go|just|first) (buy|purchase|get)',
+    '幫人家|人家想|買(給我|好|完)|送我|去買|先買|超商|小七|機台|全家',
+    'pick up|(can|could|will|would) you (buy|get|grab)|load',
   ],
   meeting: [
     '見面|見你|見我|碰面|約會|約我|出來|出場|赴約|過去找你|來找你|去找你|陪你|經紀(人|)|(不是|是不是)(警察|條子)|確認(你的|)(身分|身份)|誠意',
     'meet*|see (you|me)|date|visit*|come (to|over)|not a cop|not police|my (manager|agency|boss)|serious',
     '視訊|見個面|碰個面|看你|出去|約|飛(去|來|過)|來台灣|媽媽桑|店裡|規矩|規定|老闆|會所|新客|第一次|休假',
     'video call|fly|come|club|first time|policy|rule*|leave',
+    '吃飯|找你|找我|見到|碰到面|出門|過夜|陪',
+    'drive over|together|in person',
   ],
   deposit: [
     '保證金|押金|(先|要|得)(繳|交|匯)(一筆|個|點|)(訂金|定金|車資|費用|錢)|先付(一筆|訂金|定金)|當誠意|(會|就|再|全額)退|車馬費|(認證|驗證|會員|入會|介紹|請假)費|機票錢|簽證費',
     'deposit|(booking|security|verification|membership|registration|agency|leave|visa) fee*|upfront|up front|in advance|pay (first|for my (ticket|flight|visa))|refundable',
     '訂金|定金|開通|升級會員|(包廂|鐘點|服務|交通|計程車|違約)(費|錢|金)|擔保|押(個|一|五|三|兩)|退還',
     'guarantee|(taxi|gas|petrol|ticket|travel) (money|fare)|refund*|get it back',
+    '(高鐵|車|油|機票|住宿)(錢|資|費)|先押|行規|介紹金|紅包|會費',
+    '(dating|meeting) (id|pass|permit)',
   ],
   parcelPitch: [
     '(清關|通關|報關|放行)(費|手續費|稅|金)|(被|卡在|扣在)海關|海關(扣|攔|查扣|說要|要求)',
@@ -68,12 +84,16 @@ export default {
     'parcel*|package*|customs|courier|shipment|shipping|consignment|luggage|box|gift|gifts|diplomat*|delivery|jewel*|cargo',
     '運送|派送|宅配|寄(出|到|給|過來)|一箱|貨到|機場|轉運|清關|通關',
     'mailed|sent you|posted|carrier|dhl|fedex|ups|airport|suitcase|present',
+    '寄過去|貨運行|裝箱|運到|運來|託運|家當|申報|郵包|郵件|貨品|手錶|項鍊|戒指|黃金|入境',
+    'deliver*|trunk|ship|shipped|container|goods|crate|briefcase|import',
   ],
   fee: [
     '關稅|稅金|罰(金|款)|(手續|保險|保管|倉儲|處理|滯留|證明|過境)費|保證金|(補|先|幫我|代|需要|要|得|須)(繳|墊|支付)|(先|幫我|需要|代)付|才(能|可以|會)(領|放行|拿|送|收|取)|代收',
     'fee|fees|duty|duties|tax|taxes|charges|a fine|penalty|insurance|release*|(need|have|must|got) to pay|(must|please|you) pay|cover the',
     '(交|繳|補|付|課)稅|(一筆|付|繳|補)運費|繳完|超重|扣(住|留|押|下)|卡(住|在)|被(扣|攔)|贖|領取|放行',
     'handling|payment|settle|held|holding|stuck|seized|clear|clearance',
+    '罰鍰|繳納|查扣|扣下|文件費|(要|收)的錢|費用|規費|稅|解鎖|退回|沒收|銷毀',
+    'paid|unpaid|on hold|confiscat*|charge|certificate|permit|outstanding',
   ],
   loanPitch: [
     '借我(一點|點|一些|些|一筆|)錢|(借我|跟你借|向你借)(個|)(一|兩|二|三|四|五|六|八|十|幾|1|2|3|5|8|10|20|30|50)(萬|千|000)|(跟|向)你借(點|一點|些|一些|一筆|)錢|(幫我|借我|讓我|給我|需要|急需)(先|)(週轉|周轉|應急|救急)|急(需|用|著用)(一筆|用|)(錢|現金)',
@@ -85,6 +105,8 @@ export default {
     'lend|loan|borrow|spot me|(can|could|will|would|please) (you |)(please |)(help|cover|send|spare|pay)|help me|need your help|only (one|person)|short (of|by|on)|i m short|i need',
     '先(幫我|調|挪|給我|拿)|調(個|一點|頭寸)|贊助|幫(個|這個|我個)忙|幫我(嗎|好|想辦法)|還少|差(一點|了|一|兩|三|五|八|十|幾)|缺|手頭|開(這個|)口|不好意思(跟|麻煩)|想辦法|救|借',
     'hate to ask|ashamed|embarrass*|(no one|nobody) else|turn to|(send|spare) (me |)(some|any)*|to cover|chip in|support me|favour|favor|tide me|can t afford|cannot afford',
+    '週轉|周轉|應急|救急|拉我一把|啟齒|(擋|頂|撐|墊)一下|跟你(拿|調|要)|你(有沒有|那(邊|裡|兒|)有|手上有|身上有)|先給我|給我(一點|一些|點)|匯給我|轉給我|信貸|幫我(辦|貸|刷|還|付|繳)|擔保人|保人|度過|渡過|難關|幫我|接濟|資助|紓困',
+    'help (me |)(with|out|pay)|able to help|this once|send me|give me|wire me|cosign|co sign|bail me|assist*|rely on you|count on you|last (hope|resort)|begging|beg you',
   ],
   amount: [
     '(一|兩|二|三|四|五|六|七|八|九|十|幾|0|1|2|3|4|5|6|7|8|9)(萬|千)|000|美(金|元)|dollars|usd|nt|500',
@@ -96,12 +118,16 @@ export default {
     'money|cash|funds|rent|bill|bills|bail|tuition|fee|fees|cost*|payment',
     '住宿費|旅費|金額|款項|薪水|費',
     'hotel|ticket|expenses',
+    '筆款|尾款|利息|開銷|車資|藥費|紅包',
+    'supplier|loan|price',
   ],
   crisis: [
     '住院|開刀|手術|急診|加護病房|車禍|生病|重病|癌|化療|醫院|過世|出事|欠(債|了|錢)|討債|地下錢莊|高利貸|凍結|被(鎖|偷|搶|扣|抓|趕)|(錢包|皮夾)(掉|不見|丟)|週轉|周轉|資金|急|繳不出|付不出|困在|走投無路|醫藥費|薪水(還沒|沒)|撞到',
     'hospital*|surgery|operation|accident|emergency|urgent*|sick|ill|cancer|medical|medicine|funeral|debt*|frozen|blocked|locked|stolen|robbed|lost my|stranded|stuck|evict*|arrested|jail|desperate|landlord',
     '和解|賠|發不出|刷不過|不能用|休學|截止|業績|離職|違約|贖身|保釋|律師|工程款|貨款|倒閉|破產|失業|被騙|催|斷(電|水)|壞(了|掉)|受傷|喪|治療|藥|國外',
     'chemo*|treatment|due|broke|broken|declined|injur*|crash*|lawyer|overdue|lost|fired|laid off|abroad|rig|died|trouble|cut off',
+    '欠|房東|搬走|趕出|走了|扛不|沒(錢|吃飯|飯吃)|只剩|身無分文|高燒|意外|臨時|生意|債|付不起|繳不起|還不出|被告|官司|拘留|罰單|困難|難關|撐不|逼|養(小孩|家)|奶粉|洗腎|中風|跌倒|骨折|火災|地震|被裁',
+    'rent|no money|starving|haven t eaten|behind on|owe|owes|owed|struggling|shut off|repair*|broke down|mugged|detained|treat*|clinic|doctor*|insulin|passed away|crisis',
   ],
   repay: [
     '還(給|)你|(就|會|一定|馬上|再|加倍|雙倍)還|連本帶利|借據',
@@ -113,9 +139,12 @@ export default {
   ask: [
     '你(先|能|可以|可不可以|願意|方便|得|要|再|去|就|那邊)|幫我|替我|請你|拜託|麻煩|能不能|可不可以|好不好|好嗎|需要|必須|才(能|可以|肯|會)|跟你收|要先|得先',
     '(can|could|will|would) you|can i|please|you (need|have|must|just)|need*|require*|want*|for me',
+    '嗎|行不行|有沒有|求你|先給|先跟你|你先|一下|只有你',
+    'would you be|do you have|i was wondering|is there any',
   ],
   sweetTalk: [
     '親愛的|寶貝|老公|老婆|哥哥|北鼻',
     'honey|darling|babe|baby|dear|my love|sweetheart|sweetie',
   ],
+  you: ['你', 'you|your|u'],
 };
