@@ -9,6 +9,7 @@ const onPath = (name) =>
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.js',
   timeout: 180_000,
   expect: { timeout: 15_000 },
   workers: 2,

@@ -1,4 +1,3 @@
-import './install.js';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { filesUnder, run, whenChanged } from './tasks.js';

@@ -1,5 +1,7 @@
-import './buildWeb.js';
 import { existsSync } from 'node:fs';
+
+await import('./install.js');
+await import('./buildWeb.js');
 
 if (existsSync('.env')) process.loadEnvFile();
 if (!process.env.DATABASE_URL) process.env.SAMPLE_DATA ||= '1';

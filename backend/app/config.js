@@ -2,6 +2,16 @@ import path from 'node:path';
 import { z } from 'zod';
 import { SetupError } from './errors.js';
 
+const address = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'uniquelocal']),
+]);
+const isAddressList = (list) =>
+  list.split(',').every((entry) => address.safeParse(entry.trim()).success);
+
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('a port from 0 to 65535').int().min(0).max(65535).default(4000),
@@ -15,7 +25,10 @@ const settings = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
     .default('info'),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(isAddressList, "your proxy's addresses or ranges, separated by commas")
+    .optional(),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_CONTACT: z.string().optional(),
 });

@@ -2,9 +2,20 @@ import closeWithGrace from 'close-with-grace';
 import { SECOND } from '#rules/time.js';
 import { systemClock } from '../app/clock.js';
 import { openDatabase } from '../app/database/index.js';
+import { SetupError } from '../app/errors.js';
 import { buildServer } from '../app/index.js';
 import { startJobs } from '../app/scheduler.js';
 import { describeSampleSignIns } from '../sample/signIns.js';
+
+function listen(app, { host, port }) {
+  return app.listen({ host, port }).catch(({ code }) => {
+    throw new SetupError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop what is using it, or set PORT to another.`
+        : `Cannot listen on ${host}:${port} (${code}). Check HOST and PORT.`,
+    );
+  });
+}
 
 export async function serve(config) {
   console.log('Opening the database…');
@@ -16,7 +27,7 @@ export async function serve(config) {
   }
   const signIns = await describeSampleSignIns(app.ctx);
 
-  const address = await app.listen({ host: config.host, port: config.port });
+  const address = await listen(app, config);
   const stopJobs = startJobs(app.ctx);
   closeWithGrace({ delay: 20 * SECOND, logger: app.log }, async ({ err }) => {
     if (err) app.log.fatal({ err }, 'stopping');

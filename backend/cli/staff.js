@@ -6,6 +6,12 @@ import { buildContext } from '../app/context.js';
 import { openDatabase } from '../app/database/index.js';
 import { Refusal, SetupError } from '../app/errors.js';
 import { addEmployee } from '../app/services/accounts.js';
+import { disableEmployee, resetEmployeePassword } from '../app/services/employees.js';
+
+const ADVICE = {
+  invalidInput: 'Give a phone number or e-mail as --login.',
+  notFound: 'No employee has that login. Check --login.',
+};
 
 async function choosePassword({ passwordStdin }) {
   if (!passwordStdin) return randomBytes(12).toString('base64url');
@@ -16,29 +22,38 @@ async function choosePassword({ passwordStdin }) {
   );
 }
 
-export async function add(config, options) {
-  const { login, role, name, vendor } = options;
-  if (vendor && role !== 'agent') throw new SetupError('Only an agent can have a --vendor.');
-  const password = await choosePassword(options);
+const shown = (password, { passwordStdin }) => (passwordStdin ? '' : ` Password: ${password}`);
+
+async function withContext(config, work) {
   const database = await openDatabase(config);
   try {
-    const ctx = await buildContext({ config, database, clock: systemClock });
-    const employee = await addEmployee(ctx, {
-      login,
-      password,
-      role,
-      staffName: name,
-      vendorName: vendor,
-    });
-    console.log(
-      `Added ${employee.login} as ${role}.${options.passwordStdin ? '' : ` Password: ${password}`}`,
-    );
+    return await work(await buildContext({ config, database, clock: systemClock }));
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    throw new SetupError(
-      error.status === 400 ? 'Give a phone number or e-mail as --login.' : error.message,
-    );
+    throw error instanceof Refusal ? new SetupError(ADVICE[error.code] ?? error.message) : error;
   } finally {
     await database.close();
   }
+}
+
+export async function add(config, options) {
+  const { login, role, name, vendor } = options;
+  if (vendor !== undefined && (role !== 'agent' || !vendor.trim()))
+    throw new SetupError("Give --vendor only to an agent, with the vendor's name.");
+  const password = await choosePassword(options);
+  const values = { login, password, role, staffName: name?.trim(), vendorName: vendor?.trim() };
+  const employee = await withContext(config, (ctx) => addEmployee(ctx, values));
+  console.log(`Added ${employee.login} as ${role}.${shown(password, options)}`);
+}
+
+export async function disable(config, { login }) {
+  const employee = await withContext(config, (ctx) => disableEmployee(ctx, login));
+  console.log(`Disabled ${employee.login}.`);
+}
+
+export async function resetPassword(config, options) {
+  const password = await choosePassword(options);
+  const employee = await withContext(config, (ctx) =>
+    resetEmployeePassword(ctx, options.login, password),
+  );
+  console.log(`Reset the password of ${employee.login}.${shown(password, options)}`);
 }

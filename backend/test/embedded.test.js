@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import { openEmbedded } from '../app/database/embedded.js';
+import { emptyInstall, post } from './support/installs.js';
 import { runCommand, startServerProcess } from './support/process.js';
-import { scratchFolder } from './support/server.js';
 
-const env = { DATA_DIR: await scratchFolder() };
-after(() => fs.rmSync(env.DATA_DIR, { recursive: true, force: true }));
+const env = await emptyInstall({ embedded: true });
 
 test('the embedded database flushes every commit to disk', async (t) => {
   const { db, close } = await openEmbedded(path.join(env.DATA_DIR, 'database'));
@@ -24,25 +23,19 @@ test('the embedded database flushes every commit to disk', async (t) => {
 
 test('a second process is refused, and after kill -9 the folder opens with nothing lost', async (t) => {
   const account = { login: 'mei@example.com', password: 'correct horse', acceptTerms: true };
-  const post = ({ address }, route) =>
-    fetch(address + route, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify(account),
-    });
 
   const first = await startServerProcess(env);
   t.after(() => first.kill('SIGKILL'));
   const second = await runCommand(['serve'], { ...env, PORT: '0' });
   assert.equal(second.status, 1);
   assert.match(second.output, /Another process is using/);
-  assert.equal((await post(first, '/auth/register')).status, 201);
+  assert.equal((await post(first, '/auth/register', account)).status, 201);
   await first.kill('SIGKILL');
 
   const third = await startServerProcess(env);
   t.after(() => third.kill());
-  assert.equal((await post(third, '/auth/login')).status, 200);
+  assert.equal((await post(third, '/auth/login', account)).status, 200);
   assert.match(third.address, /127\.0\.0\.1/);
   assert.doesNotMatch(third.output, /Sample/);
-  assert.equal((await post(third, '/stand-in/reset')).status, 404);
+  assert.equal((await post(third, '/stand-in/reset', account)).status, 404);
 });

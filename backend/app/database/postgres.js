@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { drizzleOptions, migrationsFolder } from './migrations.js';
+import { SetupError } from '../errors.js';
+import { migrate } from './migrations.js';
 
 const RECONNECT_DELAY = 500;
 
@@ -14,11 +14,15 @@ async function connect(settings) {
   return client;
 }
 
-async function migrateAlone(settings) {
-  const client = await connect(settings);
+async function migrateAlone(settings, version) {
+  const client = await connect(settings).catch((error) => {
+    throw new SetupError(
+      `Cannot reach PostgreSQL (${error.message || error.code}). Check DATABASE_URL, and that the server is running.`,
+    );
+  });
   try {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle(client), { migrationsFolder });
+    await migrate(drizzle(client), version);
   } finally {
     await client.end();
   }
@@ -50,7 +54,7 @@ async function listen(settings, channel, { onMessage, onGap }) {
   };
 }
 
-export async function openPostgres(connectionString) {
+export async function openPostgres(connectionString, version) {
   // Compiling a query costs more than any of ours takes to run.
   const settings = {
     connectionString,
@@ -58,12 +62,12 @@ export async function openPostgres(connectionString) {
     keepAlive: true,
     options: '-c jit=off',
   };
-  await migrateAlone(settings);
+  await migrateAlone(settings, version);
   const pool = new pg.Pool(settings)
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
   return {
-    db: drizzle(pool, drizzleOptions),
+    db: drizzle(pool, { casing: 'snake_case' }),
     embedded: false,
     listen: (channel, handlers) => listen(settings, channel, handlers),
     close: () => pool.end(),

@@ -52,3 +52,14 @@ export function deleteDuePhotos({ db, clock }, limit) {
     .where(and(isDue, inArray(photos.id, batch)))
     .returning({ id: photos.id });
 }
+
+/** Until this transaction ends no file is purged, so a backup finds every photo that its rows name. */
+export const pausePurging = ({ db }) =>
+  db.execute(sql`select pg_advisory_xact_lock(hashtext('purge'))`);
+
+export async function mayPurge({ db }) {
+  const { rows } = await db.execute(
+    sql`select pg_try_advisory_xact_lock_shared(hashtext('purge')) as allowed`,
+  );
+  return rows[0].allowed;
+}

@@ -9,6 +9,7 @@ import {
   deleteDuePhotos,
   findOwnPhoto,
   insertPhoto,
+  mayPurge,
   removeHolder,
 } from '../models/photos.js';
 import { spend } from './allowances.js';
@@ -26,8 +27,10 @@ const UPLOADS = {
 const UNATTACHED_LIFE = 90 * DAY;
 const PURGE_BATCH = 200;
 
-const fileOf = (ctx, id, size) =>
-  path.join(ctx.config.dataDir, 'photos', id.slice(0, 2), `${id}-${size}.jpg`);
+/** Where a photo is kept, within the data folder. */
+export const photoPath = (id, size) => `photos/${id.slice(0, 2)}/${id}-${size}.jpg`;
+
+const fileOf = (ctx, id, size) => path.join(ctx.config.dataDir, photoPath(id, size));
 
 export async function storePhoto(ctx, ownerId, bytes) {
   const { sizes, ...facts } = await encodePhoto(bytes);
@@ -87,6 +90,7 @@ export const releasePhotos = (ctx, references, holder) =>
 export async function purgePhotos(ctx) {
   // Rows go only once their files have: a failure rolls back, and the next run tries again.
   const purgeBatch = async (db) => {
+    if (!(await mayPurge({ db }))) return 0;
     const due = await deleteDuePhotos({ ...ctx, db }, PURGE_BATCH);
     await Promise.all(
       due.flatMap(({ id }) =>

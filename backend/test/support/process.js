@@ -2,9 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-const command = fileURLToPath(new URL('../../run.js', import.meta.url));
+const RUN = fileURLToPath(new URL('../../run.js', import.meta.url));
 
-function launch(args, env) {
+function launch(args, env, command = RUN) {
   const child = spawn(process.execPath, [command, ...args], {
     env: { PATH: process.env.PATH, ...env },
     cwd: env.DATA_DIR,
@@ -23,8 +23,8 @@ export async function runCommand(args, env, input = '') {
 }
 
 /** `serve` in its own process. Gives { address, child, output, kill(signal) } once it listens. */
-export async function startServerProcess(env) {
-  const run = launch(['serve'], { PORT: '0', LOG_LEVEL: 'warn', ...env });
+export async function startServerProcess(env, command) {
+  const run = launch(['serve'], { PORT: '0', LOG_LEVEL: 'warn', ...env }, command);
   run.address = await new Promise((resolve, reject) => {
     run.child.stdout.on('data', function findAddress() {
       const address = run.output.match(/ is at (\S+)\/app\//)?.[1];
