@@ -1,1 +1,5 @@
-export default [];
+import dayBoard from './dayBoard/section';
+import matchmaking from './matchmaking/section';
+import outcomes from './outcomes/section';
+
+export default [dayBoard, matchmaking, outcomes];

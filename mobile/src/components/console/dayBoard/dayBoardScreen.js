@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { plainDate } from '#rules/fields.js';
+import { taiwanDate } from '#rules/time.js';
+import { CENTRE_IDS } from '#rules/vocabulary.js';
+import { toast } from '../../../services/dialogs';
+import { printPage } from '../../../services/printing';
+import { useDeskCentreQuery, useSetDeskCentreMutation } from '../../../store/console/desk';
+import { useDayBoardQuery } from '../../../store/console/matchmaking';
+import Button from '../../layout/button';
+import QueryView from '../../layout/queryView';
+import CentreChip from '../matchmaking/centreChip';
+import { useNow } from '../matchmaking/hooks/useNow';
+import ToolbarScreen from '../matchmaking/toolbarScreen';
+import DateStepper from './dateStepper';
+import Day from './day';
+import { daySheet } from './daySheet';
+
+export default function DayBoardScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const desk = useDeskCentreQuery();
+  const [setCentre] = useSetDeskCentreMutation();
+  const centreId = desk.data ?? CENTRE_IDS[0];
+  const today = taiwanDate(now);
+  const date = plainDate.safeParse(route.params?.date).data ?? today;
+  const query = useDayBoardQuery({ centreId, date }, { skip: desk.isLoading });
+  const board = query.currentData;
+
+  const print = () => printPage(daySheet(board, now)).catch(() => toast(t('dayBoard.cannotPrint')));
+
+  return (
+    <ToolbarScreen
+      title={t('dayBoard.title')}
+      tools={
+        <>
+          <DateStepper
+            value={date}
+            today={today}
+            onChange={(next) => navigation.setParams({ date: next })}
+          />
+          <CentreChip value={centreId} onChange={setCentre} />
+        </>
+      }
+      actions={
+        <Button
+          compact
+          variant="secondary"
+          icon="print-outline"
+          title={t('dayBoard.print')}
+          disabled={!board?.items.length}
+          onPress={print}
+        />
+      }
+    >
+      <QueryView query={query}>
+        {(shown) => <Day key={`${centreId} ${date}`} board={shown} now={now} />}
+      </QueryView>
+    </ToolbarScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import { StyleSheet, View } from 'react-native';
+import { formatTime } from '../../../services/format';
+import { colors, space, tones } from '../../../theme';
+import { useIsWide } from '../../layout/hooks/useIsWide';
+import Icon from '../../layout/icon';
+import Row from '../../layout/row';
+import Text from '../../layout/text';
+import Touchable from '../../layout/touchable';
+import Portrait from '../../people/portrait';
+import { nameOf, namesOf, standingOf, timesOf } from '../matchmaking/wording';
+
+const ROOM_FOR_TWO_LINES = 60;
+
+// A no-show frees its room, so another meeting can lie over it. The two then share the column.
+function halfOf(meeting, neighbours) {
+  const overlaps = (other) =>
+    other !== meeting && other.at < meeting.endsAt && meeting.at < other.endsAt;
+  if (!neighbours.some(overlaps)) return null;
+  return meeting.endReason ? styles.leftHalf : styles.rightHalf;
+}
+
+function Guest({ side: { member, arrivedAt, noShow }, hasPortrait }) {
+  return (
+    <Row gap="xs">
+      {hasPortrait && <Portrait member={member} size={22} />}
+      <Text variant="small" numberOfLines={1} style={noShow && styles.struck}>
+        {nameOf(member)}
+      </Text>
+      {arrivedAt && <Icon name="checkmark-circle" size={15} color="success" />}
+    </Row>
+  );
+}
+
+/** A meeting at its place in a room's column, with the time for tidying up beneath it. */
+export default function MeetingBlock({ meeting, neighbours, topOf, now, selected, onPress }) {
+  const isWide = useIsWide();
+  const { label, icon, tone } = standingOf(meeting, now);
+  const { text, tint } = tones[tone];
+  const [top, end, freeAt] = [meeting.at, meeting.endsAt, meeting.roomFreeAt].map(topOf);
+  return (
+    <View style={[styles.place, { top }, halfOf(meeting, neighbours)]}>
+      <Touchable
+        label={`${timesOf(meeting)} ${namesOf(meeting)}, ${label}`}
+        style={[
+          styles.block,
+          {
+            height: end - top,
+            backgroundColor: tint,
+            borderColor: selected ? text : tint,
+            borderLeftColor: text,
+          },
+        ]}
+        onPress={onPress}
+      >
+        <Row gap="xs" spread>
+          <Text variant="caption" mono style={[styles.time, { color: text }]}>
+            {formatTime(meeting.at)}
+          </Text>
+          <Row gap="xs" style={styles.standing}>
+            <Icon name={icon} size={13} color={text} />
+            {isWide && (
+              <Text variant="caption" bold numberOfLines={1} style={{ color: text }}>
+                {label}
+              </Text>
+            )}
+          </Row>
+        </Row>
+        {meeting.minutes < ROOM_FOR_TWO_LINES ? (
+          <Text variant="caption" numberOfLines={1}>
+            {namesOf(meeting)}
+          </Text>
+        ) : (
+          meeting.sides.map((side) => <Guest key={side.userId} side={side} hasPortrait={isWide} />)
+        )}
+      </Touchable>
+      {!meeting.endReason && <View style={[styles.tidying, { height: freeAt - end - 2 }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.xs, right: space.xs },
+  leftHalf: { right: '50%' },
+  rightHalf: { left: '50%' },
+  block: {
+    overflow: 'hidden',
+    gap: 3,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderWidth: 2,
+    borderLeftWidth: 4,
+    borderRadius: 6,
+  },
+  time: { flexShrink: 0 },
+  standing: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
+  tidying: {
+    marginHorizontal: space.xs,
+    borderBottomLeftRadius: 6,
+    borderBottomRightRadius: 6,
+    backgroundColor: colors.fill,
+  },
+});

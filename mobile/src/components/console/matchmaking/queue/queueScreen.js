@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MINUTE } from '#rules/time.js';
+import { useDeskCentreQuery, useSetDeskCentreMutation } from '../../../../store/console/desk';
+import { useMatchQueueInfiniteQuery } from '../../../../store/console/matchmaking';
+import { useIsWide } from '../../../layout/hooks/useIsWide';
+import ListDetail from '../../../layout/listDetail';
+import CentreChip from '../centreChip';
+import MemberFile from '../file/memberFile';
+import MemberFileScreen from '../file/memberFileScreen';
+import MatchmakerChip from '../matchmakerChip';
+import ToolbarScreen from '../toolbarScreen';
+import QueueList from './queueList';
+import TaskTiles from './taskTiles';
+
+function Queue({ route, navigation }) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { id: selectedId, meeting } = route.params ?? {};
+  const desk = useDeskCentreQuery();
+  const [setCentre] = useSetDeskCentreMutation();
+  const [owner, setOwner] = useState();
+  const [task, setTask] = useState();
+  const centreId = desk.data ?? undefined;
+  // Time alone makes a proposal about to lapse or an outcome due, and no word comes of that.
+  const query = useMatchQueueInfiniteQuery(
+    { centreId, owner, task },
+    { skip: desk.isLoading, pollingInterval: MINUTE },
+  );
+  const counts = query.data?.pages[0].counts;
+
+  // A request can have several rows, one for each live introduction.
+  const isSelected = (item) => (meeting ? item.id === meeting : item.request.id === selectedId);
+  function select({ request, introduction }) {
+    const params = { id: request.id, meeting: introduction?.id };
+    if (isWide) navigation.setParams(params);
+    else navigation.push(route.name, params);
+  }
+
+  return (
+    <ToolbarScreen
+      title={t('matchmaking.title')}
+      tools={
+        <>
+          <CentreChip orAll value={centreId} onChange={setCentre} />
+          <MatchmakerChip
+            more={[{ value: 'none', label: t('matchmaking.unclaimed') }]}
+            value={owner}
+            onChange={setOwner}
+          />
+        </>
+      }
+      pinned={<TaskTiles counts={counts} value={task} onChange={setTask} />}
+    >
+      <ListDetail
+        listWidth={330}
+        list={() => <QueueList query={query} isSelected={isSelected} onSelect={select} />}
+        detail={(requestId) => (
+          <MemberFile key={meeting} requestId={requestId} meetingId={meeting} />
+        )}
+      />
+    </ToolbarScreen>
+  );
+}
+
+export default function QueueScreen({ route, navigation }) {
+  const { id, meeting } = route.params ?? {};
+  if (!useIsWide() && id) return <MemberFileScreen requestId={id} meetingId={meeting} />;
+  return <Queue route={route} navigation={navigation} />;
+}

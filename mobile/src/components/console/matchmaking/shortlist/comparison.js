@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CRITERIA } from '#rules/criteria.js';
+import { countMet } from '#rules/score.js';
+import { colors, radii, space } from '../../../../theme';
+import Icon from '../../../layout/icon';
+import Row from '../../../layout/row';
+import Stack from '../../../layout/stack';
+import Text from '../../../layout/text';
+import { describeTrait, describeWish } from '../../../people/criteriaWords';
+
+function Cell({ criterion, side: { criteria, person, met } }) {
+  const { t } = useTranslation();
+  const isMet = met[criterion];
+  const trait = describeTrait(person, criterion);
+  const must = criteria.mustHaves.includes(criterion) && t('matchmaking.criteria.must');
+  const wish = [must, describeWish(criteria, criterion)].filter(Boolean).join(' · ');
+  return (
+    <Row
+      grow
+      accessible
+      role="cell"
+      align="flex-start"
+      aria-label={t(`matchmaking.shortlist.${isMet ? 'met' : 'missed'}`, { trait, wish })}
+      style={styles.cell}
+    >
+      <Icon
+        name={isMet ? 'checkmark-circle' : 'close-circle'}
+        size={18}
+        color={isMet ? 'success' : 'danger'}
+      />
+      <Row grow wrap spread align="baseline" style={styles.words}>
+        <Text variant="small" color={isMet ? 'strong' : 'danger'}>
+          {trait}
+        </Text>
+        <Text variant="caption" color="body">
+          {wish}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+/** Each criterion in both directions: what the other person is, beside what was wished for. */
+export default function Comparison({ file, candidate }) {
+  const { t } = useTranslation();
+  const sides = [
+    {
+      wisher: file.member,
+      criteria: file.criteria,
+      person: candidate.member,
+      met: candidate.meetsMember,
+    },
+    {
+      wisher: candidate.member,
+      criteria: candidate.criteria,
+      person: file.member,
+      met: candidate.metByMember,
+    },
+  ];
+  return (
+    <Stack gap="none" role="table" style={styles.table}>
+      <Row role="row" align="flex-start" style={[styles.row, styles.head]}>
+        <Text role="columnheader" style={styles.name} />
+        {sides.map(({ wisher, person, met }) => (
+          <Text
+            key={wisher.id}
+            role="columnheader"
+            variant="caption"
+            color="body"
+            bold
+            style={styles.heading}
+          >
+            {t('matchmaking.shortlist.direction', {
+              person: person.nickname,
+              wisher: wisher.nickname,
+              met: countMet(met),
+              all: CRITERIA.length,
+            })}
+          </Text>
+        ))}
+      </Row>
+      {CRITERIA.map((criterion) => (
+        <Row key={criterion} role="row" align="flex-start" style={[styles.row, styles.ruled]}>
+          <Text role="rowheader" variant="caption" color="muted" style={styles.name}>
+            {t(`criterion.${criterion}`)}
+          </Text>
+          {sides.map((side) => (
+            <Cell key={side.wisher.id} criterion={criterion} side={side} />
+          ))}
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.fill,
+    borderRadius: radii.control,
+  },
+  row: { paddingLeft: space.sm, paddingVertical: 6 },
+  head: { backgroundColor: colors.fill },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.fill },
+  name: { width: 58, flexShrink: 0, lineHeight: 20 },
+  heading: { flex: 1, lineHeight: 20 },
+  cell: { gap: space.xs },
+  words: { rowGap: 0, paddingRight: space.sm },
+});

@@ -1,0 +1,24 @@
+import { OPEN_CRITERIA } from '#rules/criteria.js';
+import { i18n } from '../../services/language';
+
+const SETS = { education: 'educations', city: 'cities', zodiac: 'zodiacs' };
+
+/** What a member is, by one of CRITERIA. */
+export function describeTrait(member, criterion) {
+  if (criterion === 'age') return i18n.t('criteriaWords.age.value', { value: member.age });
+  if (criterion === 'height') return i18n.t('people.height', { cm: member.heightCm });
+  return i18n.t(`${criterion}.${member[criterion]}`);
+}
+
+/** What someone's criteria ask for, by one of CRITERIA. */
+export function describeWish(criteria, criterion) {
+  if (criterion in SETS) {
+    const names = criteria[SETS[criterion]].map((code) => i18n.t(`${criterion}.${code}`));
+    return names.join(i18n.t('criteriaWords.comma')) || i18n.t('criteriaWords.any');
+  }
+  const [low, high] = [`${criterion}Min`, `${criterion}Max`];
+  const [hasMin, hasMax] = [low, high].map((end) => criteria[end] !== OPEN_CRITERIA[end]);
+  if (!hasMin && !hasMax) return i18n.t('criteriaWords.any');
+  const shape = hasMin && hasMax ? 'between' : hasMin ? 'from' : 'upTo';
+  return i18n.t(`criteriaWords.${criterion}.${shape}`, { min: criteria[low], max: criteria[high] });
+}
