@@ -28,9 +28,14 @@ export default function IntroductionCard({ introduction }) {
         <Stack gap="xs" align="flex-start" grow>
           <StepTag step={step} />
           {partner && <MemberName member={partner} />}
-          <Text variant="small" color="body">
-            {formatDayTime(at)} · {t(`centre.${centreId}`)}
-          </Text>
+          <Row wrap style={styles.facts}>
+            <Text variant="small" color="body">
+              {formatDayTime(at)}
+            </Text>
+            <Text variant="small" color="muted">
+              {t(`centre.${centreId}`)}
+            </Text>
+          </Row>
           {step === 'answer' && (
             <Text variant="caption" color="waiting" bold>
               {t('introductions.answerBy', { when: formatDayTime(respondBy) })}
@@ -44,5 +49,6 @@ export default function IntroductionCard({ introduction }) {
 }
 
 const styles = StyleSheet.create({
+  facts: { rowGap: 0 },
   due: { borderWidth: 1.5, borderColor: colors.primary },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatDayTime } from '../../services/format';
 import { useMe } from '../../store/me';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
@@ -9,7 +10,7 @@ import StepTag from './stepTag';
 export default function Standing({ introduction }) {
   const { t } = useTranslation();
   const { profile } = useMe();
-  const { step, partner, matchmakerName, version, endedByMe } = introduction;
+  const { step, partner, matchmakerName, version, endedByMe, at } = introduction;
   const words = {
     name: matchmakerName,
     nickname: partner?.nickname ?? t('introductions.someone'),
@@ -19,6 +20,11 @@ export default function Standing({ introduction }) {
     <Stack gap="sm" align="center" aria-live="polite">
       <PortraitPair members={[profile, partner]} size={104} />
       <StepTag step={step} />
+      {step === 'ended' && (
+        <Text variant="small" color="muted">
+          {formatDayTime(at)}
+        </Text>
+      )}
       <Text variant="heading" center>
         {t(`introductions.step.${step}.title`, words)}
       </Text>
