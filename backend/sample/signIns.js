@@ -6,10 +6,16 @@ export const SAMPLE_LOGINS = {
   unverified: 'unverified@example.com',
   staff: 'staff@example.com',
   agent: 'agent@example.com',
+  vendor: 'vendor@example.com',
   editor: 'editor@example.com',
 };
 
-const LABELS = { woman: 'verified woman', man: 'verified man', unverified: 'unverified member' };
+const LABELS = {
+  woman: 'verified woman',
+  man: 'verified man',
+  unverified: 'unverified member',
+  vendor: "vendor's agent",
+};
 
 // Fixed, so that a real account which took a sample login is never mistaken for the sample.
 export const SAMPLE_WOMAN_ID = '5a3b1e00-0000-4000-8000-000000000001';

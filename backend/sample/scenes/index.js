@@ -1,5 +1,8 @@
 import chat from './chat.js';
+import events from './events.js';
 import introductions from './introductions.js';
 import news from './news.js';
+import perks from './perks.js';
+import tickets from './tickets.js';
 
-export default [chat, introductions, news];
+export default [chat, events, introductions, news, perks, tickets];

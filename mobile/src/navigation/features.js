@@ -8,7 +8,9 @@ import introductions from '../components/introductions/feature';
 import legal from '../components/legal/feature';
 import me from '../components/me/feature';
 import news from '../components/news/feature';
+import perks from '../components/perks/feature';
 import settings from '../components/settings/feature';
+import support from '../components/support/feature';
 
 export default [
   auth,
@@ -21,5 +23,7 @@ export default [
   legal,
   me,
   news,
+  perks,
   settings,
+  support,
 ];

@@ -1,4 +1,12 @@
+import EventScreen from './eventScreen';
 import EventsScreen from './eventsScreen';
+import MyRegistrationsScreen from './myRegistrationsScreen';
+
+const ofEvent = (icon) => ({
+  icon,
+  refreshes: ['Events'],
+  target: ({ params }) => ['Event', { id: params.eventId }],
+});
 
 export default {
   screens: [
@@ -8,5 +16,12 @@ export default {
       component: EventsScreen,
       tab: { order: 4, title: 'tabs.events', icon: 'calendar' },
     },
+    { name: 'Event', path: 'events/:id', component: EventScreen },
+    { name: 'MyRegistrations', path: 'registrations', component: MyRegistrationsScreen },
   ],
+  notifications: {
+    eventChanged: ofEvent('calendar'),
+    eventCancelled: ofEvent('close-circle'),
+    registrationEnded: ofEvent('close-circle'),
+  },
 };

@@ -1,13 +1,17 @@
 import auth from './auth.json';
 import common from './common.json';
 import criteriaWords from './criteriaWords.json';
+import events from './events.json';
 import inbox from './inbox.json';
 import introductions from './introductions.json';
 import legal from './legal.json';
 import matchmaking from './matchmaking.json';
 import news from './news.json';
 import people from './people.json';
+import perks from './perks.json';
+import publishing from './publishing.json';
 import settings from './settings.json';
+import support from './support.json';
 import vocabulary from './vocabulary.json';
 import wizard from './wizard.json';
 
@@ -15,13 +19,17 @@ export default [
   auth,
   common,
   criteriaWords,
+  events,
   inbox,
   introductions,
   legal,
   matchmaking,
   news,
   people,
+  perks,
+  publishing,
   settings,
+  support,
   vocabulary,
   wizard,
 ];

@@ -1,0 +1,38 @@
+import { eventSchema } from '#rules/event.js';
+import { now } from '../../../services/backend';
+import { formatDayTime } from '../../../services/format';
+import { publishingSection } from '../publishing/publishingSection';
+import EventFields from './eventFields';
+import EventPreview from './eventPreview';
+
+function stateOf({ state, endAt }) {
+  const isOver = new Date(endAt) <= now() && !['draft', 'cancelled'].includes(state);
+  return isOver ? 'over' : state;
+}
+
+export default publishingSection({
+  kind: 'events',
+  name: 'ConsoleEvents',
+  icon: 'sparkles-outline',
+  order: 50,
+  describe: (event) => ({ subtitle: formatDayTime(event.startAt), state: stateOf(event) }),
+  isFinal: ({ state }) => state === 'cancelled',
+  Preview: EventPreview,
+  schema: eventSchema,
+  blank: {
+    title: '',
+    theme: '',
+    venue: '',
+    description: '',
+    indoor: true,
+    startAt: '',
+    endAt: '',
+    feeTwd: '',
+    capacityMale: '',
+    capacityFemale: '',
+    verifiedOnly: false,
+    state: 'draft',
+  },
+  valuesOf: (event) => ({ ...event, state: event.state === 'full' ? 'open' : event.state }),
+  Fields: EventFields,
+});

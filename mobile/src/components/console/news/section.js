@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { NEWS_LENGTHS, newsSchema } from '#rules/news.js';
+import { formatDate } from '../../../services/format';
+import FormInput from '../../layout/formInput';
+import PhotoField from '../../layout/photoField';
+import ArticlePreview from '../publishing/articlePreview';
+import PublishedInput from '../publishing/publishedInput';
+import { publishingSection } from '../publishing/publishingSection';
+import TextInputs from '../publishing/textInputs';
+
+const dateOf = ({ publishedAt }) => publishedAt && formatDate(publishedAt);
+
+function NewsFields({ form, upload }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextInputs form={form} lengths={NEWS_LENGTHS} />
+      <FormInput
+        form={form}
+        name="pictureUrl"
+        as={PhotoField}
+        label={t('publishing.field.picture')}
+        hint={t('publishing.hint.picture')}
+        {...upload}
+      />
+      <PublishedInput form={form} />
+    </>
+  );
+}
+
+export default publishingSection({
+  kind: 'news',
+  name: 'ConsoleNews',
+  icon: 'newspaper-outline',
+  order: 54,
+  describe: (item) => ({ subtitle: dateOf(item), state: item.published ? 'published' : 'draft' }),
+  Preview: ({ item }) => <ArticlePreview {...item} byline={dateOf(item)} />,
+  schema: newsSchema,
+  blank: { title: '', body: '', pictureUrl: null, published: false },
+  Fields: NewsFields,
+});

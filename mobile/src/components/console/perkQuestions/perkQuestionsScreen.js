@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import ListDetail from '../../layout/listDetail';
+import QueueList from '../queues/queueList';
+import QuestionDetail from './questionDetail';
+
+const describe = ({ text, nickname, perk, createdAt }) => ({
+  title: text,
+  subtitle: `${nickname} · ${perk.title}`,
+  at: createdAt,
+});
+
+export default function PerkQuestionsScreen() {
+  const { t } = useTranslation();
+  return (
+    <ListDetail
+      list={(selection) => (
+        <QueueList
+          queue="perk-questions"
+          title={t('queues.perkQuestions')}
+          states={['open', 'answered']}
+          describe={describe}
+          {...selection}
+        />
+      )}
+      detail={(id) => <QuestionDetail id={id} />}
+    />
+  );
+}

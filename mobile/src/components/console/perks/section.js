@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { hasExpired, PERK_LENGTHS, perkSchema } from '#rules/perk.js';
+import { now } from '../../../services/backend';
+import DateField from '../../layout/dateField';
+import FormInput from '../../layout/formInput';
+import { perkByline } from '../../people/perkByline';
+import ArticlePreview from '../publishing/articlePreview';
+import PublishedInput from '../publishing/publishedInput';
+import { publishingSection } from '../publishing/publishingSection';
+import TextInputs from '../publishing/textInputs';
+
+function stateOf(perk) {
+  if (!perk.published) return 'draft';
+  return hasExpired(perk, now()) ? 'expired' : 'published';
+}
+
+function PerkFields({ form }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextInputs form={form} lengths={PERK_LENGTHS} />
+      <FormInput
+        form={form}
+        name="validUntil"
+        as={DateField}
+        label={t('publishing.field.validUntil')}
+      />
+      <PublishedInput form={form} />
+    </>
+  );
+}
+
+export default publishingSection({
+  kind: 'perks',
+  name: 'ConsolePerks',
+  icon: 'pricetag-outline',
+  order: 52,
+  describe: (perk) => ({ subtitle: perkByline(perk), state: stateOf(perk) }),
+  Preview: ({ item }) => <ArticlePreview {...item} byline={perkByline(item)} />,
+  schema: perkSchema,
+  blank: { vendorName: '', title: '', body: '', validUntil: '', published: false },
+  Fields: PerkFields,
+});

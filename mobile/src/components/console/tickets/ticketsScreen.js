@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { TICKET_STATES } from '#rules/support.js';
+import ListDetail from '../../layout/listDetail';
+import QueueList from '../queues/queueList';
+import TicketDetail, { nameOf } from './ticketDetail';
+
+const describe = ({ subject, member, since }) => ({
+  title: subject,
+  subtitle: nameOf(member),
+  at: since,
+});
+
+export default function TicketsScreen() {
+  const { t } = useTranslation();
+  return (
+    <ListDetail
+      list={(selection) => (
+        <QueueList
+          queue="tickets"
+          title={t('queues.tickets')}
+          states={TICKET_STATES}
+          describe={describe}
+          {...selection}
+        />
+      )}
+      detail={(id) => <TicketDetail id={id} />}
+    />
+  );
+}
