@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SECOND } from '#rules/time.js';
 import { session } from '../services/backend';
+import { queuedPhotos } from '../services/queuedPhotos';
 import { api, defineEndpoints } from './api';
 
 const savesMe = (method, url) => ({
@@ -32,6 +33,7 @@ export async function forgetAccount(id) {
   await session.leave();
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(id));
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  await queuedPhotos.drop(id);
 }
 
 export async function signOut() {

@@ -1,7 +1,68 @@
 import { useTranslation } from 'react-i18next';
+import { showMenu } from '../../services/dialogs';
+import { useUnreadMessagesQuery } from '../../store/chats';
+import IconButton from '../layout/iconButton';
 import Screen from '../layout/screen';
+import Segmented from '../layout/segmented';
+import ConversationList from './lists/conversationList';
+import FriendList from './lists/friendList';
 
-export default function ChatsScreen() {
+const PANES = ['chats', 'friends', 'requests'];
+
+export default function ChatsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.chats')} />;
+  const unread = useUnreadMessagesQuery().data;
+  const pane = PANES.includes(route.params?.pane) ? route.params.pane : PANES[0];
+
+  const link = (label, icon, screen) => ({
+    label: t(label),
+    icon,
+    onPress: () => navigation.navigate(screen),
+  });
+  const actions = [
+    link('chat.box.archived', 'archive-outline', 'ChatArchive'),
+    link('chat.reportSomeone.title', 'flag-outline', 'ReportSomeone'),
+  ];
+  const findPeople = {
+    title: t('chat.findPeople'),
+    onPress: () => navigation.navigate('Discover'),
+  };
+
+  return (
+    <Screen
+      title={t('tabs.chats')}
+      ground="card"
+      actions={
+        <>
+          <IconButton
+            icon="search-outline"
+            label={t('chat.searchAll')}
+            onPress={() => navigation.navigate('ChatSearch')}
+          />
+          <IconButton
+            icon="ellipsis-vertical"
+            label={t('common.more')}
+            onPress={() => showMenu({ title: t('tabs.chats'), actions })}
+          />
+        </>
+      }
+      pinned={
+        <Segmented
+          choices={PANES.map((value) => ({
+            value,
+            label: t(`chat.box.${value}`),
+            count: unread?.[value],
+          }))}
+          value={pane}
+          onChange={(next) => navigation.setParams({ pane: next })}
+        />
+      }
+    >
+      {pane === 'friends' ? (
+        <FriendList whenEmpty={findPeople} />
+      ) : (
+        <ConversationList key={pane} box={pane} whenEmpty={pane === 'chats' && findPeople} />
+      )}
+    </Screen>
+  );
 }

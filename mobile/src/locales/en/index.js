@@ -1,4 +1,5 @@
 import auth from './auth.json';
+import chat from './chat.json';
 import common from './common.json';
 import criteriaWords from './criteriaWords.json';
 import events from './events.json';
@@ -17,6 +18,7 @@ import wizard from './wizard.json';
 
 export default [
   auth,
+  chat,
   common,
   criteriaWords,
   events,

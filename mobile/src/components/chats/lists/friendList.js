@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFriendsInfiniteQuery } from '../../../store/chats';
+import Icon from '../../layout/icon';
+import IconButton from '../../layout/iconButton';
+import PagedList from '../../layout/pagedList';
+import MemberRow from '../../people/memberRow';
+
+export default function FriendList({ whenEmpty }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <PagedList
+      query={useFriendsInfiniteQuery()}
+      keyOf={({ member }) => member.id}
+      empty={{
+        icon: 'people-outline',
+        title: t('chat.empty.friends.title'),
+        text: t('chat.empty.friends.text'),
+        action: whenEmpty,
+      }}
+      renderItem={({ member, favourite }) => (
+        <MemberRow
+          member={member}
+          trailing={favourite && <Icon name="star" size={16} color="accent" />}
+          action={
+            <IconButton
+              icon="chatbubble-outline"
+              label={t('chat.chatWith', { nickname: member.nickname })}
+              color="primary"
+              onPress={() => navigation.navigate('Conversation', { memberId: member.id })}
+            />
+          }
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { i18n } from '../../../services/language';
+import { describeFailure } from '../../../services/wording';
+
+export const nameOf = (member) => member?.nickname ?? i18n.t('chat.formerMember');
+
+/** A message, a quote or a queued message, in one line. */
+export const summaryOf = ({ text, kind = 'photo' }) =>
+  text?.replace(/\s+/g, ' ') ?? i18n.t(`chat.kind.${kind}`);
+
+/** Why a message was not sent. A block reads the same as a suspension or a deletion. */
+export function whyNotSent(failure) {
+  if (failure.code === 'notFound') return i18n.t('chat.cannotReceive');
+  return failure.fields?.photoUrl ? i18n.t('chat.uploadExpired') : describeFailure(failure);
+}

@@ -1,0 +1,217 @@
+import { messageText, QUOTE_LENGTH } from '#rules/chat.js';
+import { createSignal } from '../signal';
+import { createOutbox } from './outbox';
+import { createScreens } from './screens';
+import { createShelves } from './shelves';
+import { createSync } from './sync';
+import { NO_DRAFT } from './thread';
+import { createThreads } from './threads';
+import { TIMING } from './timing';
+
+const quoteOf = ({ seq, senderId, kind, text }) => ({
+  seq,
+  senderId,
+  kind,
+  text: text && [...text].slice(0, QUOTE_LENGTH).join(''),
+});
+
+/**
+ * The signed-in member's chat, with no React in it. `storage` is shaped like AsyncStorage, and `photos`
+ * has keep, find, drop and upload. `clock` is the device's, since the outbox ages while offline.
+ */
+export function createChat({
+  session,
+  socket,
+  storage,
+  photos,
+  newId,
+  onError,
+  clock = Date.now,
+  timing = TIMING,
+}) {
+  const accountId = session.account.get().id;
+  const arrival = createSignal(null);
+  const listChanges = createSignal(0);
+  let stops = null;
+  let listTimer = null;
+  let typedAt = -Infinity;
+
+  // The session and the socket outlive the account, so nothing may use them once it has changed.
+  const isRunning = () => stops !== null && session.account.get()?.id === accountId;
+  const shared = { accountId, session, socket, timing, clock, isRunning };
+  const shelves = createShelves({ ...shared, storage, onError });
+  const outbox = createOutbox({ ...shared, shelf: shelves.outbox, photos, conversationIdFor });
+  const threads = createThreads({
+    ...shared,
+    shelves,
+    isAppActive: () => screens.isAppActive(),
+    onStored: ({ clientId }) => clientId && outbox.remove(clientId),
+  });
+  const sync = createSync({ ...shared, threads });
+  const screens = createScreens({ ...shared, threads, sync });
+
+  async function conversationIdFor(memberId) {
+    const thread = threads.withMember(memberId);
+    if (thread.conversation()) return thread.conversation().id;
+    const summary = await session.request({
+      method: 'POST',
+      url: '/conversations',
+      data: { memberId },
+    });
+    thread.introduce(summary);
+    return summary.id;
+  }
+
+  // The first change is announced at once, and a burst of them once more when it ends.
+  function changeLists() {
+    if (listTimer) return void (listTimer.isStale = true);
+    listChanges.set(listChanges.get() + 1);
+    const endPause = () => {
+      const { isStale } = listTimer;
+      listTimer = null;
+      if (isStale) changeLists();
+    };
+    listTimer = { id: setTimeout(endPause, timing.listsEvery) };
+  }
+
+  async function receiveNew({ message, muted }) {
+    const { conversationId, seq, senderId } = message;
+    const known = threads.ofConversation(conversationId);
+    const isRepeat = known?.holds(seq);
+    if (senderId !== accountId) known?.showTyping(false);
+    await sync.receive(message);
+    const thread = threads.withMember(senderId);
+    if (isRepeat || muted || senderId === accountId || thread.isWatched() || !isRunning()) return;
+    const { member, conversation } = thread.view.get();
+    if (member) arrival.set({ member, isRequest: conversation?.request === 'incoming' });
+  }
+
+  function resume() {
+    if (socket.live.get()) sync.catchUp(threads.heldIds());
+    screens.lookUpMissing();
+    outbox.resume();
+  }
+
+  const FRAMES = {
+    ready: resume,
+    'message.ack': (ack) => (ack.message ? sync.receive(ack.message) : outbox.refuse(ack)),
+    'message.new': receiveNew,
+    'message.changed': ({ message }) => sync.receive(message),
+    'message.read': sync.receiveReadMark,
+    'conversation.changed': ({ conversationId }) => sync.catchUp([conversationId]),
+  };
+
+  function listen() {
+    const giveUpTimer = setInterval(outbox.giveUpOnOld, timing.giveUpCheck);
+    stops.push(
+      ...Object.entries(FRAMES).map(([type, handle]) =>
+        socket.on(type, (frame) => {
+          if (!isRunning()) return;
+          handle(frame);
+          changeLists();
+        }),
+      ),
+      socket.on('typing', (frame) =>
+        threads.ofConversation(frame.conversationId)?.showTyping(true),
+      ),
+      () => clearInterval(giveUpTimer),
+    );
+  }
+
+  function setDraft(memberId, changes) {
+    const { draft } = threads.withMember(memberId);
+    const next = { ...draft.get(), ...changes };
+    draft.set(next);
+    if (next.text || next.replyTo) shelves.drafts.put(memberId, () => ({ memberId, ...next }));
+    else shelves.drafts.remove(memberId);
+  }
+
+  function queue(memberId, content) {
+    const thread = threads.withMember(memberId);
+    const { member, conversation } = thread.view.get();
+    const { replyTo } = thread.draft.get();
+    const address = { memberId, member, conversationId: conversation?.id };
+    outbox.add({ clientId: newId(), ...address, replyTo, ...content });
+    setDraft(memberId, content.text ? NO_DRAFT : { replyTo: null });
+    thread.showLatest();
+    typedAt = -Infinity;
+  }
+
+  const messageUrl = ({ conversationId, seq }) =>
+    `/conversations/${conversationId}/messages/${seq}`;
+
+  return {
+    accountId,
+    outbox,
+    /** Set to { member, isRequest } for each message that deserves a notification. */
+    arrival,
+    /** Counts up whenever the lists and the badge should be fetched again. */
+    listChanges,
+    threadWith: threads.withMember,
+    ...screens.controls,
+
+    async start() {
+      stops = [];
+      await outbox.restore().then(threads.restore).catch(onError);
+      if (!isRunning()) return;
+      listen();
+      resume();
+    },
+
+    stop() {
+      stops?.forEach((stop) => stop());
+      stops = null;
+      clearTimeout(listTimer?.id);
+      listTimer = null;
+      sync.stop();
+      outbox.resume();
+      threads.all().forEach((thread) => thread.showTyping(false));
+    },
+
+    /** Resolves once everything so far is written to the device. */
+    saved: shelves.written,
+    isInStep: sync.isIdle,
+
+    type(memberId, text) {
+      setDraft(memberId, { text });
+      const conversationId = threads.withMember(memberId).conversation()?.id;
+      if (!text || !conversationId || clock() - typedAt < timing.typingEvery) return;
+      typedAt = clock();
+      socket.send({ type: 'typing', conversationId });
+    },
+
+    /** Quotes `message` in the next one sent, or with null stops quoting. */
+    replyTo: (memberId, message) => setDraft(memberId, { replyTo: message && quoteOf(message) }),
+
+    /** Queues the draft. If it cannot be sent it stays, and this gives the validation code. */
+    sendDraft(memberId) {
+      const { data, error } = messageText.safeParse(threads.withMember(memberId).draft.get().text);
+      if (error) return error.issues[0].message;
+      queue(memberId, { text: data });
+    },
+
+    sendPhoto: (memberId, photo) => queue(memberId, { photo }),
+
+    /** With no `emoji`, takes my reaction away. */
+    react(message, emoji) {
+      const others = message.reactions.filter(({ memberId }) => memberId !== accountId);
+      const reactions = emoji ? [...others, { memberId: accountId, emoji }] : others;
+      const change = emoji ? { method: 'PUT', data: { emoji } } : { method: 'DELETE' };
+      const answer = session.request({ url: `${messageUrl(message)}/reaction`, ...change });
+      return threads.ofConversation(message.conversationId).expect(message.seq, reactions, answer);
+    },
+
+    async unsend(message) {
+      const answer = session.request({ method: 'DELETE', url: messageUrl(message) });
+      await threads.ofConversation(message.conversationId).expect(message.seq, [], answer);
+    },
+
+    /** After blocking someone: nothing written to them is kept or sent. */
+    forget(memberId) {
+      const theirs = outbox.entries.get().filter((entry) => entry.memberId === memberId);
+      theirs.forEach(({ clientId }) => outbox.remove(clientId));
+      setDraft(memberId, NO_DRAFT);
+      threads.hide(threads.withMember(memberId));
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { defineEndpoints, pagedQuery, unstored } from './api';
+
+const providesTags = ['Conversations', 'Members', 'Relations'];
+// A report can block too.
+const reportTags = (_, error, { block }) => (block && !error ? ['Members', 'Relations'] : []);
+
+unstored.add('messageSearch').add('chatContacts');
+
+export const {
+  useConversationsInfiniteQuery,
+  useFriendsInfiniteQuery,
+  useUnreadMessagesQuery,
+  useMessageSearchInfiniteQuery,
+  useChatContactsInfiniteQuery,
+  useSaveConversationSettingsMutation,
+  useAnswerChatRequestMutation,
+  useReportConversationMutation,
+  useReportContactMutation,
+} = defineEndpoints(['Conversations'], (build) => ({
+  /** `box` is chats, requests or archived. */
+  conversations: pagedQuery(build, {
+    query: (box) => ({ url: '/conversations', params: { box } }),
+    providesTags,
+  }),
+  friends: pagedQuery(build, {
+    query: () => ({ url: '/friends' }),
+    providesTags: ['Members', 'Relations'],
+  }),
+  unreadMessages: build.query({ query: () => '/chat/unread', providesTags }),
+  messageSearch: pagedQuery(build, {
+    query: (params) => ({ url: '/chat/search', params }),
+    providesTags: ['Members'],
+    keepUnusedDataFor: 0,
+  }),
+  chatContacts: pagedQuery(build, { query: () => ({ url: '/chat/contacts' }) }),
+  saveConversationSettings: build.mutation({
+    query: ({ id, ...data }) => ({ method: 'PATCH', url: `/conversations/${id}`, data }),
+    invalidatesTags: ['Conversations'],
+  }),
+  /** `answer` is accept or dismiss. */
+  answerChatRequest: build.mutation({
+    query: ({ id, answer }) => ({ method: 'POST', url: `/conversations/${id}/${answer}` }),
+    invalidatesTags: ['Conversations'],
+  }),
+  reportConversation: build.mutation({
+    query: ({ id, ...data }) => ({ method: 'POST', url: `/conversations/${id}/reports`, data }),
+    invalidatesTags: reportTags,
+  }),
+  reportContact: build.mutation({
+    query: ({ id, ...data }) => ({ method: 'POST', url: `/chat/contacts/${id}/reports`, data }),
+    invalidatesTags: reportTags,
+  }),
+}));
