@@ -23,8 +23,9 @@ function between(outer, userId, targetId, change) {
   });
 }
 
-async function befriended(ctx, memberIds) {
+async function befriended(ctx, memberIds, quietly) {
   await announce(ctx, 'befriended', { memberIds });
+  if (quietly) return;
   const [one, other] = memberIds;
   const tell = (userId, friendId) => ({
     userId,
@@ -35,20 +36,21 @@ async function befriended(ctx, memberIds) {
   await notifyEach(ctx, [tell(one, other), tell(other, one)]);
 }
 
-export function follow(outer, userId, targetId) {
+export function follow(outer, userId, targetId, { quietly } = {}) {
   return between(outer, userId, targetId, async (ctx) => {
     await requireVisibleMember(ctx, userId, targetId);
     if (!(await insertFollow(ctx, userId, targetId))) return;
     await publishChange(ctx, [targetId], ['Relations']);
     if ((await findRelation(ctx, userId, targetId)).followsMe)
-      await befriended(ctx, [userId, targetId]);
+      await befriended(ctx, [userId, targetId], quietly);
   });
 }
 
-export function makeFriends(outer, one, other) {
+/** With `{ quietly: true }` the caller tells them in its own words. */
+export function makeFriends(outer, one, other, options) {
   return inTransaction(outer, async (ctx) => {
-    await follow(ctx, one, other);
-    await follow(ctx, other, one);
+    await follow(ctx, one, other, options);
+    await follow(ctx, other, one, options);
   });
 }
 

@@ -3,11 +3,11 @@ import { taiwanInstant } from '#rules/time.js';
 /** A time on the Saturday after the tests' Monday. */
 export const saturday = (time = '14:00') => taiwanInstant('2027-03-06', time);
 
-/** Kinds of matchmaking notification, oldest first. */
+/** Kinds of notification that matchmaking can cause, oldest first. */
 export const inbox = async (actor) =>
   (await actor.ok.get('/notifications')).items
     .map(({ kind }) => kind)
-    .filter((kind) => /^(introduction|match|criteria)/.test(kind))
+    .filter((kind) => /^(introduction|match|criteria|becameFriends)/.test(kind))
     .reverse();
 
 /** A verified woman with a request, a verified man, a matchmaker, and the steps that bring them together. */

@@ -105,7 +105,7 @@ async function reveal(ctx, introduction) {
   const { memberId, partnerId } = introduction;
   const stillSeen = await findVisibleMembers(ctx, memberId, [memberId, partnerId]);
   if (stillSeen.length < 2) return introduction;
-  await makeFriends(ctx, memberId, partnerId);
+  await makeFriends(ctx, memberId, partnerId, { quietly: true });
   await openConversation(ctx, memberId, partnerId);
   return apply(ctx, introduction, { type: 'reveal' });
 }

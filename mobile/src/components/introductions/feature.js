@@ -27,7 +27,7 @@ export default {
     introductionSoon: ofIntroduction('alarm'),
     introductionEnded: ofIntroduction('leaf'),
     introductionFeedbackDue: ofIntroduction('create'),
-    introductionMutual: ofIntroduction('heart'),
+    introductionMutual: { ...ofIntroduction('heart'), refreshes: ['Relations'] },
     matchRequestClaimed: ofRequest('person'),
     matchRequestEdited: ofRequest('create'),
     matchRequestClosed: ofRequest('archive'),

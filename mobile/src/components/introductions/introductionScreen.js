@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useIntroductionQuery } from '../../store/introductions';
+import { radii } from '../../theme';
 import Button from '../layout/button';
 import Card from '../layout/card';
 import Notice from '../layout/notice';
@@ -9,6 +11,7 @@ import QueryView from '../layout/queryView';
 import Screen from '../layout/screen';
 import MatchmakerNote from '../people/matchmakerNote';
 import MemberDetails from '../people/memberDetails';
+import PhotoCarousel from '../people/photoCarousel';
 import { Answers, ChatButton, FeedbackButton, SecondThoughts } from './actions';
 import { useRefetchAt } from './hooks/useRefetchAt';
 import MeetingCard from './meetingCard';
@@ -53,6 +56,7 @@ function Details({ introduction, onAsk }) {
       )}
       {partner && (
         <Card>
+          {step === 'answer' && <PhotoCarousel member={partner} style={styles.photos} />}
           <MemberDetails member={partner} />
           <Button
             compact
@@ -98,3 +102,7 @@ export default function IntroductionScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  photos: { borderRadius: radii.control, overflow: 'hidden' },
+});
