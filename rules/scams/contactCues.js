@@ -3,6 +3,7 @@ export default {
   credentialsPitch: [
     '(帳戶|戶頭|存摺|提款卡|金融卡|銀行帳號)(先|可以|能不能|能|可不可以|)借(我|給我|用)|借(我|用|一下|)(你的|你)(銀行|)(帳戶|戶頭|提款卡|金融卡|存摺)|租(用|借|)(你的|)帳戶',
     '(use|borrow|rent) your (bank account|bank card|debit card|atm card)',
+    '(不用|沒用|閒置|多)的(帳戶|戶頭|存摺)|走帳|人頭帳戶',
   ],
   secret: [
     '(驗證|認證|安全|簡訊|確認|授權|動態|檢查|登入)(密|)碼|otp|cvv|cvc|(六|6|四|4)(位數|個數字|碼)|(末|後|背面)(三|3)碼|助記詞|私鑰|簡訊(裡|上|)(的|)(數字|號碼|代碼)',
@@ -13,12 +14,14 @@ export default {
     'some numbers|password*|passport|pin|otp|expiry|social security|id photo',
     '簿子|卡片|短信|使用者代號|(那|三|四|六|幾)(個|組|串|位)(數字|號碼|數)|到期日|圖形鎖|自然人憑證|戶口名簿|駕照|網銀|憑證',
     'your id|of your (id|card|licen*)|driver s licen*|username|routing number|security question*|maiden name|recovery|2fa',
+    'passcode',
   ],
   askFor: [
     '給我|傳我|發我|告訴我|跟我(說|講)|(傳|發|寄|拍|貼|報)(給|過來|來|一下|一張|張)|(唸|念|讀)(給|一下|出)|截圖|提供|是(多少|什麼|幾號)|幫我(收|接)|借我|(需要|要)你的|回傳|輸入|填',
     '(send|give|tell|text|read|show|forward|pass) (me|it|them|that|this|the|your|over|out|back)|share|provide|what (is|s|was|are) (your|the|it|that)|whats|(i|we) (just |only |ll |will |)need|screenshot|(photo|picture|pic) of|confirm|enter|let me (have|know)',
     '多少|自拍|拍(一下|給|張)|寄來|傳過來|交給我|轉傳|給一下|報一下',
     'read (them|it)|copy of|type (it|in)|what does it say|selfie',
+    'paste|reply with',
   ],
 
   offPlatformPitch: [
@@ -42,5 +45,6 @@ export default {
     'number|chat*|talk*|text*|message*|username|find me|reach me|continue|do you (have|use)|are you on|add|search',
     '不習慣|不玩|隱私|有嗎|你有',
     'me on|take this',
+    '給你|下線',
   ],
 };

@@ -6,9 +6,9 @@ import { phraseFinder } from './phrases.js';
 
 const findCues = phraseFinder({ ...investmentCues, ...moneyCues, ...contactCues });
 
-const ENOUGH = 10;
+const ENOUGH = 9;
 const PITCH = 20;
-const ADDRESSED = { you: 1, sweetTalk: 2 };
+const FOR_EVERY_KIND = { you: 1, sweetTalk: 2, largeSum: 1 };
 
 // A kind scores its cues' weights, once a cue from each list that it `needs` is present.
 // Its pitch, the cue named after it, needs nothing else.
@@ -77,7 +77,7 @@ const KINDS = Object.entries({
   kind,
   needs,
   pitch: `${kind}Pitch`,
-  weights: Object.entries({ ...ADDRESSED, ...weights }),
+  weights: Object.entries({ ...FOR_EVERY_KIND, ...weights }),
 }));
 
 function scoreOf({ needs, pitch, weights }, cues) {

@@ -15,8 +15,10 @@ export default {
     'usdt|btc|eth|nft|mt4|mt5|bitcoin*|crypto*|ethereum|tether|forex|invest*|trading|trade|trades|trader|stock*|shares|(in|buy|spot) gold|futures|coin|coins|token*|mining|staking|binance|casino',
     '量化|套利|新股|認購|申購|抽中|掛牌|上市|賠率|賭場|投注|狗狗幣|幣安|的幣|個幣|種幣|發幣|冷錢包|外幣|匯率|指數|k線|走勢|漲跌|買漲|買跌|盤勢|大盤|看盤|操盤|建倉|加倉|做單|下單|搶單|銷量|商家|店鋪|商城|項目|標的|資產|債券|保單|交易|兼職|任務|私募|入股|股份|股權',
     'wall street|exchange|(the|stock) market|markets|liquidity|arbitrage|ipo|options|portfolio|fund|bet|bets|betting|odds|lottery|platform|bot|algorithm|wallet|assets|oil|project|side hustle|tasks',
-    '期權|石油|券商|證券|(這|那|一)檔|節點|牌桌|賭|塔位|生基|網路商店|開店|賣場|經營|翡翠|普洱|綠能|碳權|房地產|土地|建案|黃金|白銀|貴金屬|彩券|六合彩|539|球版|籌碼|抽籤|圈購|增資|融資|資產配置|幣',
+    '期權|石油|券商|證券|(這|那|一)檔|節點|牌桌|賭|塔位|生基|網路商店|賣場|經營|翡翠|普洱|綠能|碳權|房地產|土地|建案|黃金|白銀|貴金屬|彩券|六合彩|539|球版|籌碼|抽籤|圈購|增資|融資|資產配置|幣',
     'presale|allocation|gold|silver|contracts|financial|finance|real estate|bonds|commodit*|nasdaq|defi|airdrop|broker*|dropship*|online (store|shop)|business',
+    '投顧|報(的|)牌|認股|押(大|小)|體驗金|單子|跟(一|幾)張|按讚|理財產品|錢包|賭盤|賽車|選股|存股|炒股|私募|眾籌|直銷|資金盤',
+    'orders|balance|trades|listing',
   ],
   profit: [
     '獲利|收益|報酬|回報|利潤|盈利|翻倍|翻(了|)(一|兩|三|好幾|幾|十)倍|賺|被動收入|財(富|務)自由|分紅|配息|返利|回饋金|佣金|本金|大漲|暴漲|會漲|年化|回本|(零|無|沒有|沒|低)風險|穩贏',
@@ -25,6 +27,8 @@ export default {
     'never (lose*|lost|fail*)|can t lose|(pays|paid|pay) (out|1|2|3|4|5|8)|turn* (it |that |)into|interest|income|percent|daily|a week|per (day|week|month)|wealth*|fortune|retire*|win rate|go up|going up|skyrocket*|moon|10x|made me|make you|bonus',
     '複利|必勝|必中|中獎|贏|噴|飆|漲|划算|辭職|不用上班|買房|買車|頭期款|錢進來|萬送|彩金|贈金|紅利|翻|撈|發財|致富|暴富|好賺|穩',
     'turned|turn my|win|wins|winning*|quit (your|my)|paid off|(make|made|making) (money|me|a lot|1|2|3|4|5|6|7|8|9)|growth|grow*|explode|twice|a month|monthly|lucrative|big money',
+    '虧了|賺的|一定中|不漲|翻(了|)兩番|錢(自己|)(長大|變多)|領錢|返|收益率|回酬|利滾利|不(會|用怕)虧|沒有風險|多了',
+    '(2|3|5|0)x|losing|never (had|have) a loss|cash out|balance',
   ],
   lure: [
     '(帶|教|幫)你|跟(著|)我(一起|)(做|買|投|操作|下|賺)|跟著(買|做|投|下|操作|老師)|你(也|)(要不要|可以|先|來)(也|一起|先|)(試|投|放|買|加入|跟|做)|要不要(一起|跟|也|加入|試)|一起(投|賺|做|買|操作)|有興趣',
@@ -34,6 +38,8 @@ export default {
     'tells me|when to buy|have you (heard|tried|ever)|walk you|for us|chance|last day|spots|slot*|copy my|do as i|why not|i ll (set|turn)|you ll',
     '手把手|想學|可以教|我(來|會|)(教|帶)|帶你玩|跟我(做|買|學|玩)|快(跟|買|來)|體驗|相信我|交給我|我來(處理|操作|弄)|剩下的|錯過|報名|限時|限量|活動|現在(買|加入|投)|入場|上車|加入|參加|試試|試一|一起經營|不想你|幫我操作|替我操作',
     'teach*|introduce you|get you|let me|i ll handle|i can|try|buy (some|in|now)|tonight|hurry|before it|learn|partner*|sign you|set you up',
+    '算我的|只要(出|放|投|花|跟)|跟著|想不想|學著|給你看|用你的名字|要不要',
+    'copy|early|window|want me to',
   ],
   tipster: [
     '(叔叔|舅舅|姑姑|伯父|表哥|表姊|阿姨|老師|導師|朋友)(是|在|有|帶|給)|分析師|操盤手|內部(消息|數據|資料|管道)|內幕|漏洞|後台|明牌|老師帶',

@@ -20,6 +20,8 @@ export default {
     'button*|call me|what to (do|say)|cancel|say it s|say it is',
     '我說的|一步(一|)步|跟著(我|做|按|點)|專員|客服|幫你解|分(兩|三|幾|批|開)|不要超過|關切|明細|收據|水單|備註|不要寫|親戚|帶著卡',
     'what i (say|tell)|exactly|step by step|split|receipt|reference|never mention|agent|support',
+    '選擇|按(照|著)',
+    'key in|choose|select',
   ],
   sendMoney: [
     '匯款|轉帳|(匯|轉|打|存)(錢|款|一筆|點錢)|匯(到|入|進|給|過來|過去)|轉(入|進|給我|到這|到我|到以下|到下)|先匯|(錢|存款|款項)(先|都|全部|)(轉|匯|移|領出)|匯(個|)(1|2|3|4|5|6|7|8|9|一萬|兩|三|五|十|幾)|轉(一|兩|三|五|十|幾)(萬|千)',
@@ -28,6 +30,8 @@ export default {
     'move (it|them|everything)|send it|forward (it|the)|withdraw*|pay (it |)into|paypal|zelle',
     '打進|打過|款項|進你|轉帳|轉(給|到)(他|她|這|那|我)|入帳|過帳|交給(他|專員|警)',
     'forward|transfer*|payment|pay in',
+    '(先|錢)轉到|去匯|這筆錢|卡號',
+    'key in',
   ],
   account: [
     '(這個|以下|下面|下列|我的|我給你的|我朋友的|他的|我|朋友|公司|另一個|海外|私人)(的|)(銀行|)(帳戶|帳號|戶頭|錢包地址)|錢包地址|銀行代碼|帳號(是|如下)',
@@ -42,6 +46,8 @@ export default {
     'today|tonight|tomorrow|police|prosecutor|not safe|aren t safe|isn t safe|hurry|quickly|anyone|deadline',
     '(中午|下午|晚上|點|點半|下班)(之|以|)前|盜用|警察|保管|風控|出問題|被扣',
     'before (noon|five|three|the bank)|compromised|hacked|fraud|at risk|now',
+    '清查|三點半|快點|退回|調查|公文',
+    'between us|get taken|seized',
   ],
   depositPitch: [
     '(見面|約會|誠意|出場|贖身|身分|身份|安全)(保證|驗證|認證|)(金|押金)|(見面|出場|贖身)費',
@@ -52,12 +58,14 @@ export default {
     'gift card*|game (point*|card*|credit*)|prepaid card*|voucher*|points card*',
     'app store(卡|)|遊戲(幣|點|儲值)|禮券|禮物卡|蘋果(卡|點)|line point*|星城幣|虛寶|抖幣|打賞|儲值|vip',
     '(apple|steam|itunes|amazon|razer|xbox|sephora) (card*|gift*|wallet)',
+    '鑽石|課金|約會卡|會員卡',
   ],
   buyForMe: [
     '(幫|替|給)我(去|)(超商|便利商店|)(買|儲|刷)|先(去|幫我|)(超商|便利商店|)買|(去|到)(超商|便利商店|全家|小七|711|7 11)(幫我|)買|序號|卡號|拍(給我|照給我|照傳|下來)|刮開|買(個|張|)(1|2|3|5|一|兩|三|五|幾)',
     '(buy|get|grab|send|purchase|pick up) me|for me|i need|serial|scratch|code*|(photo|picture|pic) of|(please|you|go|just|first) (buy|purchase|get)',
     '幫人家|人家想|買(給我|好|完)|送我|去買|先買|超商|小七|機台|全家',
     'pick up|(can|could|will|would) you (buy|get|grab)|load',
+    '幫我儲|先辦',
   ],
   meeting: [
     '見面|見你|見我|碰面|約會|約我|出來|出場|赴約|過去找你|來找你|去找你|陪你|經紀(人|)|(不是|是不是)(警察|條子)|確認(你的|)(身分|身份)|誠意',
@@ -66,6 +74,8 @@ export default {
     'video call|fly|come|club|first time|policy|rule*|leave',
     '吃飯|找你|找我|見到|碰到面|出門|過夜|陪',
     'drive over|together|in person',
+    '見我|想見',
+    'be with you',
   ],
   deposit: [
     '保證金|押金|(先|要|得)(繳|交|匯)(一筆|個|點|)(訂金|定金|車資|費用|錢)|先付(一筆|訂金|定金)|當誠意|(會|就|再|全額)退|車馬費|(認證|驗證|會員|入會|介紹|請假)費|機票錢|簽證費',
@@ -74,6 +84,7 @@ export default {
     'guarantee|(taxi|gas|petrol|ticket|travel) (money|fare)|refund*|get it back',
     '(高鐵|車|油|機票|住宿)(錢|資|費)|先押|行規|介紹金|紅包|會費',
     '(dating|meeting) (id|pass|permit)',
+    '(plane|flight|train|bus) (ticket|fare)',
   ],
   parcelPitch: [
     '(清關|通關|報關|放行)(費|手續費|稅|金)|(被|卡在|扣在)海關|海關(扣|攔|查扣|說要|要求)',
@@ -107,6 +118,8 @@ export default {
     'hate to ask|ashamed|embarrass*|(no one|nobody) else|turn to|(send|spare) (me |)(some|any)*|to cover|chip in|support me|favour|favor|tide me|can t afford|cannot afford',
     '週轉|周轉|應急|救急|拉我一把|啟齒|(擋|頂|撐|墊)一下|跟你(拿|調|要)|你(有沒有|那(邊|裡|兒|)有|手上有|身上有)|先給我|給我(一點|一些|點)|匯給我|轉給我|信貸|幫我(辦|貸|刷|還|付|繳)|擔保人|保人|度過|渡過|難關|幫我|接濟|資助|紓困',
     'help (me |)(with|out|pay)|able to help|this once|send me|give me|wire me|cosign|co sign|bail me|assist*|rely on you|count on you|last (hope|resort)|begging|beg you',
+    '借(一|錢|個)|只差|先(匯|支援)|支援',
+    'who else|please help|unless i',
   ],
   amount: [
     '(一|兩|二|三|四|五|六|七|八|九|十|幾|0|1|2|3|4|5|6|7|8|9)(萬|千)|000|美(金|元)|dollars|usd|nt|500',
@@ -128,6 +141,8 @@ export default {
     'chemo*|treatment|due|broke|broken|declined|injur*|crash*|lawyer|overdue|lost|fired|laid off|abroad|rig|died|trouble|cut off',
     '欠|房東|搬走|趕出|走了|扛不|沒(錢|吃飯|飯吃)|只剩|身無分文|高燒|意外|臨時|生意|債|付不起|繳不起|還不出|被告|官司|拘留|罰單|困難|難關|撐不|逼|養(小孩|家)|奶粉|洗腎|中風|跌倒|骨折|火災|地震|被裁',
     'rent|no money|starving|haven t eaten|behind on|owe|owes|owed|struggling|shut off|repair*|broke down|mugged|detained|treat*|clinic|doctor*|insulin|passed away|crisis',
+    '房貸|錢莊|被(扒|關|倒)|交保|闖禍|過不了|停話',
+    'icu|operate|medication|mortgage',
   ],
   repay: [
     '還(給|)你|(就|會|一定|馬上|再|加倍|雙倍)還|連本帶利|借據',
@@ -135,7 +150,7 @@ export default {
     '(馬上|就|再)給你|發(薪|工資)|領(薪|到錢)',
     'payday|until (my|i|next)|as soon as',
   ],
-  pay: ['付|繳|墊|支付|交(錢|個|一)|出錢|收(一筆|費)', 'pay|paying|cover|settle|send'],
+  pay: ['付|繳|墊|支付|交(錢|個|一)|出錢|收(一筆|費)', 'pay|paying|cover|settle'],
   ask: [
     '你(先|能|可以|可不可以|願意|方便|得|要|再|去|就|那邊)|幫我|替我|請你|拜託|麻煩|能不能|可不可以|好不好|好嗎|需要|必須|才(能|可以|肯|會)|跟你收|要先|得先',
     '(can|could|will|would) you|can i|please|you (need|have|must|just)|need*|require*|want*|for me',
@@ -147,4 +162,5 @@ export default {
     'honey|darling|babe|baby|dear|my love|sweetheart|sweetie',
   ],
   you: ['你', 'you|your|u'],
+  largeSum: ['(一|兩|二|三|四|五|六|七|八|九|十|百|幾|0|1|2|3|4|5|6|7|8|9)萬|000'],
 };

@@ -8,7 +8,7 @@ export default [
     access: 'member',
     schema: sendFrame,
     handle: sendMessage,
-    relay: (ctx, news) => deliverMessage(ctx, { ...news, sentAt: new Date(news.sentAt) }),
+    relay: deliverMessage,
     refuse: ({ clientId }, { status, code, fields, details }) => ({
       type: 'message.ack',
       clientId: typeof clientId === 'string' ? clientId : null,

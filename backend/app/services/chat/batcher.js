@@ -2,7 +2,8 @@ import { isDatabaseDown } from '../../database/failures.js';
 import { Refusal } from '../../errors.js';
 import { storeMessages } from '../../models/chat/messages.js';
 
-const BATCH = 500;
+// Small enough that under load this process delivers one batch while the database writes the next.
+const BATCH = 64;
 const MOST_WAITING = 20_000;
 
 /**
@@ -27,8 +28,9 @@ export function createBatcher(ctx) {
   async function write(batch) {
     try {
       const drafts = Array.from(batch.values(), (entry) => entry.draft);
-      for (const outcome of await storeMessages(ctx, drafts, ctx.hub.id))
-        batch.get(outcome.conversationId).resolve(outcome);
+      const outcomes = await storeMessages(ctx, drafts, ctx.hub.id);
+      // Deferred, so that the next batch is on its way before this one is delivered.
+      setImmediate(() => outcomes.forEach((each) => batch.get(each.conversationId).resolve(each)));
     } catch (error) {
       if (batch.size === 1 || isDatabaseDown(error)) {
         for (const entry of batch.values()) entry.reject(error);
@@ -42,7 +44,10 @@ export function createBatcher(ctx) {
   async function drain() {
     await write(takeBatch());
     writing = waiting.length > 0;
-    if (writing) setImmediate(drain);
+    if (!writing) return;
+    // The embedded database answers without yielding, and would keep every socket waiting.
+    if (ctx.database.embedded) setImmediate(drain);
+    else drain();
   }
 
   return (draft) =>

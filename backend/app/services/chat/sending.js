@@ -62,7 +62,6 @@ export async function sendMessage(ctx, connection, frame) {
   if (verdict && verdict !== 'repeated') throw REFUSALS[verdict]();
 
   const row = verdict ? await findMessageByClientId(ctx, draft) : outcome;
-  if (!verdict) row.sentAt = new Date(row.sentAt);
   const message = presentMessage(ctx, row, draft.senderId, row);
   const { id, seq } = message;
   connection.send({
