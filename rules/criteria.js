@@ -7,6 +7,10 @@ import { CITIES, EDUCATIONS, ZODIACS } from './vocabulary.js';
 export const CRITERIA = ['age', 'height', 'education', 'city', 'zodiac'];
 export const MUST_HAVES = [...CRITERIA, 'verified'];
 
+/** A criterion is a range, held as `ageMin` and `ageMax`, or a list, where empty means any. */
+export const CRITERION_RANGES = { age: AGE, height: HEIGHT_CM };
+export const CRITERION_LISTS = { education: 'educations', city: 'cities', zodiac: 'zodiacs' };
+
 export const criteriaFields = {
   ageMin: wholeNumber(AGE),
   ageMax: wholeNumber(AGE),

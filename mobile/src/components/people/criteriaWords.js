@@ -1,7 +1,5 @@
-import { OPEN_CRITERIA } from '#rules/criteria.js';
+import { CRITERION_LISTS, OPEN_CRITERIA } from '#rules/criteria.js';
 import { i18n } from '../../services/language';
-
-const SETS = { education: 'educations', city: 'cities', zodiac: 'zodiacs' };
 
 /** What a member is, by one of CRITERIA. */
 export function describeTrait(member, criterion) {
@@ -12,8 +10,10 @@ export function describeTrait(member, criterion) {
 
 /** What someone's criteria ask for, by one of CRITERIA. */
 export function describeWish(criteria, criterion) {
-  if (criterion in SETS) {
-    const names = criteria[SETS[criterion]].map((code) => i18n.t(`${criterion}.${code}`));
+  if (criterion in CRITERION_LISTS) {
+    const names = criteria[CRITERION_LISTS[criterion]].map((code) =>
+      i18n.t(`${criterion}.${code}`),
+    );
     return names.join(i18n.t('criteriaWords.comma')) || i18n.t('criteriaWords.any');
   }
   const [low, high] = [`${criterion}Min`, `${criterion}Max`];

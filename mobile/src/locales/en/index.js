@@ -1,6 +1,7 @@
 import auth from './auth.json';
 import chat from './chat.json';
 import common from './common.json';
+import criteria from './criteria.json';
 import criteriaWords from './criteriaWords.json';
 import events from './events.json';
 import inbox from './inbox.json';
@@ -20,6 +21,7 @@ export default [
   auth,
   chat,
   common,
+  criteria,
   criteriaWords,
   events,
   inbox,
