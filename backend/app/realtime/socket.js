@@ -26,7 +26,7 @@ function openEnvelopes(ctx, handlers) {
   };
 }
 
-function dropSilentSockets(server) {
+export function dropSilentSockets(server) {
   const silent = new WeakSet();
   function heard() {
     silent.delete(this);

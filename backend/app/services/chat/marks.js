@@ -1,4 +1,8 @@
-import { advanceReadMark, findOpenSeat } from '../../models/chat/conversations.js';
+import {
+  advanceReadMark,
+  findOpenSeat,
+  lockConversation,
+} from '../../models/chat/conversations.js';
 import { publish } from '../../realtime/publish.js';
 import { inTransaction } from '../transaction.js';
 
@@ -6,7 +10,12 @@ import { inTransaction } from '../transaction.js';
 
 export function markRead(outer, readerId, { conversationId, seq: claimed }) {
   return inTransaction(outer, async (ctx) => {
-    const seat = await findOpenSeat(ctx, readerId, conversationId);
+    let seat = await findOpenSeat(ctx, readerId, conversationId);
+    if (seat && !seat.accepted) {
+      // Or an acceptance could commit meanwhile, and the sender would never hear of this mark.
+      await lockConversation(ctx, conversationId);
+      seat = await findOpenSeat(ctx, readerId, conversationId);
+    }
     if (!seat) return;
     const seq = Math.min(claimed, seat.lastSeq);
     if (!(await advanceReadMark(ctx, readerId, conversationId, seq))) return;

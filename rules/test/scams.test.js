@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { CAUTIONS } from '../chat.js';
+import { cautionFor } from '../scams/index.js';
+import { searchForm } from '../text.js';
+import { judgeLines } from './scamLines/index.js';
+
+const cautionOf = (text) => cautionFor(searchForm(text));
+
+for (const [file, leastCaught] of [
+  ['tuning.txt', 321],
+  ['heldOut.txt', 70],
+]) {
+  test(`the scam lines of ${file} are still caught, and its ordinary lines left alone`, (t) => {
+    const judged = judgeLines(new URL(`scamLines/${file}`, import.meta.url));
+    const scams = judged.filter(({ label }) => label);
+    const caught = scams.filter(({ caution }) => caution);
+    const named = caught.filter(({ label, caution }) => label === caution);
+    t.diagnostic(`${caught.length} of ${scams.length} caught, ${named.length} as the right kind`);
+    assert.ok(caught.length >= leastCaught);
+    assert.deepEqual(new Set(named.map(({ caution }) => caution)), new Set(CAUTIONS));
+    assert.deepEqual(
+      judged.filter(({ label, caution }) => !label && caution),
+      [],
+    );
+  });
+}
+
+test('spacing, symbols and full-width letters between the characters hide nothing', () => {
+  const line = fc.constantFrom(
+    '保證獲利',
+    '稳赚不赔',
+    '把验证码给我',
+    '加我LINE',
+    '到ATM照我說的操作',
+  );
+  const gaps = fc.infiniteStream(fc.constantFrom('', ' ', '　', '.', '～', '\u200b', '💰', '\n'));
+  const widen = (letter) => String.fromCharCode(letter.charCodeAt(0) + 0xfee0);
+  const check = (text, gap) => {
+    const disguised = [...text.replace(/[A-Z]/g, widen)].map((letter) => letter + gap.next().value);
+    assert.notEqual(cautionOf(text), null);
+    assert.equal(cautionOf(disguised.join('')), cautionOf(text));
+  };
+  fc.assert(fc.property(line, gaps, check), { seed: 165 });
+});
+
+test('an English cue is not found inside another word', () => {
+  assert.equal(cautionOf('Add me on LINE'), 'offPlatform');
+  assert.equal(cautionOf('Add me online'), null);
+});
