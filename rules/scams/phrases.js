@@ -63,7 +63,8 @@ function buildTrie(cues) {
         edges.set(edgeKey(node, spelling.charCodeAt(0)), child);
       node = child;
     }
-    endings.set(node, [...(endings.get(node) ?? []), { cue, isStem: phrase.endsWith('*') }]);
+    const ending = { cue, isStem: phrase.endsWith('*'), words: phrase.trim().split(' ').length };
+    endings.set(node, [...(endings.get(node) ?? []), ending]);
   }
 
   for (const [cue, patterns] of Object.entries(cues))
@@ -83,10 +84,13 @@ export function phraseFinder(cues) {
     for (let start = 0; start < text.length; start++) {
       if (isInsideWord(text, start)) continue;
       let node = edges.get(edgeKey(ROOT, text.charCodeAt(start)));
+      let pieces = 1;
       for (let end = start + 1; node; end++) {
-        endings.get(node)?.forEach(({ cue, isStem }) => {
-          if (isStem || !isInsideWord(text, end)) found.add(cue);
+        endings.get(node)?.forEach(({ cue, isStem, words }) => {
+          // Counting pieces keeps "online" from being read as "on LINE".
+          if (pieces >= words && (isStem || !isInsideWord(text, end))) found.add(cue);
         });
+        if (end < text.length && !counts(text.charCodeAt(end))) pieces++;
         while (end < text.length && !counts(text.charCodeAt(end))) end++;
         node = end < text.length && edges.get(edgeKey(node, text.charCodeAt(end)));
       }
