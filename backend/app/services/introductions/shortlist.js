@@ -25,10 +25,11 @@ async function pairedWith(ctx, memberId) {
 }
 
 async function compareWith(ctx, member, ids, attached) {
-  const visibleIds = (await findVisibleMembers(ctx, member.id, ids)).map(({ id }) => id);
-  const clients = await clientsById(ctx, visibleIds);
-  const requests = await liveRequestsOf(ctx, visibleIds);
-  const invitations = await countLiveInvitations(ctx, visibleIds);
+  const [clients, requests, invitations] = await Promise.all([
+    clientsById(ctx, ids),
+    liveRequestsOf(ctx, ids),
+    countLiveInvitations(ctx, ids),
+  ]);
   const isAttached = (id, kind) => attached.some((row) => row.memberId === id && row.kind === kind);
   return ids
     .flatMap((id) => clients.get(id) ?? [])
@@ -51,24 +52,27 @@ async function compareWith(ctx, member, ids, attached) {
 /** Those asked about, then those saved, whatever the filters; then the best `limit` of the rest. */
 export async function showShortlist(ctx, staff, requestId, { limit, withRequest, ...filters }) {
   const { userId } = await requireLiveRequest(ctx, requestId);
-  const member = await requireClient(ctx, userId);
-  const paired = await pairedWith(ctx, userId);
-  const attached = (await candidatesOf(ctx, requestId)).filter(
-    (row) => !paired.includes(row.memberId),
-  );
-  const attachedIds = [...new Set(attached.map((row) => row.memberId))];
+  const [member, paired, attached] = await Promise.all([
+    requireClient(ctx, userId),
+    pairedWith(ctx, userId),
+    candidatesOf(ctx, requestId),
+    audit(ctx, staff, 'readShortlist', { memberId: userId, requestId }),
+  ]);
+  const attachedIds = attached.map((row) => row.memberId).filter((id) => !paired.includes(id));
   const except = [...paired, ...attachedIds];
-  const ranked = await rankInvitable(ctx, member, { limit, filters, withRequest, except });
+  const found = await Promise.all([
+    attachedIds.length > 0 ? findVisibleMembers(ctx, userId, attachedIds) : [],
+    rankInvitable(ctx, member, { limit, filters, withRequest, except }),
+  ]);
   const items = await compareWith(
     ctx,
     member,
-    [...attachedIds, ...ranked.map(({ id }) => id)],
+    found.flat().map(({ id }) => id),
     attached,
   );
   items.sort(
     (one, other) => other.asked - one.asked || other.saved - one.saved || other.score - one.score,
   );
-  await audit(ctx, staff, 'readShortlist', { memberId: userId, requestId });
   return { items, nextCursor: null };
 }
 

@@ -74,30 +74,11 @@ export function recheckMeetings(outer, centreId) {
 export async function exportMine(ctx, userId) {
   const matchRequests = [];
   for (const request of await requestsOf(ctx, userId)) {
-    const {
-      centreId,
-      notes,
-      availability,
-      state,
-      matchmakerName,
-      createdAt,
-      closedAt,
-      closedReason,
-      asked,
-    } = await presentRequest(ctx, request);
-    matchRequests.push({
-      ...{
-        centreId,
-        notes,
-        availability,
-        state,
-        matchmakerName,
-        createdAt,
-        closedAt,
-        closedReason,
-      },
-      asked: asked.map(({ nickname }) => nickname),
-    });
+    const { ownerId, ownerName, waitingSince, asked, ...shown } = await presentRequest(
+      ctx,
+      request,
+    );
+    matchRequests.push({ ...shown, asked: asked.map(({ nickname }) => nickname) });
   }
   const shown = await presentToMember(ctx, userId, await introductionsOf(ctx, userId));
   return {
