@@ -32,6 +32,19 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_member_no" UNIQUE("member_no")
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"centre_id" text NOT NULL,
+	"slot_start" timestamp (3) with time zone NOT NULL,
+	"state" text NOT NULL,
+	"walk_in" boolean DEFAULT false NOT NULL,
+	"outcome" text,
+	"cancelled_by" text,
+	"staff_note" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "centres" (
 	"id" text PRIMARY KEY NOT NULL,
 	"city" text NOT NULL,
@@ -216,6 +229,13 @@ CREATE TABLE "audit_log" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "name_endings" (
+	"ending" text NOT NULL,
+	"start" smallint NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "name_endings_ending_start_user_id_pk" PRIMARY KEY("ending","start","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reporter_id" uuid NOT NULL,
@@ -225,7 +245,14 @@ CREATE TABLE "reports" (
 	"details" text NOT NULL,
 	"evidence" jsonb NOT NULL,
 	"state" text DEFAULT 'open' NOT NULL,
+	"decisions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "news" (
@@ -391,6 +418,7 @@ CREATE TABLE "tickets" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_seats" ADD CONSTRAINT "chat_seats_peer_id_users_id_fk" FOREIGN KEY ("peer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -412,6 +440,7 @@ ALTER TABLE "request_candidates" ADD CONSTRAINT "request_candidates_member_id_us
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "perk_questions" ADD CONSTRAINT "perk_questions_perk_id_perks_id_fk" FOREIGN KEY ("perk_id") REFERENCES "public"."perks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "perk_questions" ADD CONSTRAINT "perk_questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -428,6 +457,10 @@ ALTER TABLE "suggestion_lists" ADD CONSTRAINT "suggestion_lists_user_id_users_id
 ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_one_active" ON "bookings" USING btree ("user_id") WHERE state in ('requested', 'confirmed');--> statement-breakpoint
+CREATE INDEX "bookings_active" ON "bookings" USING btree ("slot_start","id") WHERE state in ('requested', 'confirmed');--> statement-breakpoint
+CREATE INDEX "bookings_by_time" ON "bookings" USING btree ("slot_start","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_member" ON "bookings" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "messages_edited" ON "messages" USING btree ("conversation_id","revision") WHERE edited;--> statement-breakpoint
 CREATE INDEX "chat_seats_naming_deleted" ON "chat_seats" USING btree ("conversation_id") WHERE peer_deleted and peer_nickname is not null;--> statement-breakpoint
 CREATE INDEX "events_by_start" ON "events" USING btree ("start_at","id");--> statement-breakpoint

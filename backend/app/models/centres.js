@@ -30,3 +30,10 @@ export async function listCentres({ db }) {
   const rows = await db.select().from(centres);
   return CENTRE_IDS.map((id) => rows.find((centre) => centre.id === id));
 }
+
+/** Orders a centre's bookings, and changes to its hours. */
+export const lockCentre = ({ db }, id) =>
+  first(db.select().from(centres).where(eq(centres.id, id)).for('no key update'));
+
+export const updateCentre = ({ db }, id, values) =>
+  first(db.update(centres).set(values).where(eq(centres.id, id)).returning());

@@ -1,5 +1,10 @@
+import { z } from 'zod';
+import { centreSchema } from '#rules/centre.js';
+import { plainDate } from '#rules/fields.js';
 import { listCentres } from '../models/centres.js';
-import { centre } from './schemas/centres.js';
+import { listSlots } from '../services/centres/bookings.js';
+import { editCentre } from '../services/centres/desk.js';
+import { centre, centreParams } from './schemas/centres.js';
 import { pageOf } from './schemas/common.js';
 
 export default [
@@ -10,5 +15,28 @@ export default [
     summary: 'The five centres, north to south',
     response: pageOf(centre),
     handle: async (ctx) => ({ items: await listCentres(ctx), nextCursor: null }),
+  },
+  {
+    method: 'GET',
+    url: '/centres/:id/slots',
+    access: 'activeAccount',
+    summary: "A day's slots that can still be booked",
+    params: centreParams,
+    query: z.object({ date: plainDate }),
+    response: z.object({
+      closed: z.boolean(),
+      items: z.array(z.object({ slotStart: z.date(), placesLeft: z.int() })),
+    }),
+    handle: (ctx, { params, query }) => listSlots(ctx, params.id, query.date),
+  },
+  {
+    method: 'PUT',
+    url: '/staff/centres/:id',
+    access: 'staff',
+    summary: 'Edit a centre; hours that leave booked visits out need cancelVisits',
+    params: centreParams,
+    body: centreSchema.extend({ cancelVisits: z.boolean().default(false) }),
+    response: centre,
+    handle: (ctx, { user, params, body }) => editCentre(ctx, user, params.id, body),
   },
 ];

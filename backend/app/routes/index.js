@@ -1,5 +1,6 @@
 import account from './account.js';
 import auth from './auth.js';
+import bookings from './bookings.js';
 import centres from './centres.js';
 import chatReports from './chatReports.js';
 import conversations from './conversations.js';
@@ -11,17 +12,21 @@ import me from './me.js';
 import messages from './messages.js';
 import news from './news.js';
 import notifications from './notifications.js';
+import passwordReset from './passwordReset.js';
 import perks from './perks.js';
 import photos from './photos.js';
 import relations from './relations.js';
 import reports from './reports.js';
 import staffIntroductions from './staffIntroductions.js';
 import staffMatchRequests from './staffMatchRequests.js';
+import staffMembers from './staffMembers.js';
+import staffReports from './staffReports.js';
 import tickets from './tickets.js';
 
 export default [
   ...account,
   ...auth,
+  ...bookings,
   ...centres,
   ...chatReports,
   ...conversations,
@@ -33,11 +38,14 @@ export default [
   ...messages,
   ...news,
   ...notifications,
+  ...passwordReset,
   ...perks,
   ...photos,
   ...relations,
   ...reports,
   ...staffIntroductions,
   ...staffMatchRequests,
+  ...staffMembers,
+  ...staffReports,
   ...tickets,
 ];

@@ -11,6 +11,11 @@ import { inTransaction } from './transaction.js';
 
 const REPORTS = { code: 'tooManyReports', limit: 50, window: DAY, what: 'reports a day' };
 
+export const evidenceHolder = (reportId) => `report:${reportId}`;
+
+export const photosIn = ({ photos, messages }) =>
+  [...photos, ...messages.map((message) => message.photo)].filter(Boolean);
+
 /**
  * Works on a hidden or deleted member too. `messages` are { fromReported, text, photo, sentAt }, and
  * `nickname` is what the reporter knew them as. The report holds its photos beyond their deletion.
@@ -31,11 +36,9 @@ export function fileReport(
       messages,
     };
     const id = randomUUID();
-    const ids = [...evidence.photos, ...messages.map((message) => message.photo)]
-      .filter(Boolean)
-      .map((photo) => photo.id);
+    const ids = photosIn(evidence).map((photo) => photo.id);
     for (const ownerId of [targetId, reporterId])
-      await addHolder(ctx, { ownerId, ids, holder: `report:${id}` });
+      await addHolder(ctx, { ownerId, ids, holder: evidenceHolder(id) });
     await publishChange(ctx, ['staff'], ['Reports']);
     return insertReport(ctx, { id, reporterId, targetId, source, reason, details, evidence });
   });

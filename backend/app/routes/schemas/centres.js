@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BOOKING_STATES } from '#rules/booking.js';
 import { CENTRE_IDS, CITIES } from '#rules/vocabulary.js';
 
 export const centre = z.object({
@@ -11,3 +12,17 @@ export const centre = z.object({
   rooms: z.array(z.string()),
   slotCapacity: z.int(),
 });
+
+export const centreParams = z.object({ id: z.enum(CENTRE_IDS) });
+
+export const ownBooking = z.object({
+  id: z.string(),
+  userId: z.string(),
+  centreId: z.enum(CENTRE_IDS),
+  slotStart: z.date(),
+  state: z.enum(BOOKING_STATES),
+  outcome: z.enum(['verified', 'rejected']).nullable(),
+  cancelledBy: z.enum(['member', 'centre']).nullable(),
+});
+
+export const deskBooking = ownBooking.extend({ walkIn: z.boolean(), staffNote: z.string() });
