@@ -220,6 +220,20 @@ CREATE TABLE "job_runs" (
 	"slot" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "positions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "profile_views" (
+	"viewer_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "profile_views_viewer_id_target_id_pk" PRIMARY KEY("viewer_id","target_id")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"actor_id" uuid NOT NULL,
@@ -437,6 +451,9 @@ ALTER TABLE "matchmaker_notes" ADD CONSTRAINT "matchmaker_notes_member_id_users_
 ALTER TABLE "matchmaker_notes" ADD CONSTRAINT "matchmaker_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_candidates" ADD CONSTRAINT "request_candidates_request_id_match_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."match_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_candidates" ADD CONSTRAINT "request_candidates_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "positions" ADD CONSTRAINT "positions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_views" ADD CONSTRAINT "profile_views_viewer_id_users_id_fk" FOREIGN KEY ("viewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_views" ADD CONSTRAINT "profile_views_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -479,6 +496,8 @@ CREATE INDEX "match_requests_claimed" ON "match_requests" USING btree ("waiting_
 CREATE INDEX "match_requests_by_owner" ON "match_requests" USING btree ("owner_id","waiting_since","id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "matchmaker_notes_by_member" ON "matchmaker_notes" USING btree ("member_id","at");--> statement-breakpoint
 CREATE INDEX "request_candidates_by_member" ON "request_candidates" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "positions_by_age" ON "positions" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "profile_views_by_target" ON "profile_views" USING btree ("target_id","at","viewer_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_time" ON "audit_log" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_member" ON "audit_log" USING btree ("member_id","at","id");--> statement-breakpoint
 CREATE INDEX "reports_queue" ON "reports" USING btree ("state","at","id");--> statement-breakpoint
@@ -497,7 +516,15 @@ CREATE INDEX "perks_by_creation" ON "perks" USING btree ("created_at","id");--> 
 CREATE INDEX "perks_by_vendor" ON "perks" USING btree ("vendor_key");--> statement-breakpoint
 CREATE INDEX "photos_by_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_to_purge" ON "photos" USING btree ("purge_at") WHERE purge_at is not null;--> statement-breakpoint
+CREATE INDEX "profiles_newest" ON "profiles" USING btree ("created_at","user_id") WHERE listed;--> statement-breakpoint
+CREATE INDEX "profiles_by_traits" ON "profiles" USING btree ("gender","city","education","zodiac","height_cm","birth_date") WHERE listed;--> statement-breakpoint
+CREATE INDEX "profiles_by_age" ON "profiles" USING btree ("birth_date","gender","height_cm") WHERE listed;--> statement-breakpoint
+CREATE INDEX "profiles_by_height" ON "profiles" USING btree ("gender","height_cm","birth_date") WHERE listed;--> statement-breakpoint
+CREATE INDEX "profiles_newly_verified" ON "profiles" USING btree ("verified_at","user_id") WHERE listed;--> statement-breakpoint
+CREATE INDEX "profiles_ranking" ON "profiles" USING btree ("gender","popularity" DESC NULLS FIRST,"verified_at","user_id") WHERE listed and show_in_ranking;--> statement-breakpoint
+CREATE INDEX "profiles_hidden" ON "profiles" USING btree ("user_id") WHERE not listed;--> statement-breakpoint
 CREATE INDEX "follows_by_target" ON "follows" USING btree ("target_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "list_entries_by_owner" ON "list_entries" USING btree ("owner_id","kind","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "list_entries_by_target" ON "list_entries" USING btree ("target_id","kind","owner_id");--> statement-breakpoint
 CREATE INDEX "candidates_by_segment" ON "candidates" USING btree ("segment","shuffle","birth_date","age_min","age_max","height_cm","height_min","height_max","must_haves","traits","wants","user_id");--> statement-breakpoint
 CREATE INDEX "passes_by_owner" ON "passes" USING btree ("owner_id","created_at","target_id");--> statement-breakpoint

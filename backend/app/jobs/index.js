@@ -1,6 +1,7 @@
 import chat from './chat.js';
 import housekeeping from './housekeeping.js';
 import introductions from './introductions.js';
+import members from './members.js';
 import moderation from './moderation.js';
 
-export default [...chat, ...housekeeping, ...introductions, ...moderation];
+export default [...chat, ...housekeeping, ...introductions, ...members, ...moderation];

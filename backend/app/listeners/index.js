@@ -3,7 +3,8 @@ import centres from './centres.js';
 import chat from './chat.js';
 import events from './events.js';
 import introductions from './introductions.js';
+import members from './members.js';
 import perks from './perks.js';
 import tickets from './tickets.js';
 
-export default [candidates, centres, chat, events, introductions, perks, tickets];
+export default [candidates, centres, chat, events, introductions, members, perks, tickets];

@@ -9,9 +9,11 @@ import health from './health.js';
 import introductions from './introductions.js';
 import matchRequests from './matchRequests.js';
 import me from './me.js';
+import members from './members.js';
 import messages from './messages.js';
 import news from './news.js';
 import notifications from './notifications.js';
+import ownLists from './ownLists.js';
 import passwordReset from './passwordReset.js';
 import perks from './perks.js';
 import photos from './photos.js';
@@ -35,9 +37,11 @@ export default [
   ...introductions,
   ...matchRequests,
   ...me,
+  ...members,
   ...messages,
   ...news,
   ...notifications,
+  ...ownLists,
   ...passwordReset,
   ...perks,
   ...photos,

@@ -9,6 +9,7 @@ import legal from '../components/legal/feature';
 import me from '../components/me/feature';
 import news from '../components/news/feature';
 import perks from '../components/perks/feature';
+import profile from '../components/profile/feature';
 import settings from '../components/settings/feature';
 import support from '../components/support/feature';
 
@@ -24,6 +25,7 @@ export default [
   me,
   news,
   perks,
+  profile,
   settings,
   support,
 ];

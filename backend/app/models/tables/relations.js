@@ -17,6 +17,7 @@ export const listEntries = pgTable(
   { ownerId: userId(), kind: text().notNull(), targetId: userId(), createdAt: instant().notNull() },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.kind, table.targetId] }),
+    index('list_entries_by_owner').on(table.ownerId, table.kind, table.createdAt, table.targetId),
     index('list_entries_by_target').on(table.targetId, table.kind, table.ownerId),
   ],
 );

@@ -1,7 +1,32 @@
 import { useTranslation } from 'react-i18next';
+import InboxButton from '../layout/inboxButton';
+import LegalLinks from '../layout/legalLinks';
+import Logo from '../layout/logo';
+import Row from '../layout/row';
 import Screen from '../layout/screen';
+import Text from '../layout/text';
+import MembersSection from './membersSection';
+import NewsCarousel from './newsCarousel';
+import NewThisWeekSection from './newThisWeekSection';
+import RankingSection from './rankingSection';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.home')} />;
+  const wordmark = (
+    <Row>
+      <Logo size={30} />
+      <Text variant="subheading" color="primaryStrong" mono>
+        {t('common.wordmark')}
+      </Text>
+    </Row>
+  );
+  return (
+    <Screen scroll title={wordmark} actions={<InboxButton />}>
+      <NewsCarousel />
+      <MembersSection />
+      <RankingSection />
+      <NewThisWeekSection />
+      <LegalLinks />
+    </Screen>
+  );
 }

@@ -5,7 +5,7 @@ import ChipGroup from '../layout/chipGroup';
 import LegalLinks from '../layout/legalLinks';
 import Screen from '../layout/screen';
 import AccountCard from './accountCard';
-import SettingSwitch from './settingSwitch';
+import SettingSwitch from '../people/settingSwitch';
 
 const languages = Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }));
 

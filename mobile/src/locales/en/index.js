@@ -8,6 +8,7 @@ import inbox from './inbox.json';
 import introductions from './introductions.json';
 import legal from './legal.json';
 import matchmaking from './matchmaking.json';
+import members from './members.json';
 import news from './news.json';
 import people from './people.json';
 import perks from './perks.json';
@@ -28,6 +29,7 @@ export default [
   introductions,
   legal,
   matchmaking,
+  members,
   news,
   people,
   perks,

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, radii, shadow } from '../../theme';
+import Photo from '../layout/photo';
+import Stack from '../layout/stack';
+import Text from '../layout/text';
+import MemberName from '../people/memberName';
+import MemberLink from './memberLink';
+
+export default function MemberTile({ member, style }) {
+  const { t } = useTranslation();
+  return (
+    <MemberLink member={member} style={[styles.tile, style]}>
+      <Photo url={member.photos[0]} style={styles.photo} />
+      <Stack gap="none" padding="md">
+        <MemberName member={member} />
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {t(`city.${member.city}`)} · {t('people.height', { cm: member.heightCm })}
+        </Text>
+      </Stack>
+    </MemberLink>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radii.card, backgroundColor: colors.card, ...shadow },
+  photo: {
+    width: '100%',
+    aspectRatio: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+});

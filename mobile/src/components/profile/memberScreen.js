@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { formatNumber } from '../../services/format';
+import { useMe } from '../../store/me';
+import { useDistanceInNearby, useMemberProfileQuery } from '../../store/members';
+import Button from '../layout/button';
+import QueryView from '../layout/queryView';
+import Screen from '../layout/screen';
+import Stack from '../layout/stack';
+import { hasAnswer } from '../layout/staleNotice';
+import Tag from '../layout/tag';
+import MemberDetails from '../people/memberDetails';
+import PhotoCarousel from '../people/photoCarousel';
+import RelationButtons from '../people/relationButtons';
+import SafetyButtons from './safetyButtons';
+
+export default function MemberScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const query = useMemberProfileQuery(id);
+  const distanceInNearby = useDistanceInNearby(id);
+  const isSelf = useMe().user.id === id;
+  const shown = hasAnswer(query) ? query.currentData : null;
+  const edit = (
+    <Button title={t('me.editProfile')} onPress={() => navigation.navigate('EditProfile')} />
+  );
+
+  return (
+    <Screen
+      ground="card"
+      title={t(isSelf ? 'members.ownProfile' : 'members.profile')}
+      actions={shown && !isSelf && <SafetyButtons member={shown} onBlocked={navigation.goBack} />}
+      footer={shown && (isSelf ? edit : <RelationButtons member={shown} />)}
+    >
+      <QueryView query={query}>
+        {(member) => (
+          <ScrollView>
+            <PhotoCarousel member={member} />
+            <Stack padding="lg">
+              <MemberDetails member={{ distanceKm: distanceInNearby, ...member }}>
+                <Tag
+                  large
+                  icon="flame-outline"
+                  label={t('members.popularity', { score: formatNumber(member.popularity) })}
+                />
+                {!member.verified && <Tag large label={t('verification.unverified')} />}
+                {member.followsMe && <Tag large tone="primary" label={t('relation.followsMe')} />}
+              </MemberDetails>
+            </Stack>
+          </ScrollView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
