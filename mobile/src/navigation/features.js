@@ -12,6 +12,7 @@ import perks from '../components/perks/feature';
 import profile from '../components/profile/feature';
 import settings from '../components/settings/feature';
 import support from '../components/support/feature';
+import wizard from '../components/wizard/feature';
 
 export default [
   auth,
@@ -28,4 +29,5 @@ export default [
   profile,
   settings,
   support,
+  wizard,
 ];

@@ -1,0 +1,114 @@
+import { readFile } from 'node:fs/promises';
+import { button, expect, field, tab, test, text } from './support/fixtures.js';
+import { addPortraits, fillAbout, pickFiles, signUp } from './support/wizard.js';
+
+const photoId = async (page, number) =>
+  (await button(page, `Photo ${number}`).locator('img[src*="/photos/"]').getAttribute('src'))
+    .split('/')
+    .at(-2);
+
+test('Acceptance check 1: sign-up refuses age 17', async ({ open }) => {
+  const page = await open(null);
+  await signUp(page, '0912 345 678');
+  await fillAbout(page, { nickname: '小安', birthDate: '2009-03-02' });
+  await button(page, 'Continue').click();
+  await expect(text(page, 'You must be 18 or older to join.')).toBeVisible();
+
+  await field(page, 'Birth date').fill('2009-03-01');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Add photo')).toBeVisible();
+});
+
+test('the wizard resumes its draft, arranges photos, and stores a birth date as picked', async ({
+  standIn,
+  api,
+  open,
+}) => {
+  const account = await standIn.account();
+  const page = await open(account);
+  await fillAbout(page, { nickname: '美惠', birthDate: '1965-01-01', height: '１５８' });
+  await page.reload();
+  await expect(field(page, 'Nickname')).toHaveValue('美惠');
+  await button(page, 'Continue').click();
+
+  await button(page, 'Continue').click();
+  await expect(text(page, 'Add at least one photo.')).toBeVisible();
+  await pickFiles(page, {
+    name: 'notes.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('not a photo'),
+  });
+  await expect(text(page, 'That file is not a photo we can read.')).toBeVisible();
+  await addPortraits(page, 3);
+  const [first, , third] = [await photoId(page, 1), await photoId(page, 2), await photoId(page, 3)];
+  await button(page, 'Photo 2').click();
+  await button(page, 'Remove').click();
+  await button(page, 'Photo 2').click();
+  await button(page, 'Make it the main photo').click();
+  await page.reload();
+
+  await button(page, 'Continue').click();
+  await expect(text(page, 'Who would you like to meet?')).toBeVisible();
+  await button(page, 'Continue').click();
+  await expect(text(page, '158 cm')).toBeVisible();
+  await button(page, 'Start meeting people').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+
+  const { profile } = await api(account, 'GET', '/me');
+  expect(profile.birthDate).toBe('1965-01-01');
+  expect(profile.photos.map((url) => url.split('/')[2])).toEqual([third, first]);
+});
+
+test('editing the profile asks before losing changes, and saves them', async ({
+  standIn,
+  api,
+  open,
+}) => {
+  const member = await standIn.member({ verified: true });
+  const page = await open(member, 'me/profile');
+  await expect(field(page, 'Birth date')).toBeDisabled();
+  await field(page, 'About me').fill('週末都在山上。');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+  expect((await api(member, 'GET', '/me')).profile.bio).toBe('週末都在山上。');
+});
+
+test('settings: an opt-out, a new password, my data, and deleting the account', async ({
+  standIn,
+  api,
+  open,
+}) => {
+  const member = await standIn.member();
+  const [page, otherDevice] = [await open(member, 'settings'), await open(member)];
+  await expect(tab(otherDevice, 'Home')).toBeVisible();
+  await page.getByRole('switch', { name: 'Show me in the ranking' }).click();
+  await expect
+    .poll(async () => (await api(member, 'GET', '/me')).profile.showInRanking)
+    .toBe(false);
+
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill(member.password);
+  await field(page, 'New password').fill('battery staple');
+  await button(page, 'Save').click();
+  await expect(button(otherDevice, 'Sign in')).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Download my data').click();
+  expect(JSON.parse(await readFile(await (await download).path())).profile.nickname).toBe(
+    member.nickname,
+  );
+
+  await button(page, 'Delete account').click();
+  await field(page, 'Password').fill(member.password);
+  await button(page, 'Delete for good').click();
+  await expect(text(page, 'That password is wrong.')).toBeVisible();
+  await field(page, 'Password').fill('battery staple');
+  await button(page, 'Delete for good').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);
+
+  await page.getByRole('link', { name: 'Privacy notice' }).click();
+  await expect(text(page, 'When you delete your account')).toBeVisible();
+});
