@@ -31,3 +31,6 @@ export function meetsMustHaves(criteria, person) {
   const met = { ...criteriaMet(criteria, person), verified: person.verified };
   return criteria.mustHaves.every((mustHave) => met[mustHave]);
 }
+
+export const mustHavesHold = (one, other) =>
+  meetsMustHaves(one.criteria, other) && meetsMustHaves(other.criteria, one);

@@ -7,3 +7,6 @@ export const DORMANT_DAYS = 90;
 
 /** Why a day's list holds fewer than it could. */
 export const SHORT_REASONS = ['mustHaves', 'passes', 'fewMembers', 'dailyLimit'];
+
+/** The daily reminder goes to members who used the app in the last `activeDays`. */
+export const REMINDER = { at: '12:00', notAfter: '21:00', activeDays: 14 };

@@ -5,6 +5,17 @@ import events from './events.js';
 import introductions from './introductions.js';
 import members from './members.js';
 import perks from './perks.js';
+import suggestions from './suggestions.js';
 import tickets from './tickets.js';
 
-export default [candidates, centres, chat, events, introductions, members, perks, tickets];
+export default [
+  candidates,
+  centres,
+  chat,
+  events,
+  introductions,
+  members,
+  perks,
+  suggestions,
+  tickets,
+];

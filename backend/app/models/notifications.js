@@ -75,3 +75,15 @@ export const deleteNotificationsOf = ({ db }, memberId) =>
 
 export const forgetOldNotifications = ({ db, clock }) =>
   db.delete(notifications).where(lt(createdAt, earlier(clock.now(), 90 * DAY)));
+
+/** For a recurring notice, of which an inbox should hold only the latest. */
+export const forgetEarlierOfKind = ({ db }, readerIds, latest) =>
+  db
+    .delete(notifications)
+    .where(
+      and(
+        inArray(userId, readerIds),
+        eq(kind, latest.kind),
+        lt(notifications.onceKey, latest.onceKey),
+      ),
+    );

@@ -23,6 +23,7 @@ import staffIntroductions from './staffIntroductions.js';
 import staffMatchRequests from './staffMatchRequests.js';
 import staffMembers from './staffMembers.js';
 import staffReports from './staffReports.js';
+import suggestions from './suggestions.js';
 import tickets from './tickets.js';
 
 export default [
@@ -51,5 +52,6 @@ export default [
   ...staffMatchRequests,
   ...staffMembers,
   ...staffReports,
+  ...suggestions,
   ...tickets,
 ];

@@ -3,6 +3,7 @@ import events from './events.js';
 import introductions from './introductions.js';
 import news from './news.js';
 import perks from './perks.js';
+import suggestions from './suggestions.js';
 import tickets from './tickets.js';
 
-export default [chat, events, introductions, news, perks, tickets];
+export default [chat, events, introductions, news, perks, suggestions, tickets];

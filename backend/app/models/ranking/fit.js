@@ -2,6 +2,8 @@
 import { and, between, sql } from 'drizzle-orm';
 import { birthDatesAged } from '#rules/age.js';
 import { CRITERIA } from '#rules/criteria.js';
+import { DORMANT_DAYS } from '#rules/suggestions.js';
+import { DAY, earlier } from '#rules/time.js';
 import { candidates } from '../tables/suggestions.js';
 import { unblockedBetween } from '../visibility.js';
 import { mustHaveBit, traitBits } from './encoding.js';
@@ -50,6 +52,10 @@ export function meetsTheirMustHaves(person) {
 /** `visibleTo` for this table, which holds only listed members. */
 export const isVisibleCandidate = (viewerId) =>
   sql`(${candidates.userId} <> ${viewerId} and ${unblockedBetween(viewerId, candidates.userId)})`;
+
+export const isRecentlyActive = (now) =>
+  sql`(select last_active_at from users where users.id = ${candidates.userId})
+    > ${earlier(now, DORMANT_DAYS * DAY).toISOString()}`;
 
 export const isAmong = (ids) => sql`${candidates.userId} = any(${sql.param(ids)}::uuid[])`;
 

@@ -4,11 +4,6 @@ import { wholeNumber } from '#rules/fields.js';
 import FormInput from '../../layout/formInput';
 import RangeSlider from '../../layout/rangeSlider';
 import Row from '../../layout/row';
-import TextField from '../../layout/textField';
-
-const NumberField = ({ value, ...field }) => (
-  <TextField grow inputMode="numeric" value={String(value ?? '')} {...field} />
-);
 
 /** Age or height: dragged for speed, or typed for exactness. */
 export default function RangeField({ form, name, values, onChange }) {
@@ -30,7 +25,8 @@ export default function RangeField({ form, name, values, onChange }) {
             key={end}
             form={form}
             name={end}
-            as={NumberField}
+            grow
+            inputMode="numeric"
             label={t(`criteria.${end}`)}
           />
         ))}

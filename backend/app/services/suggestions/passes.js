@@ -1,0 +1,36 @@
+import { PAGE_ROWS } from '#rules/limits.js';
+import { conflict } from '../../errors.js';
+import { deletePass, pagePasses, savePass } from '../../models/suggestions/passes.js';
+import { publishChange } from '../../realtime/publish.js';
+import { presentMember, requireVisibleMember } from '../members.js';
+import { inTransaction } from '../transaction.js';
+import { markSeen } from './cards.js';
+
+export function pass(outer, userId, targetId) {
+  if (userId === targetId) throw conflict('yourself', 'That is your own profile.');
+  return inTransaction(outer, async (ctx) => {
+    await requireVisibleMember(ctx, userId, targetId);
+    await markSeen(ctx, userId, [targetId]);
+    await savePass(ctx, userId, targetId);
+    await publishChange(ctx, [userId], ['Suggestions']);
+  });
+}
+
+export async function restore(ctx, userId, targetId) {
+  await deletePass(ctx, userId, targetId);
+  await publishChange(ctx, [userId], ['Suggestions']);
+}
+
+export const listPasses = (ctx, userId, page) =>
+  pagePasses(ctx, userId, page, (row) => ({ member: presentMember(ctx, row), at: row.passedAt }));
+
+export async function exportPasses(ctx, userId) {
+  const exported = [];
+  let cursor;
+  do {
+    const { items, nextCursor } = await listPasses(ctx, userId, { cursor, limit: PAGE_ROWS });
+    exported.push(...items.map(({ member, at }) => ({ nickname: member.nickname, at })));
+    cursor = nextCursor;
+  } while (cursor);
+  return exported;
+}
