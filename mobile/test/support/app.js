@@ -44,7 +44,8 @@ export function appForTests() {
   return { standIn, openApp };
 }
 
+// The handler's result is dropped: one that awaits a dialog's answer would never settle.
 export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  void fireEvent.press(await screen.findByRole(role, { name }));
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

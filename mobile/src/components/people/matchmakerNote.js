@@ -4,13 +4,13 @@ import { colors, radii } from '../../theme';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
 
-export default function MatchmakerNote({ note, name }) {
+export default function MatchmakerNote({ note, name, heading }) {
   const { t } = useTranslation();
   if (!note) return null;
   return (
     <Stack gap="xs" padding="md" style={styles.note}>
       <Text variant="caption" color="primaryStrong" bold>
-        {t('introductions.noteFrom', { name })}
+        {heading ?? t('introductions.noteFrom', { name })}
       </Text>
       <Text>{note}</Text>
     </Stack>

@@ -64,7 +64,9 @@ const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   panel: {
-    width: 360,
+    width: '34%',
+    minWidth: 300,
+    maxWidth: 440,
     backgroundColor: colors.card,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,

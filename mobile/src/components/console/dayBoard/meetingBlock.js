@@ -21,7 +21,7 @@ function halfOf(meeting, neighbours) {
 
 function Guest({ side: { member, arrivedAt, noShow }, hasPortrait }) {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={hasPortrait && styles.roomy}>
       {hasPortrait && <Portrait member={member} size={22} />}
       <Text variant="small" numberOfLines={1} style={noShow && styles.struck}>
         {nameOf(member)}
@@ -36,6 +36,12 @@ export default function MeetingBlock({ meeting, neighbours, topOf, now, selected
   const isWide = useIsWide();
   const { label, icon, tone } = standingOf(meeting, now);
   const { text, tint } = tones[tone];
+  const isShort = meeting.minutes < ROOM_FOR_TWO_LINES;
+  const standing = (
+    <Text variant="caption" bold numberOfLines={1} style={{ color: text }}>
+      {label}
+    </Text>
+  );
   const [top, end, freeAt] = [meeting.at, meeting.endsAt, meeting.roomFreeAt].map(topOf);
   return (
     <View style={[styles.place, { top }, halfOf(meeting, neighbours)]}>
@@ -58,20 +64,17 @@ export default function MeetingBlock({ meeting, neighbours, topOf, now, selected
           </Text>
           <Row gap="xs" style={styles.standing}>
             <Icon name={icon} size={13} color={text} />
-            {isWide && (
-              <Text variant="caption" bold numberOfLines={1} style={{ color: text }}>
-                {label}
-              </Text>
-            )}
+            {isWide && standing}
           </Row>
         </Row>
-        {meeting.minutes < ROOM_FOR_TWO_LINES ? (
+        {isShort ? (
           <Text variant="caption" numberOfLines={1}>
             {namesOf(meeting)}
           </Text>
         ) : (
           meeting.sides.map((side) => <Guest key={side.userId} side={side} hasPortrait={isWide} />)
         )}
+        {!isWide && !isShort && standing}
       </Touchable>
       {!meeting.endReason && <View style={[styles.tidying, { height: freeAt - end - 2 }]} />}
     </View>
@@ -84,15 +87,16 @@ const styles = StyleSheet.create({
   rightHalf: { left: '50%' },
   block: {
     overflow: 'hidden',
-    gap: 3,
+    gap: 1,
     paddingHorizontal: 6,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderWidth: 2,
     borderLeftWidth: 4,
     borderRadius: 6,
   },
   time: { flexShrink: 0 },
   standing: { flexShrink: 1 },
+  roomy: { paddingTop: 3 },
   struck: { textDecorationLine: 'line-through' },
   tidying: {
     marginHorizontal: space.xs,

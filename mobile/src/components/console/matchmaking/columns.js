@@ -1,16 +1,20 @@
-import { useIsWide } from '../../layout/hooks/useIsWide';
+import { StyleSheet } from 'react-native';
+import Row from '../../layout/row';
 import Stack from '../../layout/stack';
 
-/** Equal columns when wide, and one above another on a phone. */
-export default function Columns({ gap = 'lg', children }) {
-  const isWide = useIsWide();
+/** Each child is a column: side by side when they fit, and otherwise one above another. */
+export default function Columns({ children }) {
   return (
-    <Stack gap={gap} style={isWide && { flexDirection: 'row' }}>
+    <Row wrap gap="lg" align="stretch">
       {children.map((column, index) => (
-        <Stack key={index} gap={gap} grow={isWide}>
+        <Stack key={index} gap="lg" style={styles.column}>
           {column}
         </Stack>
       ))}
-    </Stack>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+});

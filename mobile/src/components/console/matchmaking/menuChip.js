@@ -5,9 +5,9 @@ import Icon from '../../layout/icon';
 import Text from '../../layout/text';
 import Touchable from '../../layout/touchable';
 
-/** Shows the current one of `choices` ({ value, label }), or else `text`, and opens a menu of them. */
-export default function MenuChip({ label, text = label, icon, choices, value, onChange }) {
-  const current = choices.find((choice) => choice.value === value)?.label ?? text;
+/** Shows the current one of `choices` ({ value, label }) and opens a menu of them all. */
+export default function MenuChip({ label, icon, choices, value, onChange }) {
+  const current = choices.find((choice) => choice.value === value)?.label ?? label;
   const open = () =>
     showMenu({
       title: label,

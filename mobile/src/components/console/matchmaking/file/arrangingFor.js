@@ -48,7 +48,7 @@ export default function ArrangingFor({ file, isRequestLive, onRequestOpened }) {
     <Row gap="md" style={styles.header}>
       <Portrait member={member} size={52} ring="card" />
       <Stack gap="none" grow>
-        <Row wrap style={styles.name}>
+        <Row wrap style={styles.line}>
           {isRequestLive && (
             <Text variant="small" color="primaryStrong" bold>
               {t('matchmaking.file.arrangingFor')}
@@ -56,9 +56,13 @@ export default function ArrangingFor({ file, isRequestLive, onRequestOpened }) {
           )}
           <MemberName member={member} variant="subheading" />
         </Row>
-        <Text variant="caption" color="body">
-          {facts.join(' · ')}
-        </Text>
+        <Row wrap gap="md" style={styles.line}>
+          {facts.map((fact) => (
+            <Text key={fact} variant="caption" color="body">
+              {fact}
+            </Text>
+          ))}
+        </Row>
       </Stack>
       <Row gap="none">
         {isRequestLive && !request.owner && (
@@ -94,5 +98,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     backgroundColor: colors.tint,
   },
-  name: { rowGap: 0 },
+  line: { rowGap: 0 },
 });

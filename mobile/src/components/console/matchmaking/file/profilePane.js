@@ -10,6 +10,7 @@ import Text from '../../../layout/text';
 import MemberDetails from '../../../people/memberDetails';
 import Columns from '../columns';
 import Pane from '../pane';
+import CriteriaCard from './criteriaCard';
 import NotesCard from './notesCard';
 import RequestCard from './requestCard';
 
@@ -54,6 +55,7 @@ export default function ProfilePane({ file: { member, criteria, request, notes, 
       <Columns>
         <>
           <AboutMember member={member} noShows={noShows} />
+          <CriteriaCard member={member} criteria={criteria} />
         </>
         <>
           <NotesCard member={member} notes={notes} />

@@ -47,7 +47,7 @@ export default function MeetingDetails({ introduction, showsHistory = false }) {
             {formatDay(at)} {timesOf(introduction)}
           </Text>
           <Text variant="small" color="body">
-            {placeOf(introduction)}
+            {[placeOf(introduction), owner?.name].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
         <Tag {...standingOf(introduction, now)} />
@@ -59,7 +59,9 @@ export default function MeetingDetails({ introduction, showsHistory = false }) {
         ))}
       </Row>
       {isLive(introduction) && <MeetingActions introduction={introduction} now={now} />}
-      {(isLive(introduction) || isHistoryOpen) && <MatchmakerNote note={note} name={owner?.name} />}
+      {(isLive(introduction) || isHistoryOpen) && (
+        <MatchmakerNote note={note} heading={t('matchmaking.meeting.note')} />
+      )}
       <Button
         compact
         variant="quiet"

@@ -7,6 +7,7 @@ import { shiftDate, taiwanDate } from '#rules/time.js';
 import { now } from '../../../../services/backend';
 import { useMeetingSlotsQuery } from '../../../../store/console/matchmaking';
 import Button from '../../../layout/button';
+import ChipGroup from '../../../layout/chipGroup';
 import DateField from '../../../layout/dateField';
 import Field from '../../../layout/field';
 import Notice from '../../../layout/notice';
@@ -65,16 +66,6 @@ export default function PlaceFields({ form, search, names }) {
           value={minutes}
           onChange={setField('minutes')}
         />
-        {chosen && (
-          <MenuChip
-            label={t('matchmaking.slots.room')}
-            icon="key-outline"
-            text={roomName(room)}
-            choices={chosen.rooms.map((value) => ({ value, label: roomName(value) }))}
-            value={room}
-            onChange={(value) => form.setValue('room', value)}
-          />
-        )}
       </Row>
       {!isSuggesting && (
         <DateField
@@ -110,6 +101,14 @@ export default function PlaceFields({ form, search, names }) {
           }
         </QueryView>
       </Field>
+      {chosen && (
+        <ChipGroup
+          label={t('matchmaking.slots.room')}
+          choices={chosen.rooms.map((value) => ({ value, label: roomName(value) }))}
+          value={room}
+          onChange={(value) => form.setValue('room', value)}
+        />
+      )}
       {chosen && !suitsBoth(chosen) && (
         <Notice
           tone="waiting"

@@ -13,8 +13,8 @@ function Cell({ criterion, side: { criteria, person, met } }) {
   const { t } = useTranslation();
   const isMet = met[criterion];
   const trait = describeTrait(person, criterion);
-  const must = criteria.mustHaves.includes(criterion) && t('matchmaking.criteria.must');
-  const wish = [must, describeWish(criteria, criterion)].filter(Boolean).join(' · ');
+  const wish = describeWish(criteria, criterion);
+  const isMust = criteria.mustHaves.includes(criterion);
   return (
     <Row
       grow
@@ -29,12 +29,12 @@ function Cell({ criterion, side: { criteria, person, met } }) {
         size={18}
         color={isMet ? 'success' : 'danger'}
       />
-      <Row grow wrap spread align="baseline" style={styles.words}>
-        <Text variant="small" color={isMet ? 'strong' : 'danger'}>
+      <Row grow wrap align="baseline" style={styles.words}>
+        <Text variant="small" color={isMet ? 'strong' : 'danger'} style={styles.trait}>
           {trait}
         </Text>
-        <Text variant="caption" color="body">
-          {wish}
+        <Text variant="caption" color="muted" style={styles.wish}>
+          {t(`matchmaking.shortlist.${isMust ? 'requires' : 'wants'}`, { wish })}
         </Text>
       </Row>
     </Row>
@@ -62,7 +62,7 @@ export default function Comparison({ file, candidate }) {
     <Stack gap="none" role="table" style={styles.table}>
       <Row role="row" align="flex-start" style={[styles.row, styles.head]}>
         <Text role="columnheader" style={styles.name} />
-        {sides.map(({ wisher, person, met }) => (
+        {sides.map(({ wisher, met }) => (
           <Text
             key={wisher.id}
             role="columnheader"
@@ -72,7 +72,6 @@ export default function Comparison({ file, candidate }) {
             style={styles.heading}
           >
             {t('matchmaking.shortlist.direction', {
-              person: person.nickname,
               wisher: wisher.nickname,
               met: countMet(met),
               all: CRITERIA.length,
@@ -107,5 +106,7 @@ const styles = StyleSheet.create({
   name: { width: 58, flexShrink: 0, lineHeight: 20 },
   heading: { flex: 1, lineHeight: 20 },
   cell: { gap: space.xs },
+  trait: { minWidth: 80 },
+  wish: { flexGrow: 1, flexBasis: 100 },
   words: { rowGap: 0, paddingRight: space.sm },
 });

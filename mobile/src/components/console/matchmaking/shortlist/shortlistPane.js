@@ -11,18 +11,20 @@ import Row from '../../../layout/row';
 import ProposalSheet from '../meeting/proposalSheet';
 import Pane from '../pane';
 import CandidateCard from './candidateCard';
+import FilterSheet from './filterSheet';
 
 const AT_A_TIME = 20;
 
 export default function ShortlistPane({ file, onProposed }) {
   const { t } = useTranslation();
   const { request } = file;
-
+  const [filters, setFilters] = useState({});
   const [withRequest, setWithRequest] = useState(false);
   const [limit, setLimit] = useState(AT_A_TIME);
-
+  const [isFiltering, setFiltering] = useState(false);
   const [partner, setPartner] = useState(null);
-  const query = useShortlistQuery({ requestId: request.id, withRequest, limit });
+  const query = useShortlistQuery({ requestId: request.id, ...filters, withRequest, limit });
+  const filterCount = Object.keys(filters).length;
 
   const list = ({ items }) => (
     <>
@@ -60,6 +62,14 @@ export default function ShortlistPane({ file, onProposed }) {
       )}
       <Row wrap>
         <Chip
+          role="button"
+          aria-checked={undefined}
+          icon="funnel-outline"
+          label={t('matchmaking.shortlist.filters') + (filterCount ? ` · ${filterCount}` : '')}
+          selected={filterCount > 0}
+          onPress={() => setFiltering(true)}
+        />
+        <Chip
           label={t('matchmaking.shortlist.withRequest')}
           selected={withRequest}
           onPress={() => setWithRequest(!withRequest)}
@@ -69,7 +79,9 @@ export default function ShortlistPane({ file, onProposed }) {
       <QueryView query={query.isFetching ? { ...query, currentData: query.data } : query}>
         {list}
       </QueryView>
-
+      {isFiltering && (
+        <FilterSheet filters={filters} onChange={setFilters} onClose={() => setFiltering(false)} />
+      )}
       {partner && (
         <ProposalSheet
           file={file}
