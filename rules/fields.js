@@ -34,7 +34,7 @@ export function wholeNumber({ min, max }) {
   );
 }
 
-const ROC_YEAR_ZERO = 1911;
+export const ROC_YEAR_ZERO = 1911;
 
 // Only year-first spellings are read: 03/04/1995 could be March or April.
 function readDate(value) {

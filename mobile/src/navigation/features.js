@@ -1,4 +1,5 @@
 import auth from '../components/auth/feature';
+import centres from '../components/centres/feature';
 import chats from '../components/chats/feature';
 import discover from '../components/discover/feature';
 import events from '../components/events/feature';
@@ -16,6 +17,7 @@ import wizard from '../components/wizard/feature';
 
 export default [
   auth,
+  centres,
   chats,
   discover,
   events,

@@ -1,9 +1,35 @@
 import { defineEndpoints } from './api';
 
-export const { useCentresQuery } = defineEndpoints(['Centres'], (build) => ({
+// Also after a refusal, which usually means that the slots shown are out of date.
+const invalidatesTags = ['Bookings', 'Me'];
+
+export const {
+  useCentresQuery,
+  useSlotsQuery,
+  useMyBookingsQuery,
+  useBookVisitMutation,
+  useCancelVisitMutation,
+} = defineEndpoints(['Centres', 'Bookings'], (build) => ({
   centres: build.query({
     query: () => '/centres',
     transformResponse: (page) => page.items,
     providesTags: ['Centres'],
+  }),
+  slots: build.query({
+    query: ({ centreId, date }) => ({ url: `/centres/${centreId}/slots`, params: { date } }),
+    providesTags: ['Bookings'],
+  }),
+  myBookings: build.query({
+    query: () => '/bookings',
+    transformResponse: (page) => page.items,
+    providesTags: ['Bookings'],
+  }),
+  bookVisit: build.mutation({
+    query: (data) => ({ method: 'POST', url: '/bookings', data }),
+    invalidatesTags,
+  }),
+  cancelVisit: build.mutation({
+    query: (id) => ({ method: 'DELETE', url: `/bookings/${id}` }),
+    invalidatesTags,
   }),
 }));

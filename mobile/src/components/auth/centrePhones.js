@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { dial } from '../../services/telephone';
 import { useOperatorQuery } from '../../store/account';
 import Card from '../layout/card';
 import ListRow from '../layout/listRow';
@@ -20,7 +20,7 @@ export default function CentrePhones() {
                 icon="call-outline"
                 title={t(`centre.${id}`)}
                 subtitle={phone || t('auth.visitInPerson')}
-                onPress={phone ? () => openURL(`tel:${phone.replace(/[^\d+]/g, '')}`) : undefined}
+                onPress={phone ? () => dial(phone) : undefined}
               />
             ))}
             {contact && <ListRow flush icon="mail-outline" title={contact} />}

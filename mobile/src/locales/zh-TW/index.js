@@ -1,9 +1,11 @@
 import auth from './auth.json';
+import centres from './centres.json';
 import chat from './chat.json';
 import common from './common.json';
 import criteria from './criteria.json';
 import criteriaWords from './criteriaWords.json';
 import events from './events.json';
+import frontDesk from './frontDesk.json';
 import inbox from './inbox.json';
 import introductions from './introductions.json';
 import legal from './legal.json';
@@ -20,11 +22,13 @@ import wizard from './wizard.json';
 
 export default [
   auth,
+  centres,
   chat,
   common,
   criteria,
   criteriaWords,
   events,
+  frontDesk,
   inbox,
   introductions,
   legal,

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { taiwanDate } from '#rules/time.js';
+import { now } from '../../services/backend';
+import { toast } from '../../services/dialogs';
+import { formatDayTime } from '../../services/format';
+import { describeFailure } from '../../services/wording';
+import { useBookVisitMutation, useCentresQuery, useSlotsQuery } from '../../store/centres';
+import Button from '../layout/button';
+import Card from '../layout/card';
+import Notice from '../layout/notice';
+import QueryView from '../layout/queryView';
+import Screen from '../layout/screen';
+import SlotChoice from './slotChoice';
+import VisitCalendar from './visitCalendar';
+
+export default function BookVisitScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const centreId = route.params.id;
+  const [{ date, slotStart }, setChoice] = useState(() => ({ date: taiwanDate(now()) }));
+  const centres = useCentresQuery();
+  const slots = useSlotsQuery({ centreId, date });
+  const [bookVisit, { isLoading, error, reset }] = useBookVisitMutation();
+  const centre = centres.data?.find(({ id }) => id === centreId);
+
+  function choose(choice) {
+    reset();
+    setChoice({ date, ...choice });
+  }
+
+  async function book() {
+    const { data } = await bookVisit({ centreId, slotStart });
+    if (!data) return;
+    toast(t('centres.booked'));
+    navigation.popTo('Centres');
+  }
+
+  return (
+    <Screen
+      scroll
+      title={centre ? t(`centre.${centreId}`) : t('centres.book')}
+      footer={
+        <>
+          {error && <Notice tone="danger" text={describeFailure(error)} />}
+          <Button
+            title={
+              slotStart
+                ? t('centres.bookFor', { when: formatDayTime(slotStart) })
+                : t('centres.chooseTime')
+            }
+            disabled={!slotStart}
+            loading={isLoading}
+            onPress={book}
+          />
+        </>
+      }
+    >
+      {centre && (
+        <Card padding="sm">
+          <VisitCalendar centre={centre} value={date} onChange={(day) => choose({ date: day })} />
+        </Card>
+      )}
+      <QueryView query={slots}>
+        {(day) => (
+          <SlotChoice
+            {...{ centreId, date, day }}
+            value={slotStart}
+            onChange={(start) => choose({ slotStart: start })}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { isActive } from '#rules/booking.js';
+import { formatDayTime } from '../../services/format';
+import { useCentresQuery, useMyBookingsQuery } from '../../store/centres';
+import { useMe } from '../../store/me';
+import Card from '../layout/card';
+import { useStayFresh } from '../layout/hooks/useStayFresh';
+import ListRow from '../layout/listRow';
+import QueryView from '../layout/queryView';
+import Screen from '../layout/screen';
+import BookingTag from '../people/bookingTag';
+import CentreCard from './centreCard';
+import StandingNotice from './standingNotice';
+import VisitCard from './visitCard';
+
+export default function CentresScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { profile } = useMe();
+  const centres = useCentresQuery();
+  const bookings = useMyBookingsQuery();
+  useStayFresh(bookings);
+  const visit = bookings.data?.find(isActive);
+  const past = bookings.data?.filter((booking) => booking !== visit) ?? [];
+  const canBook = !visit && profile.verification !== 'verified';
+
+  return (
+    <Screen title={t('centres.title')} scroll>
+      <StandingNotice profile={profile} />
+      {visit && <VisitCard booking={visit} />}
+      <QueryView query={centres}>
+        {(items) =>
+          items.map((centre) => (
+            <CentreCard
+              key={centre.id}
+              centre={centre}
+              onBook={canBook && (() => navigation.navigate('BookVisit', { id: centre.id }))}
+            />
+          ))
+        }
+      </QueryView>
+      {past.length > 0 && (
+        <Card title={t('centres.pastVisits')} gap="none">
+          {past.map((booking) => (
+            <ListRow
+              key={booking.id}
+              flush
+              title={t(`centre.${booking.centreId}`)}
+              subtitle={formatDayTime(booking.slotStart)}
+              trailing={<BookingTag booking={booking} />}
+            />
+          ))}
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useAuditLogInfiniteQuery } from '../../../store/console/records';
+import PagedList from '../../layout/pagedList';
+import Screen from '../../layout/screen';
+import EntryRow from './entryRow';
+
+export default function AuditScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const memberId = route.params?.memberId;
+  const openRecord = (id) => navigation.push('ConsoleMembers', { id });
+  return (
+    <Screen title={t(memberId ? 'auditLog.ofMember' : 'auditLog.title')}>
+      <PagedList
+        query={useAuditLogInfiniteQuery({ memberId })}
+        renderItem={(entry) => (
+          <EntryRow
+            entry={entry}
+            about={[entry.nickname, entry.memberNo].filter(Boolean).join(' ')}
+            chevron={Boolean(entry.memberId)}
+            onPress={entry.memberId ? () => openRecord(entry.memberId) : undefined}
+          />
+        )}
+        empty={{ icon: 'reader-outline', text: t('auditLog.empty') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BOOKING_VIEWS } from '#rules/booking.js';
+import { taiwanDate } from '#rules/time.js';
+import { now } from '../../../services/backend';
+import { formatDayTime, formatTime } from '../../../services/format';
+import { choicesOf } from '../../../services/wording';
+import { useDeskCentreQuery, useSetDeskCentreMutation } from '../../../store/console/desk';
+import { useDeskBookingsInfiniteQuery } from '../../../store/console/records';
+import PagedList from '../../layout/pagedList';
+import Row from '../../layout/row';
+import Screen from '../../layout/screen';
+import Segmented from '../../layout/segmented';
+import Text from '../../layout/text';
+import BookingTag from '../../people/bookingTag';
+import DateStepper from '../dayBoard/dateStepper';
+import CentreChip from '../matchmaking/centreChip';
+import RecordRow from '../members/recordRow';
+
+export default function BookingList({ selectedId, select }) {
+  const { t } = useTranslation();
+  const today = taiwanDate(now());
+  const [view, setView] = useState('day');
+  const [chosenDate, setDate] = useState(null);
+  const date = chosenDate ?? today;
+  const desk = useDeskCentreQuery();
+  const [setCentre] = useSetDeskCentreMutation();
+  const centreId = desk.data ?? undefined;
+  const query = useDeskBookingsInfiniteQuery({ view, centreId, date }, { skip: desk.isLoading });
+  const formatSlot = view === 'day' ? formatTime : formatDayTime;
+
+  const renderItem = ({ member, ...booking }) => (
+    <RecordRow
+      member={member}
+      tag={<BookingTag booking={booking} />}
+      selected={member.id === selectedId}
+      onPress={() => select(member.id)}
+    >
+      <Text variant="small" color="primaryStrong" bold>
+        {formatSlot(booking.slotStart)} · {t(`centre.${booking.centreId}`)}
+      </Text>
+    </RecordRow>
+  );
+
+  const views = choicesOf('visits.view', BOOKING_VIEWS);
+  return (
+    <Screen
+      title={t('visits.title')}
+      pinned={<Segmented choices={views} value={view} onChange={setView} />}
+    >
+      <Row wrap spread padding="md" gap="xs">
+        <CentreChip orAll value={centreId} onChange={setCentre} />
+        {view === 'day' && <DateStepper value={date} today={today} onChange={setDate} />}
+      </Row>
+      {!desk.isLoading && (
+        <PagedList
+          query={query}
+          extraData={selectedId}
+          renderItem={renderItem}
+          empty={{ icon: 'calendar-outline', text: t(`visits.empty.${view}`) }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import MembersScreen from './membersScreen';
+
+export default {
+  title: 'records.title',
+  icon: 'people-outline',
+  order: 10,
+  roles: ['staff'],
+  screens: [{ name: 'ConsoleMembers', path: 'console/members/:id?', component: MembersScreen }],
+};

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDayTime } from '../../../services/format';
+import { useReportQuery } from '../../../store/console/records';
+import Button from '../../layout/button';
+import Card from '../../layout/card';
+import Notice from '../../layout/notice';
+import QueryView from '../../layout/queryView';
+import Row from '../../layout/row';
+import Screen from '../../layout/screen';
+import Text from '../../layout/text';
+import RecordRow from '../members/recordRow';
+import Evidence from './evidence';
+import ReportDecisionSheet from './reportDecisionSheet';
+
+const VARIANTS = { dismiss: 'secondary', suspend: 'danger', reinstate: 'secondary' };
+
+const actionsOn = ({ state, target }) =>
+  [
+    state === 'open' && 'dismiss',
+    state === 'open' && target.status !== 'deleted' && 'suspend',
+    state === 'closed' && target.status === 'suspended' && 'reinstate',
+  ].filter(Boolean);
+
+function Summary({ report }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const party = (member, role) => (
+    <RecordRow
+      flush
+      chevron
+      member={member}
+      onPress={() => navigation.push('ConsoleMembers', { id: member.id })}
+    >
+      <Text variant="caption" color="muted">
+        {role}
+      </Text>
+    </RecordRow>
+  );
+  return (
+    <Card title={t(`reportReason.${report.reason}`)} gap="sm">
+      <Text variant="small" color="muted">
+        {t(`reports.source.${report.source}`)} · {formatDayTime(report.at)}
+      </Text>
+      {Boolean(report.details) && <Text selectable>{report.details}</Text>}
+      {party(report.target, t('reports.target', { number: report.reportCount }))}
+      {party(report.reporter, t('reports.reporter'))}
+    </Card>
+  );
+}
+
+export default function ReportDetail({ id }) {
+  const { t } = useTranslation();
+  const query = useReportQuery(id);
+  const [decision, setDecision] = useState(null);
+  const actions = query.currentData ? actionsOn(query.currentData) : [];
+  const footer = actions.length > 0 && (
+    <Row>
+      {actions.map((action) => (
+        <Button
+          key={action}
+          grow
+          variant={VARIANTS[action]}
+          title={t(`records.${action}.title`)}
+          onPress={() => setDecision({ action })}
+        />
+      ))}
+    </Row>
+  );
+  const removePhoto = (photo) => setDecision({ action: 'removePhoto', photo });
+
+  return (
+    <Screen scroll title={query.currentData?.nickname ?? t('reports.title')} footer={footer}>
+      <QueryView query={query}>
+        {(report) => (
+          <>
+            {report.decisions.map(({ action, reason, staffName, at }) => (
+              <Notice
+                key={at}
+                title={[t(`reports.decided.${action}`), staffName, formatDayTime(at)].join(' · ')}
+                text={reason}
+              />
+            ))}
+            <Summary report={report} />
+            <Evidence report={report} onRemove={report.state === 'open' && removePhoto} />
+          </>
+        )}
+      </QueryView>
+      {decision && <ReportDecisionSheet id={id} {...decision} onClose={() => setDecision(null)} />}
+    </Screen>
+  );
+}
