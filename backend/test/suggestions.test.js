@@ -29,6 +29,7 @@ test('a card gives my criteria one by one, and theirs only as a count', async ()
     iMeet: 3,
     seen: false,
     following: true,
+    followsMe: false,
     favourite: false,
   });
   assert.equal(member.id, hao.id);

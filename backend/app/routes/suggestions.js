@@ -17,6 +17,7 @@ const card = z.object({
   iMeet: z.int(),
   seen: z.boolean(),
   following: z.boolean(),
+  followsMe: z.boolean(),
   favourite: z.boolean(),
 });
 

@@ -23,5 +23,6 @@ export const findSuggestedPeople = (ctx, viewerId, ids) =>
   findVisiblePeople(ctx, viewerId, ids, {
     passed: hasPassed(ctx, viewerId, profiles.userId),
     following: isFollowing(viewerId, profiles.userId),
+    followsMe: isFollowing(profiles.userId, viewerId),
     favourite: hasFavourite(viewerId, profiles.userId),
   });

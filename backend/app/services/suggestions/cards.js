@@ -34,6 +34,7 @@ async function readCards(ctx, member, list) {
       iMeet: countMet(criteriaMet(person.criteria, member)),
       seen: list.seenIds.includes(person.id),
       following: person.following,
+      followsMe: person.followsMe,
       favourite: person.favourite,
     }))
     .sort((one, other) => other.score - one.score);

@@ -4,8 +4,9 @@ import Screen from '../layout/screen';
 import Segmented from '../layout/segmented';
 import NearbyPane from './nearby/nearbyPane';
 import SearchPane from './search/searchPane';
+import SuggestedPane from './suggested/suggestedPane';
 
-const PANES = { nearby: NearbyPane, search: SearchPane };
+const PANES = { suggested: SuggestedPane, nearby: NearbyPane, search: SearchPane };
 const NAMES = Object.keys(PANES);
 
 export default function DiscoverScreen({ navigation, route }) {

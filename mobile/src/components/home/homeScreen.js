@@ -9,6 +9,7 @@ import MembersSection from './membersSection';
 import NewsCarousel from './newsCarousel';
 import NewThisWeekSection from './newThisWeekSection';
 import RankingSection from './rankingSection';
+import SuggestionsEntry from './suggestionsEntry';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
@@ -23,6 +24,7 @@ export default function HomeScreen() {
   return (
     <Screen scroll title={wordmark} actions={<InboxButton />}>
       <NewsCarousel />
+      <SuggestionsEntry />
       <MembersSection />
       <RankingSection />
       <NewThisWeekSection />

@@ -13,7 +13,7 @@ import MatchmakerNote from '../people/matchmakerNote';
 import MemberDetails from '../people/memberDetails';
 import PhotoCarousel from '../people/photoCarousel';
 import { Answers, ChatButton, FeedbackButton, SecondThoughts } from './actions';
-import { useRefetchAt } from './hooks/useRefetchAt';
+import { useRefetchAt } from '../layout/hooks/useRefetchAt';
 import MeetingCard from './meetingCard';
 import ReasonSheet from './reasonSheet';
 import Standing from './standing';

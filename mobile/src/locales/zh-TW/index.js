@@ -16,6 +16,7 @@ import people from './people.json';
 import perks from './perks.json';
 import publishing from './publishing.json';
 import settings from './settings.json';
+import suggestions from './suggestions.json';
 import support from './support.json';
 import vocabulary from './vocabulary.json';
 import wizard from './wizard.json';
@@ -39,6 +40,7 @@ export default [
   perks,
   publishing,
   settings,
+  suggestions,
   support,
   vocabulary,
   wizard,

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { toast, toastFailure } from '../../services/dialogs';
+import { useMatchRequestQuery, useSetAskedAboutMutation } from '../../store/introductions';
+import { useMe } from '../../store/me';
+import Button from '../layout/button';
+
+// Every card of a list has this button, and one request a minute serves them all.
+const FRESH_SECONDS = 60;
+
+/** Shows only when both are verified. */
+export default function AskMatchmakerButton({ member, ...button }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const mayAsk = useMe().profile.verification === 'verified' && member.verified;
+  const { data: request } = useMatchRequestQuery(undefined, {
+    skip: !mayAsk,
+    refetchOnMountOrArgChange: FRESH_SECONDS,
+  });
+  const [setAskedAbout, { isLoading }] = useSetAskedAboutMutation();
+  if (!mayAsk) return null;
+
+  const isAsked = request?.state !== 'closed' && request?.asked.some(({ id }) => id === member.id);
+  const openRequest = () => navigation.navigate('Introductions');
+
+  async function ask() {
+    const { error } = await setAskedAbout({ id: member.id, on: true });
+    if (error) return toastFailure(error);
+    toast(t('suggestions.askedAbout', { nickname: member.nickname }), {
+      actionLabel: t('suggestions.view'),
+      onPress: openRequest,
+    });
+  }
+
+  return (
+    <Button
+      compact
+      variant="quiet"
+      icon={isAsked ? 'checkmark-circle' : 'people-outline'}
+      title={t(isAsked ? 'suggestions.asked' : 'suggestions.ask')}
+      loading={isLoading}
+      onPress={isAsked ? openRequest : ask}
+      {...button}
+    />
+  );
+}
