@@ -6,15 +6,22 @@ import Text from '../layout/text';
 import PortraitPair from '../people/portraitPair';
 import StepTag from './stepTag';
 
+/** Picks a step's `_byMe`, `_hidden` or `_moved` wording, where it has one. */
+function variantOf({ endedByMe, partner, version }) {
+  if (endedByMe) return 'byMe';
+  if (!partner) return 'hidden';
+  return version > 1 ? 'moved' : undefined;
+}
+
 /** The two of them, where things stand, and what happens next. */
 export default function Standing({ introduction }) {
   const { t } = useTranslation();
   const { profile } = useMe();
-  const { step, partner, matchmakerName, version, endedByMe, at } = introduction;
+  const { step, partner, matchmakerName, at } = introduction;
   const words = {
     name: matchmakerName,
     nickname: partner?.nickname ?? t('introductions.someone'),
-    context: (endedByMe && 'byMe') || (step === 'answer' && version > 1 && 'moved') || undefined,
+    context: variantOf(introduction),
   };
   return (
     <Stack gap="sm" align="center" aria-live="polite">
