@@ -7,7 +7,8 @@ const NIL_ID = '00000000-0000-0000-0000-000000000000';
 const countActive = (table, actor, condition = sql`true`) => sql`(
   select count(*) from ${sql.identifier(table)} as mark
   where mark.target_id = batch.user_id and ${condition}
-    and mark.${sql.identifier(actor)} not in (select user_id from profiles where not listed))`;
+    and not exists (select 1 from profiles as hidden
+      where hidden.user_id = mark.${sql.identifier(actor)} and not hidden.listed))`;
 
 /** Scores the next `size` members by id, and gives the last one's id, or null at the end. */
 async function scoreBatch({ db, clock }, afterId, size) {

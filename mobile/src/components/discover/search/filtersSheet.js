@@ -6,6 +6,7 @@ import FormInput from '../../layout/formInput';
 import { useSchemaForm } from '../../layout/hooks/useSchemaForm';
 import Sheet from '../../layout/sheet';
 import SubmitButton from '../../layout/submitButton';
+import CriteriaFields from '../../people/criteriaFields';
 import GenderToggle from '../../people/genderToggle';
 
 export default function FiltersSheet({ filters, onSearch, onClose }) {
@@ -30,6 +31,7 @@ export default function FiltersSheet({ filters, onSearch, onClose }) {
       }
     >
       <FormInput form={form} name="gender" as={GenderToggle} />
+      <CriteriaFields form={form} mustHaves={false} />
     </Sheet>
   );
 }
