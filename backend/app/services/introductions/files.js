@@ -2,7 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { sideOf } from '#rules/introduction.js';
 import { found } from '../../errors.js';
-import { audit } from '../../models/audit.js';
+import { audit, auditReading } from '../../models/audit.js';
 import { insertNote, notesAbout } from '../../models/introductions/files.js';
 import { introductionsOf } from '../../models/introductions/introductions.js';
 import { findRequest, requestsOf } from '../../models/introductions/requests.js';
@@ -22,7 +22,7 @@ export async function showFile(ctx, staff, memberId, request) {
   const requests = await requestsOf(ctx, memberId);
   const shown = request ?? requests.find(({ state }) => state !== 'closed') ?? requests[0];
   const introductions = (await introductionsOf(ctx, memberId)).reverse();
-  await audit(ctx, staff, 'readMatchFile', { memberId });
+  await auditReading(ctx, staff, 'readMatchFile', { memberId });
   return {
     member,
     criteria: member.criteria,

@@ -11,7 +11,7 @@ import {
 } from '#rules/introductionSlots.js';
 import { DAY, later, taiwanDate, taiwanInstant } from '#rules/time.js';
 import { found, invalid } from '../../errors.js';
-import { audit } from '../../models/audit.js';
+import { audit, auditReading } from '../../models/audit.js';
 import { findCentre } from '../../models/centres.js';
 import {
   bookedMeetings,
@@ -42,7 +42,8 @@ async function auditBoth(ctx, staff, action, { id, sides }, details) {
 
 export async function showToStaff(ctx, staff, id) {
   const shown = await describe(ctx, id);
-  await auditBoth(ctx, staff, 'readIntroduction', shown);
+  for (const { userId: memberId } of shown.sides)
+    await auditReading(ctx, staff, 'readIntroduction', { memberId, introductionId: id });
   return shown;
 }
 

@@ -1,6 +1,6 @@
 import { BOOKED_STATES, otherSideOf } from '#rules/introduction.js';
 import { criteriaMet, meetsMustHaves, scoreOf } from '#rules/score.js';
-import { audit } from '../../models/audit.js';
+import { auditReading } from '../../models/audit.js';
 import { countLiveInvitations } from '../../models/introductions/files.js';
 import { introductionsOf } from '../../models/introductions/introductions.js';
 import {
@@ -56,7 +56,7 @@ export async function showShortlist(ctx, staff, requestId, { limit, withRequest,
     requireClient(ctx, userId),
     pairedWith(ctx, userId),
     candidatesOf(ctx, requestId),
-    audit(ctx, staff, 'readShortlist', { memberId: userId, requestId }),
+    auditReading(ctx, staff, 'readShortlist', { memberId: userId, requestId }),
   ]);
   const attachedIds = attached.map((row) => row.memberId).filter((id) => !paired.includes(id));
   const except = [...paired, ...attachedIds];

@@ -7,6 +7,7 @@ import Button from '../layout/button';
 import Notice from '../layout/notice';
 import Row from '../layout/row';
 import Text from '../layout/text';
+import ChatButton from '../people/chatButton';
 
 /** The three answers to an invitation. `onAsk(purpose)` opens the sheet that takes a reason. */
 export function Answers({ introduction: { id, version, respondBy }, onAsk }) {
@@ -81,14 +82,7 @@ export function FeedbackButton({ introduction: { id } }) {
   );
 }
 
-export function ChatButton({ introduction: { partner } }) {
+export function OpenChat({ introduction: { partner } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Button
-      icon="chatbubble"
-      title={t('introductions.openChat')}
-      onPress={() => navigation.navigate('Conversation', { memberId: partner.id })}
-    />
-  );
+  return <ChatButton member={partner} title={t('introductions.openChat')} />;
 }

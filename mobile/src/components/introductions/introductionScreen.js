@@ -12,14 +12,14 @@ import Screen from '../layout/screen';
 import MatchmakerNote from '../people/matchmakerNote';
 import MemberDetails from '../people/memberDetails';
 import PhotoCarousel from '../people/photoCarousel';
-import { Answers, ChatButton, FeedbackButton, SecondThoughts } from './actions';
+import { Answers, FeedbackButton, OpenChat, SecondThoughts } from './actions';
 import { useRefetchAt } from '../layout/hooks/useRefetchAt';
 import MeetingCard from './meetingCard';
 import ReasonSheet from './reasonSheet';
 import Standing from './standing';
 import Timeline from './timeline';
 
-const FOOTERS = { answer: Answers, feedback: FeedbackButton, mutual: ChatButton };
+const FOOTERS = { answer: Answers, feedback: FeedbackButton, mutual: OpenChat };
 const ON_THE_DAY = ['arrive', 'talk', 'leave'];
 
 function Details({ introduction, onAsk }) {
