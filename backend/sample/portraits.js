@@ -2,11 +2,29 @@ import { createAvatar } from '@dicebear/core';
 import * as lorelei from '@dicebear/lorelei';
 import sharp from 'sharp';
 
-const variants = (numbers) => numbers.map((number) => `variant${String(number).padStart(2, '0')}`);
+const named = (prefix, numbers) =>
+  numbers.map((number) => prefix + String(number).padStart(2, '0'));
+const variants = (...numbers) => named('variant', numbers);
 
-const HAIR = {
-  female: variants([13, 14, 15, 16, 18, 19, 21, 23, 24, 31, 32, 33, 35, 40, 41, 42, 48]),
-  male: variants([1, 2, 3, 4, 6, 7, 8, 9, 11, 12, 22, 39, 43, 47]),
+const LOOKS = {
+  female: {
+    hair: variants(13, 14, 15, 16, 19, 21, 23, 24, 31, 32, 33, 35, 40, 41, 42, 48),
+    head: variants(3, 4),
+    eyes: variants(2, 4, 10, 11, 21, 23),
+    eyebrows: variants(2, 5, 7),
+    mouth: named('happy', [1, 2, 3, 5, 13]),
+    beardProbability: 0,
+    earringsProbability: 40,
+  },
+  male: {
+    hair: variants(1, 2, 3, 4, 6, 7, 8, 9, 11, 12, 22, 39, 43, 47),
+    head: variants(1, 2, 3),
+    eyes: variants(4, 6, 12, 14, 16, 20),
+    eyebrows: variants(2, 9, 10),
+    mouth: named('happy', [1, 2, 5, 6]),
+    beardProbability: 8,
+    earringsProbability: 0,
+  },
 };
 const BACKGROUNDS = [
   'ffe3e3',
@@ -18,26 +36,20 @@ const BACKGROUNDS = [
   'e5dbff',
   'fcd9ec',
 ];
-const SMILES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10].map(
-  (number) => `happy${String(number).padStart(2, '0')}`,
-);
 
-/** One face for each `seed`; each `pose` gives it another backdrop and angle. Lorelei is CC0, by Lisa Wischofsky. */
+/** One face for each `seed`; each `pose` has another backdrop. Lorelei is CC0, by Lisa Wischofsky. */
 export function drawPortrait({ seed, gender, pose }) {
   const svg = createAvatar(lorelei, {
+    ...LOOKS[gender],
     seed: String(seed),
     size: 720,
     flip: pose % 2 === 1,
     scale: 100 + pose * 8,
-    translateY: 3,
-    hair: HAIR[gender],
+    translateY: 7,
     hairColor: ['1f1a17', '2c1b18', '4a312c', '5c3d2e'],
     skinColor: ['ffe5d0', 'fddcc2', 'f6d0b1'],
-    mouth: SMILES,
-    beardProbability: gender === 'male' ? 8 : 0,
-    earringsProbability: gender === 'female' ? 40 : 0,
     hairAccessoriesProbability: 0,
-    glassesProbability: 22,
+    glassesProbability: 18,
     backgroundColor: [BACKGROUNDS[(seed + pose * 3) % BACKGROUNDS.length]],
   }).toString();
   return sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
