@@ -50,7 +50,7 @@ export const bothWantMore = ({ state, sides }) =>
 
 /** Why staff cannot yet record what happened at the meeting, if they cannot. */
 function outcomeRefusal(introduction, now) {
-  if (introduction.state === 'proposed') return refuse('notAccepted');
+  if (introduction.state === 'proposed') return refuse('notBothAccepted');
   if (!isLive(introduction)) return refuse('introductionOver');
   return now < introduction.at ? refuse('notStarted') : null;
 }
@@ -76,13 +76,13 @@ const ACTIONS = {
 
   askToMove(introduction, { by, reason = '' }, now) {
     if (!isLive(introduction)) return refuse('introductionOver');
-    if (introduction.state !== 'accepted') return refuse('notAccepted');
+    if (introduction.state !== 'accepted') return refuse('notBothAccepted');
     if (now >= introduction.at) return refuse('alreadyStarted');
     return trackMoveWish(withSide(introduction, by, { wantsMove: true, reason }), now);
   },
 
   keepTime(introduction) {
-    if (introduction.state !== 'accepted') return refuse('notAccepted');
+    if (introduction.state !== 'accepted') return refuse('notBothAccepted');
     if (!introduction.moveAskedAt) return introduction;
     const sides = introduction.sides.map((side) => ({ ...side, wantsMove: false }));
     return { ...introduction, sides, moveAskedAt: null };
@@ -119,7 +119,7 @@ const ACTIONS = {
 
   arrive(introduction, { memberId, arrived }, now) {
     if (!isLive(introduction)) return refuse('introductionOver');
-    if (introduction.state !== 'accepted') return refuse('notAccepted');
+    if (introduction.state !== 'accepted') return refuse('notBothAccepted');
     if (taiwanDate(now) < taiwanDate(introduction.at)) return refuse('notStarted');
     if (Boolean(sideOf(introduction, memberId).arrivedAt) === arrived) return introduction;
     return withSide(introduction, memberId, { arrivedAt: arrived ? now : null });

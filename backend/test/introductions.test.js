@@ -87,7 +87,7 @@ test('request, another time, moved, accepted, held, mutual yes; each told once',
     'staleVersion',
   );
   await pair.answer(mei, 'accept', { version: 2 });
-  assertRefused(await staff.post(`${pair.staffUrl}/held`), 409, 'notAccepted');
+  assertRefused(await staff.post(`${pair.staffUrl}/held`), 409, 'notBothAccepted');
   await pair.answer(hao, 'accept', { version: 2 });
   assert.equal((await pair.answer(hao, 'accept', { version: 2 })).step, 'meet');
   assertRefused(await staff.post(`${pair.staffUrl}/held`), 409, 'notStarted');

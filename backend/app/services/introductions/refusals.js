@@ -4,7 +4,7 @@ const MESSAGES = {
   introductionOver: 'This introduction has ended.',
   staleVersion: 'The time or place has changed since you looked. Check the new one.',
   alreadyConfirmed: 'This meeting is confirmed. Cancel it or ask to move it instead.',
-  notAccepted: 'Both members must accept first.',
+  notBothAccepted: 'Both members must accept first.',
   notStarted: 'The meeting has not started yet.',
   alreadyStarted: 'The meeting has already started. Call the centre.',
   markedArrived: 'That member is marked as arrived.',
