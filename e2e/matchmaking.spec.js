@@ -144,7 +144,7 @@ test('a decline, a lapse and a no-show are told apart for staff, and never for t
   await expect(group(desk, '阿豪')).toContainText(/Declined.*住太遠了/);
 
   await button(desk, /^Notifications/).click();
-  await button(desk, /ended without a meeting/).click();
+  await button(desk, /ended without a meeting\. \d\d:\d\d/).click();
   await expect(desk.getByRole('heading', { name: '小美 & 阿豪' })).toBeVisible();
 
   standIn.setClock(at('03', '12:00'));
