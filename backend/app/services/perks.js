@@ -1,7 +1,7 @@
 import { PAGE_ROWS } from '#rules/limits.js';
 import { hasExpired } from '#rules/perk.js';
 import { conflict, found } from '../errors.js';
-import { audit } from '../models/audit.js';
+import { audit, auditReading } from '../models/audit.js';
 import {
   deleteQuestionsOf,
   findPerk,
@@ -54,7 +54,7 @@ export function askQuestion(outer, userId, perkId, text) {
 
 export async function readQuestion(ctx, agent, id) {
   const question = found(await findQuestionFor(ctx, agent, id));
-  await audit(ctx, agent, 'perkQuestionRead', { memberId: question.userId, questionId: id });
+  await auditReading(ctx, agent, 'perkQuestionRead', { memberId: question.userId, questionId: id });
   const thread = await threadOf(ctx, question, PAGE_ROWS);
   return { ...question, earlier: thread.filter(({ position }) => position < question.position) };
 }

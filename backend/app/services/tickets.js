@@ -1,7 +1,7 @@
 // Every change to a ticket holds its member's lock, so its state follows its last message.
 import { randomUUID } from 'node:crypto';
 import { found } from '../errors.js';
-import { audit } from '../models/audit.js';
+import { audit, auditReading } from '../models/audit.js';
 import {
   deleteTicketsOf,
   findTicket,
@@ -74,7 +74,7 @@ export function replyAsMember(outer, userId, id, text) {
 
 export async function readTicketAsAgent(ctx, agent, id) {
   const ticket = await readTicket(ctx, id);
-  await audit(ctx, agent, 'ticketRead', { memberId: ticket.userId, ticketId: id });
+  await auditReading(ctx, agent, 'ticketRead', { memberId: ticket.userId, ticketId: id });
   return ticket;
 }
 

@@ -7,11 +7,11 @@ import { at } from '../cast.js';
 // `seats` is each gender's quota. `others` counts the men and women registered beside the `leads`.
 const EVENTS = [
   {
-    title: '下班後的桌遊小聚',
+    title: '桌遊小聚',
     theme: '桌遊',
     venue: '台北認證中心 交誼廳',
     description: '四人一桌，每二十分鐘換一次夥伴。規則現場教，不會玩也沒關係。',
-    plan: { hoursAway: 12, seats: 8, others: [5, 6], leads: ['man'] },
+    plan: { seats: 8, others: [5, 6], leads: ['man'] },
     feeTwd: 0,
   },
   {
@@ -92,9 +92,11 @@ const EVENTS = [
   },
 ];
 
-function startOf({ hoursAway, daysAway, time }, now) {
-  if (hoursAway) return new Date((Math.floor(now / HOUR) + hoursAway) * HOUR);
-  return taiwanInstant(shiftDate(taiwanDate(now), daysAway), time);
+/** With no `daysAway`, it is the next morning or evening: always too near to cancel. */
+function startOf({ daysAway, time }, now) {
+  const on = (days, clock) => taiwanInstant(shiftDate(taiwanDate(now), days), clock);
+  if (daysAway) return on(daysAway, time);
+  return [on(0, '10:00'), on(0, '19:00'), on(1, '10:00')].find((start) => start - now > 4 * HOUR);
 }
 
 export default async function addEvents(ctx, cast, random) {

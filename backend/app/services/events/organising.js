@@ -1,6 +1,6 @@
 import { CAPACITY_OF, hasStarted, takesAttendance } from '#rules/event.js';
 import { found, invalid } from '../../errors.js';
-import { audit } from '../../models/audit.js';
+import { audit, auditReading } from '../../models/audit.js';
 import {
   findEvent,
   insertEvent,
@@ -89,7 +89,7 @@ export function saveEvent(outer, editor, values, id) {
 
 export async function listRegistrants(ctx, editor, eventId, page) {
   found(await findEvent(ctx, eventId));
-  await audit(ctx, editor, 'registrantsRead', { eventId });
+  await auditReading(ctx, editor, 'registrantsRead', { eventId });
   return pageRegistrants(ctx, eventId, page);
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { cancelDeadline, hasStarted } from '#rules/event.js';
+import { cancelDeadline, hasStarted, mayCancel } from '#rules/event.js';
 import { now } from '../../services/backend';
 import { formatDayTime } from '../../services/format';
 import { useEventQuery } from '../../store/events';
@@ -24,7 +24,9 @@ export default function EventScreen({ route }) {
   const query = useEventQuery(route.params.id);
   const termsOf = (event) => [
     event.feeTwd > 0 && t('events.payInPerson'),
-    t('events.cancelUntil', { when: formatDayTime(cancelDeadline(event)) }),
+    mayCancel(event, now())
+      ? t('events.cancelUntil', { when: formatDayTime(cancelDeadline(event)) })
+      : t('events.lateText'),
   ];
   return (
     <Screen

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../theme';
@@ -7,6 +8,7 @@ import Thread from '../layout/thread';
 /** A ticket as its member or an agent reads it: `reader` says which. */
 export default function TicketThread({ ticket, memberName, reader }) {
   const { t } = useTranslation();
+  const [aspectRatio, setAspectRatio] = useState(1);
   const { body, createdAt, screenshotUrl, messages } = ticket;
   const attachment = screenshotUrl && (
     <Photo
@@ -14,7 +16,8 @@ export default function TicketThread({ ticket, memberName, reader }) {
       size="full"
       label={t('support.screenshot')}
       contentFit="contain"
-      style={styles.screenshot}
+      style={[styles.screenshot, { aspectRatio }]}
+      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
     />
   );
   return (
@@ -27,5 +30,5 @@ export default function TicketThread({ ticket, memberName, reader }) {
 }
 
 const styles = StyleSheet.create({
-  screenshot: { aspectRatio: 1, maxWidth: 560, borderRadius: radii.control },
+  screenshot: { maxWidth: 420, borderRadius: radii.control },
 });
