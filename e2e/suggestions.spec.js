@@ -61,7 +61,7 @@ test('criteria, reasons, pass and undo, ask my matchmaker, and the next day’s 
   const monday = await names();
   await standIn.setClock('2027-03-02T12:00:00+08:00');
   await standIn.runDueJobs();
-  await page.goto('inbox');
+  await page.goto('notifications');
   await button(page, /See who is suggested for you today/).click();
   await expect(text(page, '1 of 20 seen today')).toBeVisible();
   await expect(first).toBeHidden();

@@ -31,16 +31,17 @@ export default function RangeSlider({ min, max, value, labels, onChange }) {
   function grab({ nativeEvent: { locationX, pageX } }) {
     const touched = min + (locationX - touchSize / 2) / unit;
     const knob = touched < (low + high) / 2 ? 0 : 1;
-    drag.current = { knob, pageX, from: ends[knob] };
+    drag.current = { knob, pageX, from: ends[knob], isStacked: low === high };
     // True keeps a native scroll view from taking the drag.
     return true;
   }
 
   // By distance moved, so that a touch meant to scroll the page changes nothing.
   function slide({ nativeEvent }) {
-    const { pageX, from } = drag.current;
+    const { pageX, from, isStacked } = drag.current;
     const to = from + Math.round((nativeEvent.pageX - pageX) / unit);
-    if (low === high && to !== low) drag.current.knob = to < low ? 0 : 1;
+    // Of two knobs in one place, the direction of the drag says which is meant.
+    if (isStacked && low === high) drag.current.knob = to < low ? 0 : 1;
     move(drag.current.knob, to);
   }
 

@@ -14,6 +14,7 @@ const LINKS = {
     ['eye-outline', 'me.visitors.title', 'Visitors', { list: 'visitors' }],
     ['people-outline', 'me.followers.title', 'Visitors', { list: 'followers' }],
     ['heart-outline', 'me.favourites.title', 'Favourites'],
+    ['close-circle-outline', 'passes.title', 'Passes'],
     ['ban-outline', 'me.blocks.title', 'Blacklist'],
   ],
   meeting: [

@@ -9,31 +9,31 @@ import Stack from '../layout/stack';
 import SwitchRow from '../layout/switchRow';
 import Text from '../layout/text';
 import CityChips from './criteria/cityChips';
-import LiveCounts from './criteria/liveCounts';
 import RangeField from './criteria/rangeField';
 
 const CODES = { education: EDUCATIONS, zodiac: ZODIACS };
 
-/** The fields of a useSchemaForm(criteriaSchema). `gender` is the member's own, for the counts. */
-export default function CriteriaFields({ form, gender, showCounts, mustHaves = true }) {
+/** The fields of a useSchemaForm(criteriaSchema). */
+export default function CriteriaFields({ form, mustHaves = true }) {
   const { t } = useTranslation();
   const values = useWatch({ control: form.control });
   const required = values.mustHaves ?? [];
 
-  const change = (fields) =>
-    Object.entries(fields).forEach(([name, value]) =>
-      form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted }),
-    );
   const mustHave = (name) => ({
     value: required.includes(name),
     onChange: (on) =>
-      change({ mustHaves: on ? [...required, name] : required.filter((other) => other !== name) }),
+      form.setFields({
+        mustHaves: on ? [...required, name] : required.filter((other) => other !== name),
+      }),
   });
 
   function control(criterion) {
     const list = CRITERION_LISTS[criterion];
-    if (!list) return <RangeField form={form} name={criterion} values={values} onChange={change} />;
-    const chips = { value: values[list] ?? [], onChange: (codes) => change({ [list]: codes }) };
+    if (!list) return <RangeField form={form} name={criterion} values={values} />;
+    const chips = {
+      value: values[list] ?? [],
+      onChange: (codes) => form.setFields({ [list]: codes }),
+    };
     return (
       <>
         <Text variant="small" color="muted">
@@ -60,7 +60,6 @@ export default function CriteriaFields({ form, gender, showCounts, mustHaves = t
 
   return (
     <Stack gap="lg">
-      {showCounts && <LiveCounts values={values} gender={gender} onChange={change} />}
       {CRITERIA.map((criterion) => (
         <Card
           key={criterion}

@@ -5,7 +5,7 @@ import { useLeaveGuard } from '../layout/hooks/useLeaveGuard';
 import Screen from '../layout/screen';
 import SubmitButton from '../layout/submitButton';
 
-export default function EditScreen({ title, form, save, disabled, children }) {
+export default function EditScreen({ title, form, save, disabled, pinned, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   useLeaveGuard(form);
@@ -20,6 +20,7 @@ export default function EditScreen({ title, form, save, disabled, children }) {
     <Screen
       scroll
       title={title}
+      pinned={pinned}
       footer={
         <SubmitButton
           form={form}

@@ -9,6 +9,7 @@ import IconButton from '../layout/iconButton';
 import Loading from '../layout/loading';
 import Screen from '../layout/screen';
 import SubmitButton from '../layout/submitButton';
+import CriteriaCounts from '../people/criteriaCounts';
 import CriteriaFields from '../people/criteriaFields';
 import DeleteAccountSheet from '../people/deleteAccountSheet';
 import AboutFields from './aboutFields';
@@ -57,7 +58,12 @@ function Steps({ draft }) {
       title={t(`wizard.title.${name}`)}
       onBack={back}
       actions={<AccountMenu />}
-      pinned={<ProgressHeader steps={STEPS} current={step} />}
+      pinned={
+        <>
+          <ProgressHeader steps={STEPS} current={step} />
+          {name === 'criteria' && <CriteriaCounts form={form} gender={profile?.gender} />}
+        </>
+      }
       footer={
         <SubmitButton
           form={form}
@@ -73,7 +79,7 @@ function Steps({ draft }) {
           <FormInput form={form} name="photos" as={PhotoGrid} onUploading={setUploading} />
         </Card>
       )}
-      {name === 'criteria' && <CriteriaFields form={form} gender={profile?.gender} showCounts />}
+      {name === 'criteria' && <CriteriaFields form={form} />}
       {name === 'preview' && <Preview profile={profile} />}
     </Screen>
   );

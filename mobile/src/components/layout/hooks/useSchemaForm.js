@@ -19,6 +19,10 @@ export function useSchemaForm(schema, defaultValues) {
 
   const submit = (save) => () =>
     form.handleSubmit((values) => Promise.resolve(save(values)).catch(showFailure))();
+  const setFields = (fields) =>
+    Object.entries(fields).forEach(([name, value]) =>
+      form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted }),
+    );
   // The same object every render, as useForm's is.
-  return Object.assign(form, { submit, showFailure });
+  return Object.assign(form, { submit, setFields, showFailure });
 }

@@ -6,7 +6,7 @@ import RangeSlider from '../../layout/rangeSlider';
 import Row from '../../layout/row';
 
 /** Age or height: dragged for speed, or typed for exactness. */
-export default function RangeField({ form, name, values, onChange }) {
+export default function RangeField({ form, name, values }) {
   const { t } = useTranslation();
   const limits = CRITERION_RANGES[name];
   const ends = [`${name}Min`, `${name}Max`];
@@ -17,7 +17,7 @@ export default function RangeField({ form, name, values, onChange }) {
         {...limits}
         labels={ends.map((end) => t(`criteria.knob.${end}`))}
         value={[read(ends[0], limits.min), read(ends[1], limits.max)]}
-        onChange={([low, high]) => onChange({ [ends[0]]: low, [ends[1]]: high })}
+        onChange={([low, high]) => form.setFields({ [ends[0]]: low, [ends[1]]: high })}
       />
       <Row gap="md" align="flex-start">
         {ends.map((end) => (

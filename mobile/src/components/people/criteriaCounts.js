@@ -1,19 +1,21 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { criteriaSchema } from '#rules/criteria.js';
-import { formatNumber } from '../../../services/format';
-import { useCriteriaCountsQuery } from '../../../store/suggestions';
-import { colors, radii } from '../../../theme';
-import Button from '../../layout/button';
-import { useDebounced } from '../../layout/hooks/useDebounced';
-import Row from '../../layout/row';
-import Stack from '../../layout/stack';
-import Text from '../../layout/text';
+import { formatNumber } from '../../services/format';
+import { useCriteriaCountsQuery } from '../../store/suggestions';
+import { colors, space, touchSize } from '../../theme';
+import Button from '../layout/button';
+import { useDebounced } from '../layout/hooks/useDebounced';
+import Row from '../layout/row';
+import Stack from '../layout/stack';
+import Text from '../layout/text';
 
 /** How many members the criteria being edited would find, and the change that would add most. */
-export default function LiveCounts({ values, gender, onChange }) {
+export default function CriteriaCounts({ form, gender }) {
   const { t } = useTranslation();
+  const values = useWatch({ control: form.control });
   const typed = JSON.stringify(criteriaSchema.safeParse(values).data ?? null);
   const settled = useDebounced(typed);
   const criteria = JSON.parse(settled);
@@ -38,16 +40,16 @@ export default function LiveCounts({ values, gender, onChange }) {
   }
 
   return (
-    <Stack gap="sm" padding="lg" aria-live="polite" style={styles.panel}>
+    <Stack gap="xs" aria-live="polite" style={styles.panel}>
       <Row align="flex-start">
         {['fitMe', 'fitBothWays']
           .filter((name) => counts?.[name] !== null)
           .map((name) => (
-            <Stack key={name} gap="xs" grow>
-              <Text variant="heading" role={undefined} color="primaryStrong">
+            <Stack key={name} grow style={styles.figure}>
+              <Text variant="subheading" role={undefined} color="primaryStrong">
                 {figure(name)}
               </Text>
-              <Text variant="small" color="body">
+              <Text variant="caption" color="body">
                 {t(`criteria.${name}`)}
               </Text>
             </Stack>
@@ -62,7 +64,7 @@ export default function LiveCounts({ values, gender, onChange }) {
             compact
             title={t('criteria.apply')}
             disabled={typed !== settled || !query.currentData}
-            onPress={() => onChange(change.criteria)}
+            onPress={() => form.setFields(change.criteria)}
           />
         )}
       </Row>
@@ -71,7 +73,8 @@ export default function LiveCounts({ values, gender, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: radii.card, backgroundColor: colors.tint },
+  panel: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.tint },
+  figure: { gap: 0 },
   // As tall without the button as with it, so that the fields below stay under the finger.
-  advice: { minHeight: 44 },
+  advice: { minHeight: touchSize },
 });
