@@ -18,11 +18,13 @@ const valuesOf = (centre) => ({
   slotCapacity: String(centre.slotCapacity),
 });
 
-export default function CentreForm({ centre }) {
+export default function CentreForm({ centre, onDirty }) {
   const { t } = useTranslation();
   const [saveCentre] = useSaveCentreMutation();
   const form = useSchemaForm(centreSchema, valuesOf(centre));
   useLeaveGuard(form);
+  const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
+  useEffect(() => onDirty(isDirty), [onDirty, isDirty]);
   // A colleague's change shows at once, except in the fields being edited here.
   useEffect(() => form.reset(valuesOf(centre), { keepDirtyValues: true }), [form, centre]);
 

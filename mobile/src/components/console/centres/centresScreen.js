@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { confirmDiscard } from '../../../services/dialogs';
 import { useCentresQuery } from '../../../store/centres';
 import Failure from '../../layout/failure';
 import ListDetail from '../../layout/listDetail';
@@ -10,6 +12,8 @@ import CentreForm from './centreForm';
 export default function CentresScreen() {
   const { t } = useTranslation();
   const query = useCentresQuery();
+  // Choosing another centre beside the form is no navigation, so the form's own guard misses it.
+  const [isDirty, setDirty] = useState(false);
 
   const list = ({ selectedId, select }) => (
     <Screen title={t('centreForm.title')}>
@@ -22,7 +26,7 @@ export default function CentresScreen() {
               title={t(`centre.${id}`)}
               subtitle={phone || t('centreForm.noPhone')}
               selected={id === selectedId}
-              onPress={() => select(id)}
+              onPress={async () => (!isDirty || (await confirmDiscard())) && select(id)}
             />
           ))
         }
@@ -32,7 +36,7 @@ export default function CentresScreen() {
 
   function detail(id) {
     const centre = query.data?.find((each) => each.id === id);
-    if (centre) return <CentreForm centre={centre} />;
+    if (centre) return <CentreForm centre={centre} onDirty={setDirty} />;
     return (
       <Screen title={t('centreForm.title')}>
         <QueryView query={query}>
