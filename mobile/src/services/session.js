@@ -31,6 +31,12 @@ function asFailure(error) {
   };
 }
 
+// Outside a browser axios may label a call that has no body as a form, which the server refuses.
+const labelled = (config) =>
+  config.data === undefined
+    ? { ...config, headers: { ...config.headers, 'content-type': false } }
+    : config;
+
 /** Who is signed in, and the one HTTP client. `storage` has getItem, setItem and removeItem. */
 export function createSession({ address, storage, timeout = CALL_TIME_LIMIT }) {
   const http = createAxios({ baseURL: address, timeout });
@@ -42,7 +48,7 @@ export function createSession({ address, storage, timeout = CALL_TIME_LIMIT }) {
 
   async function call(config) {
     try {
-      const { data, headers } = await http(config);
+      const { data, headers } = await http(labelled(config));
       if (headers['x-server-time']) clockOffset = Date.parse(headers['x-server-time']) - Date.now();
       reachable.set(true);
       return data;

@@ -128,6 +128,7 @@ export async function showDayBoard(ctx, { centreId, date = taiwanDate(ctx.clock.
   const centre = await findCentre(ctx, centreId);
   const midnight = taiwanInstant(date);
   const meetings = await onBoard(ctx, centreId, midnight, later(midnight, DAY));
+  meetings.sort((one, other) => one.at - other.at || one.room.localeCompare(other.room));
   return {
     centreId,
     date,

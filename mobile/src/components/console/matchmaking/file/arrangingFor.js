@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,6 +19,7 @@ import RequestSheet from './requestSheet';
 /** Stays above every pane, so that nobody proposes for the wrong member. */
 export default function ArrangingFor({ file, isRequestLive, onRequestOpened }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { member, request } = file;
   const { claim, handOver, isBusy } = useRequestActions(request);
   const [sheet, setSheet] = useState(null);
@@ -40,6 +42,9 @@ export default function ArrangingFor({ file, isRequestLive, onRequestOpened }) {
       title: member.nickname,
       actions: [
         item('notes.add', 'create-outline', () => setSheet('note')),
+        item('file.record', 'person-circle-outline', () =>
+          navigation.push('ConsoleMembers', { id: member.id }),
+        ),
         ...(isRequestLive ? requestItems : []),
       ],
     });
