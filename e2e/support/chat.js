@@ -16,11 +16,17 @@ export async function pair({ standIn, api }, { friends = true } = {}) {
   return { mei, hao };
 }
 
-/** Sends messages from a device that has no browser. Gives the conversation's id. */
+/** Reads a chat and writes in it, from a device that has no browser. Gives the conversation's id. */
 export async function deliver({ standIn, api }, from, to, contents) {
   const { id } = await api(from, 'POST', '/conversations', { memberId: to.id });
   const socket = await openSocket(standIn.address, (await standIn.newSession(from)).accessToken);
-  for (const content of contents) expect((await send(socket, id, content)).state).toBe('sent');
+  let ack;
+  for (const content of contents) {
+    ack = await send(socket, id, content);
+    expect(ack.state).toBe('sent');
+  }
+  socket.send({ type: 'message.read', conversationId: id, seq: ack.seq });
+  await socket.next('message.read');
   socket.close();
   return id;
 }

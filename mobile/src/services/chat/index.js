@@ -1,6 +1,7 @@
 import { messageText, QUOTE_LENGTH } from '#rules/chat.js';
 import { createSignal } from '../signal';
 import { createOutbox } from './outbox';
+import { createPacedCounter } from './pacedCounter';
 import { createScreens } from './screens';
 import { createShelves } from './shelves';
 import { createSync } from './sync';
@@ -31,9 +32,8 @@ export function createChat({
 }) {
   const accountId = session.account.get().id;
   const arrival = createSignal(null);
-  const listChanges = createSignal(0);
+  const listChanges = createPacedCounter(timing.listsEvery);
   let stops = null;
-  let listTimer = null;
   let typedAt = -Infinity;
 
   // The session and the socket outlive the account, so nothing may use them once it has changed.
@@ -45,10 +45,16 @@ export function createChat({
     ...shared,
     shelves,
     isAppActive: () => screens.isAppActive(),
-    onStored: ({ clientId }) => clientId && outbox.remove(clientId),
+    onStored,
   });
   const sync = createSync({ ...shared, threads });
   const screens = createScreens({ ...shared, threads, sync });
+
+  function onStored({ clientId, seq, kind }, memberId) {
+    if (clientId) outbox.remove(clientId);
+    if (kind === 'unsent' && threads.withMember(memberId).draft.get().replyTo?.seq === seq)
+      setDraft(memberId, { replyTo: null });
+  }
 
   async function conversationIdFor(memberId) {
     const thread = threads.withMember(memberId);
@@ -60,18 +66,6 @@ export function createChat({
     });
     thread.introduce(summary);
     return summary.id;
-  }
-
-  // The first change is announced at once, and a burst of them once more when it ends.
-  function changeLists() {
-    if (listTimer) return void (listTimer.isStale = true);
-    listChanges.set(listChanges.get() + 1);
-    const endPause = () => {
-      const { isStale } = listTimer;
-      listTimer = null;
-      if (isStale) changeLists();
-    };
-    listTimer = { id: setTimeout(endPause, timing.listsEvery) };
   }
 
   async function receiveNew({ message, muted }) {
@@ -108,7 +102,7 @@ export function createChat({
         socket.on(type, (frame) => {
           if (!isRunning()) return;
           handle(frame);
-          changeLists();
+          listChanges.count();
         }),
       ),
       socket.on('typing', (frame) =>
@@ -137,8 +131,12 @@ export function createChat({
     typedAt = -Infinity;
   }
 
-  const messageUrl = ({ conversationId, seq }) =>
-    `/conversations/${conversationId}/messages/${seq}`;
+  /** Asks the server to change a message, and shows `reactions` on it meanwhile. */
+  function edit({ conversationId, seq }, reactions, { path = '', ...request }) {
+    const url = `/conversations/${conversationId}/messages/${seq}${path}`;
+    const answer = session.request({ url, ...request });
+    return threads.ofConversation(conversationId)?.expect(seq, reactions, answer) ?? answer;
+  }
 
   return {
     accountId,
@@ -161,8 +159,7 @@ export function createChat({
     stop() {
       stops?.forEach((stop) => stop());
       stops = null;
-      clearTimeout(listTimer?.id);
-      listTimer = null;
+      listChanges.stop();
       sync.stop();
       outbox.resume();
       threads.all().forEach((thread) => thread.showTyping(false));
@@ -197,14 +194,10 @@ export function createChat({
       const others = message.reactions.filter(({ memberId }) => memberId !== accountId);
       const reactions = emoji ? [...others, { memberId: accountId, emoji }] : others;
       const change = emoji ? { method: 'PUT', data: { emoji } } : { method: 'DELETE' };
-      const answer = session.request({ url: `${messageUrl(message)}/reaction`, ...change });
-      return threads.ofConversation(message.conversationId).expect(message.seq, reactions, answer);
+      return edit(message, reactions, { path: '/reaction', ...change });
     },
 
-    async unsend(message) {
-      const answer = session.request({ method: 'DELETE', url: messageUrl(message) });
-      await threads.ofConversation(message.conversationId).expect(message.seq, [], answer);
-    },
+    unsend: (message) => edit(message, [], { method: 'DELETE' }),
 
     /** After blocking someone: nothing written to them is kept or sent. */
     forget(memberId) {

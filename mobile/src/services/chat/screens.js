@@ -33,7 +33,7 @@ export function createScreens({ session, threads, sync, isRunning }) {
         mounted: thread.screen.mounted + 1,
         isOpening: true,
         isFollowing: true,
-        hasSought: false,
+        seeking: null,
       };
       thread.setScreen(opening, { firstUnread: null, sought: null, pagingFailure: null });
       refresh(thread);

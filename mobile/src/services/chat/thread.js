@@ -20,7 +20,10 @@ const UNKNOWN = {
 
 /** This device's copy of the chat with one member. Screens watch `view`, `draft` and `typing`. */
 export function createThread(memberId, { accountId, session, socket, timing, clock, hooks }) {
-  const history = createHistory({ fetchRange, onStored: hooks.onStored });
+  const history = createHistory({
+    fetchRange,
+    onStored: (message) => hooks.onStored(message, memberId),
+  });
   const view = createSignal({ ...UNKNOWN, ...history.window() });
   const draft = createSignal(NO_DRAFT);
   const typing = createSignal(false);
@@ -31,7 +34,7 @@ export function createThread(memberId, { accountId, session, socket, timing, clo
     isFocused: false,
     isFollowing: true,
     isOpening: false,
-    hasSought: false,
+    seeking: null,
   };
   let cursor = null;
   let loadedAt = 0;
@@ -77,7 +80,7 @@ export function createThread(memberId, { accountId, session, socket, timing, clo
     const shown = next.conversation ? afterReading(next) : next;
     view.set({ ...shown, unseen: unseenAfter(shown.conversation?.readSeq ?? Infinity) });
     if (shown.conversation) hooks.onChanged(thread);
-    if (shown.firstUnread !== next.firstUnread && !screen.hasSought)
+    if (shown.firstUnread !== next.firstUnread && !screen.seeking)
       thread.seek(shown.firstUnread, { isUnread: true });
   }
 
@@ -119,12 +122,12 @@ export function createThread(memberId, { accountId, session, socket, timing, clo
     showOlder: () => slide(history.showOlder),
     showNewer: () => slide(history.showNewer),
     seek(seq, why) {
-      screen.hasSought = true;
+      screen.seeking = [seq, why];
       return page(() => history.showAround(seq), { sought: { seq, ...why } });
     },
     showLatest() {
       if (view.get().hasNewer) history.showLatest();
-      thread.setScreen({ isFollowing: true }, { sought: null });
+      thread.setScreen({ isFollowing: true, seeking: null }, { sought: null });
     },
 
     setScreen(changes, viewChanges) {
@@ -154,6 +157,7 @@ export function createThread(memberId, { accountId, session, socket, timing, clo
 
     receiveCatchUp({ conversation: fresh, messages, replace }) {
       const known = conversation() ?? fresh;
+      const soughtInCache = screen.isOpening && screen.seeking;
       const merged = {
         ...fresh,
         readSeq: Math.max(known.readSeq, fresh.readSeq),
@@ -167,6 +171,7 @@ export function createThread(memberId, { accountId, session, socket, timing, clo
       const loaded = { isLoaded: true, isGone: false, failure: null, newChats: null };
       publish({ conversation: merged, member: fresh.member, ...loaded });
       screen.isOpening = false;
+      if (soughtInCache) thread.seek(...soughtInCache);
     },
 
     /** Shows `reactions` on a message until `answer`, a route's promise of that message, settles. */

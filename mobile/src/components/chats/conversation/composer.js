@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     color: colors.strong,
     backgroundColor: colors.fill,
     // A phone's input grows with its text unasked.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    ...Platform.select({ web: { fieldSizing: 'content', outlineColor: colors.primary } }),
   },
   send: { marginLeft: space.xs, backgroundColor: colors.primary },
 });

@@ -3,13 +3,13 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { now } from '../../../services/backend';
-import { colors, shadow, space } from '../../../theme';
+import { colors, shadow, space, touchSize } from '../../../theme';
+import Button from '../../layout/button';
 import IconButton from '../../layout/iconButton';
 import { useChat } from '../hooks/useChat';
 import { useListPosition } from '../hooks/useListPosition';
 import { useMessageMenu } from '../hooks/useMessageMenu';
 import { rowsOf } from '../utils/rows';
-import Button from '../../layout/button';
 import MessageRow from './messageRow';
 import PhotoViewer from './photoViewer';
 import TypingBubble from './typingBubble';
@@ -18,12 +18,11 @@ const FROM_THE_END = { startRenderingFromBottom: true };
 const keyOf = (row) => row.key;
 const typeOf = (row) => row.message.kind;
 
-// Always the same height, so that rows stay put when a page arrives.
-function Edge({ hasMore, failure, onRetry }) {
+function Edge({ hasMore, failure, onRetry, style }) {
   const { t } = useTranslation();
   if (!hasMore) return null;
   return (
-    <View style={styles.edge}>
+    <View style={[styles.edge, style]}>
       {failure ? (
         <Button compact variant="quiet" title={t('chat.loadFailed')} onPress={onRetry} />
       ) : (
@@ -71,10 +70,14 @@ export default function MessageList({ thread, view, queued, onReport }) {
         renderItem={renderItem}
         maintainVisibleContentPosition={FROM_THE_END}
         ListHeaderComponent={
-          <View style={styles.top}>
-            <Edge hasMore={hasOlder} failure={pagingFailure} onRetry={thread.showOlder} />
-          </View>
+          <Edge
+            hasMore={hasOlder}
+            failure={pagingFailure}
+            onRetry={thread.showOlder}
+            style={styles.overFirstRow}
+          />
         }
+        ListHeaderComponentStyle={styles.header}
         ListFooterComponent={
           <View style={styles.bottom}>
             <Edge hasMore={hasNewer} failure={pagingFailure} onRetry={thread.showNewer} />
@@ -105,9 +108,19 @@ export default function MessageList({ thread, view, queued, onReport }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  top: { minHeight: space.sm },
+  header: { zIndex: 1 },
+  // A header with a height would be replaced on screen by rows not yet measured, and the list would jump.
+  overFirstRow: { position: 'absolute', top: space.sm },
   bottom: { paddingBottom: space.md },
-  edge: { height: 48, justifyContent: 'center' },
+  edge: {
+    alignSelf: 'center',
+    justifyContent: 'center',
+    minWidth: touchSize,
+    height: touchSize,
+    borderRadius: touchSize / 2,
+    backgroundColor: colors.card,
+    ...shadow,
+  },
   jump: {
     position: 'absolute',
     right: space.md,

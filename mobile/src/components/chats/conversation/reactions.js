@@ -28,7 +28,7 @@ export default function Reactions({ reactions, member, onPress }) {
 
 const styles = StyleSheet.create({
   pill: {
-    marginTop: -space.sm,
+    marginTop: -6,
     marginHorizontal: space.sm,
     paddingHorizontal: 6,
     paddingVertical: 2,

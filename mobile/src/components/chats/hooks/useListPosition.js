@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-const NEAR_END = 80;
+const NEAR_END = 24;
 
 /**
  * Keeps a conversation's list at its end while the reader is there, whatever grows or shrinks, and

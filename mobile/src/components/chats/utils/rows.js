@@ -36,6 +36,7 @@ export function rowsOf({ view, queued, accountId, now }) {
     const { seq } = message;
     const [previous, next] = [messages[index - 1], messages[index + 1]];
     const isMine = message.senderId === accountId;
+    // The top row is drawn bare until what precedes it has loaded, so that it seldom changes height.
     const startsDay = previous ? days[index] !== days[index - 1] : !view.hasOlder;
     const endsBurst = !continues(message, next) || !next.seq || days[index] !== days[index + 1];
     return {
@@ -45,7 +46,8 @@ export function rowsOf({ view, queued, accountId, now }) {
       isMine,
       day: startsDay ? days[index] : null,
       startsUnread: seq === firstUnread,
-      startsBurst: startsDay || seq === firstUnread || !continues(previous, message),
+      startsBurst:
+        startsDay || seq === firstUnread || Boolean(previous && !continues(previous, message)),
       showsTime: endsBurst || (isMine && seq === peerReadSeq),
       isRead: seq <= peerReadSeq,
       isBlurred: Boolean(message.blurred) && conversation.request === 'incoming',

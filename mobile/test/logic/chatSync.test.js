@@ -1,0 +1,257 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import fc from 'fast-check';
+import { REACTIONS } from '#rules/chat.js';
+import { DAY } from '#rules/time.js';
+import { devicesForTests, eventually, PHOTO } from '../support/chatDevice';
+import { standInForTests } from '../support/standIn';
+
+const standIn = standInForTests();
+const { deviceOf, pair, stopAll } = devicesForTests(standIn);
+
+const numbered = (count) => Array.from({ length: count }, (_, index) => `${index + 1}`);
+const badgeOf = async (member) => (await standIn.api(member, 'GET', '/chat/unread')).total;
+
+async function chatting() {
+  const people = await pair();
+  people.haos.say(people.mei, 'hello');
+  await people.meis.sees(people.hao, ['hello']);
+  await Promise.all([people.meis.settled(), people.haos.settled()]);
+  return people;
+}
+
+test('five messages, a reaction, an unsend and a read mark happen while offline: all load', async () => {
+  const { mei, hao, meis, haos } = await chatting();
+  meis.say(hao, 'hi');
+  await haos.sees(mei, ['hello', 'hi']);
+  await meis.settled();
+  meis.goOffline();
+  haos.look(mei);
+  const [hello, hi] = haos.view(mei).messages;
+  await Promise.all([haos.chat.unsend(hello), haos.chat.react(hi, '❤️')]);
+  haos.say(mei, ...numbered(5));
+  await haos.settled();
+
+  meis.goOnline();
+  await meis.sees(hao, ['unsent', 'hi', ...numbered(5)]);
+  const { messages, conversation } = meis.view(hao);
+  expect(messages[1].reactions).toEqual([{ memberId: hao.id, emoji: '❤️' }]);
+  expect(conversation.peerReadSeq).toBeGreaterThanOrEqual(2);
+});
+
+test.each([
+  ['the changes', 0],
+  ['a fresh page', DAY],
+])('one arrives while a catch-up of %s is on its way: it shows once', async (_, skew) => {
+  const { mei, hao, meis, haos } = await chatting();
+  meis.skew = skew;
+  meis.beforeAnswer = () => {
+    meis.beforeAnswer = null;
+    haos.say(mei, 'between');
+    return meis.sees(hao, ['hello', 'between']);
+  };
+  meis.look(hao);
+  await meis.settled();
+  expect(meis.texts(hao)).toEqual(['hello', 'between']);
+});
+
+test('a frame that goes missing is noticed from the next one', async () => {
+  const { mei, hao, meis, haos } = await chatting();
+  let frames = 0;
+  meis.fateOf = (type) => (type === 'message.new' && frames++ === 0 ? 'drop' : 'pass');
+  haos.say(mei, 'lost', 'next');
+  await meis.sees(hao, ['hello', 'lost', 'next']);
+});
+
+test('devices stay in step, and nothing is read in the background', async () => {
+  const { mei, hao, meis, haos } = await chatting();
+  const tablet = await deviceOf(mei);
+  meis.chat.setAppActive(false);
+  meis.look(hao);
+  haos.say(mei, 'there?');
+  await tablet.sees(hao, ['hello', 'there?']);
+  await meis.sees(hao, ['hello', 'there?']);
+  expect(await badgeOf(mei)).toBe(2);
+
+  const changes = tablet.chat.listChanges.get();
+  meis.chat.setAppActive(true);
+  await eventually(() => {
+    expect(tablet.view(hao).conversation.readSeq).toBe(2);
+    expect(haos.view(mei).conversation.peerReadSeq).toBe(2);
+    expect(tablet.chat.listChanges.get()).toBeGreaterThan(changes);
+  });
+  expect(await badgeOf(mei)).toBe(0);
+});
+
+test('a chat opens from the device when offline, and is marked read on reconnecting', async () => {
+  const { mei, hao, meis } = await chatting();
+  meis.goOffline();
+  await meis.restart();
+  meis.look(hao);
+  expect(meis.view(hao)).toMatchObject({ member: { nickname: '阿豪' }, firstUnread: 1 });
+  expect(meis.texts(hao)).toEqual(['hello']);
+  meis.goOnline();
+  await eventually(async () => expect(await badgeOf(mei)).toBe(0));
+});
+
+test.each([
+  ['is blocked', ({ mei, hao }) => standIn.api(mei, 'PUT', `/blocks/${hao.id}`)],
+  ['leaves', ({ hao }) => standIn.api(hao, 'DELETE', '/me', { password: hao.password })],
+])('the sender %s before the message is read: the badge clears', async (_, happen) => {
+  const people = await chatting();
+  const badge = { total: await badgeOf(people.mei) };
+  expect(badge.total).toBe(1);
+  people.meis.chat.listChanges.subscribe(async () => (badge.total = await badgeOf(people.mei)));
+  await happen(people);
+  await eventually(() =>
+    expect([badge.total, people.meis.view(people.hao).member]).toEqual([0, null]),
+  );
+});
+
+test('only a new message in a chat that is neither open nor muted is announced', async () => {
+  const { mei, hao, meis, haos } = await chatting();
+  const announced = [];
+  meis.chat.arrival.subscribe(() => announced.push(meis.texts(hao).at(-1)));
+  const arrives = (text) => {
+    haos.say(mei, text);
+    return eventually(() => expect(meis.texts(hao)).toContain(text));
+  };
+
+  meis.fateOf = (type) => (type === 'message.new' ? 'repeat' : 'pass');
+  await arrives('closed');
+  const leave = meis.look(hao);
+  await arrives('open');
+  leave();
+  const url = `/conversations/${meis.view(hao).conversation.id}`;
+  await standIn.api(mei, 'PATCH', url, { muted: true });
+  await arrives('muted');
+  await standIn.api(mei, 'PATCH', url, { muted: false });
+  await meis.settled();
+  await arrives('unmuted');
+  expect(announced).toEqual(['closed', 'unmuted']);
+});
+
+test('a message that is unsent leaves the draft that quoted it', async () => {
+  const { mei, hao, meis, haos } = await chatting();
+  const { draft } = meis.chat.threadWith(hao.id);
+  meis.chat.replyTo(hao.id, meis.view(hao).messages[0]);
+  meis.chat.type(hao.id, 'hi');
+  expect(draft.get().replyTo.text).toBe('hello');
+  await haos.chat.unsend(haos.view(mei).messages[0]);
+  await eventually(() => expect(draft.get()).toEqual({ text: 'hi', replyTo: null }));
+});
+
+test('a message sought in an old cache is still shown once the cache is replaced', async () => {
+  const { mei, hao, meis, haos } = await chatting();
+  haos.say(mei, ...numbered(110));
+  await haos.settled();
+  await eventually(() => expect(meis.texts(hao).at(-1)).toBe('110'));
+  meis.skew = DAY;
+  meis.look(hao);
+  await meis.chat.threadWith(hao.id).seek(1);
+  await meis.settled();
+  await eventually(() => expect(meis.texts(hao)[0]).toBe('hello'));
+});
+
+test('a refused reaction is taken back', async () => {
+  const { hao, meis } = await chatting();
+  meis.goOffline();
+  const reacting = meis.chat.react(meis.view(hao).messages[0], '👍');
+  expect(meis.view(hao).messages[0].reactions).toHaveLength(1);
+  await expect(reacting).rejects.toMatchObject({ code: 'offline' });
+  expect(meis.view(hao).messages[0].reactions).toEqual([]);
+});
+
+const STEPS = {
+  say: ({ device, peer, said, name }) => {
+    said.push(name);
+    device.say(peer, name);
+  },
+  photo: ({ device, peer, said }) => {
+    said.push('photo');
+    device.chat.sendPhoto(peer.id, PHOTO);
+  },
+  // Either may fail, or succeed and seem to fail. The histories must agree whichever it was.
+  react: ({ device, message, pick }) =>
+    void (message && device.chat.react(message, REACTIONS[pick % 7]).catch(() => {})),
+  unsend: ({ device, message }) => void (message && device.chat.unsend(message).catch(() => {})),
+  look: ({ device, peer }) => void device.look(peer),
+  goOffline: ({ device }) => device.goOffline(),
+  goOnline: ({ device }) => device.goOnline(),
+  restart: ({ device }) => device.restart(),
+  dropSockets: () => standIn.dropSockets(),
+};
+
+const step = fc.record({
+  kind: fc.constantFrom('say', 'say', 'say', 'say', 'react', 'goOnline', ...Object.keys(STEPS)),
+  who: fc.nat(2),
+  pick: fc.nat(99),
+  wait: fc.nat(30),
+});
+const fate = fc.constantFrom('pass', 'pass', 'pass', 'drop', 'delay', 'repeat');
+const essentials = ({ seq, senderId, kind, text, reactions }) => ({
+  seq,
+  senderId,
+  kind,
+  text,
+  reactions,
+});
+
+async function endsIdentical(steps, fates) {
+  const { mei, hao, meis, haos } = await pair();
+  const seats = [
+    { device: meis, member: mei, peer: hao, said: [] },
+    { device: await deviceOf(mei), member: mei, peer: hao, said: [] },
+    { device: haos, member: hao, peer: mei, said: [] },
+  ];
+  let frames = 0;
+  seats.forEach(({ device }) => (device.fateOf = () => fates[frames++ % fates.length]));
+
+  const queued = seats.map(() => []);
+  for (const [index, { kind, who, pick, wait }] of steps.entries()) {
+    const seat = seats[who];
+    const { messages } = seat.device.view(seat.peer);
+    await STEPS[kind]({
+      ...seat,
+      name: `m${index}`,
+      pick,
+      message: messages[pick % messages.length],
+    });
+    if (kind === 'say' || kind === 'photo') queued[who].push(seat.device.queued().at(-1).clientId);
+    await pause(wait);
+  }
+
+  for (const { device, peer } of seats) {
+    device.fateOf = () => 'pass';
+    device.goOnline();
+    device.look(peer);
+  }
+  await Promise.all(seats.map(({ device }) => device.settled()));
+  const { id } = await standIn.api(hao, 'POST', '/conversations', { memberId: mei.id });
+
+  for (const [who, { device, member, peer, said }] of seats.entries()) {
+    await eventually(async () => {
+      const { items } = await standIn.api(member, 'GET', `/conversations/${id}/messages?limit=100`);
+      const stored = items.reverse();
+      expect(stored).toHaveLength(queued.flat().length);
+      expect(device.view(peer).messages.map(essentials)).toEqual(stored.map(essentials));
+      expect(device.queued()).toEqual([]);
+
+      const own = stored.filter(({ clientId }) => queued[who].includes(clientId));
+      expect(own.map(({ clientId }) => clientId)).toEqual(queued[who]);
+      own.forEach(({ text, kind }, index) =>
+        expect([said[index], 'unsent']).toContain(text ?? kind),
+      );
+      expect(await badgeOf(member)).toBe(0);
+    });
+  }
+}
+
+test('under drops, delays, repeats, restarts and reconnects, three devices end with one history', async () => {
+  const runs = fc.asyncProperty(
+    fc.array(step, { minLength: 20, maxLength: 40 }),
+    fc.array(fate, { minLength: 20, maxLength: 60 }),
+    endsIdentical,
+  );
+  // Each run races real sockets, so a smaller case need not fail the same way.
+  await fc.assert(runs.afterEach(stopAll), { seed: 165, numRuns: 10, endOnFailure: true });
+});
