@@ -102,6 +102,8 @@ test('Acceptance check 11: search', async ({ standIn, api, open }) => {
   await field(page, 'To age').fill('30');
   await button(page, 'Show members').click();
   await expect(row(page, 'Miss')).toHaveText([/Miss Fits/]);
+  await page.reload();
+  await expect(row(page, 'Miss')).toHaveText([/Miss Fits/]);
 });
 
 test('Nearby shows distances, and keeps coordinates out of addresses and storage', async ({
@@ -179,4 +181,18 @@ test('Report and Block confirm, and the member leaves every cached list at once'
   await button(page, 'Unblock').click();
   await button(dialog(page), 'Unblock').click();
   await expect(text(page, 'You have blocked nobody.')).toBeVisible();
+});
+
+test('following back makes friends, and a favourite is kept', async ({ standIn, api, open }) => {
+  const [hao, mei] = await neighbours({ standIn, api });
+  await api(mei, 'PUT', `/follows/${hao.id}`);
+  const page = await open(hao, 'me');
+  await button(page, 'Who followed me').click();
+  await button(page, 'Follow back').click();
+  await expect(button(page, 'Friends')).toBeVisible();
+  await button(page, /^小美/).click();
+  await button(page, 'Favourite').click();
+  await expect(button(page, 'Remove from favourites')).toBeVisible();
+  await page.goto('me/favourites');
+  await expect(button(page, /^小美/)).toBeVisible();
 });

@@ -226,6 +226,15 @@ describe('popularity', () => {
   });
 });
 
+test('the ranking holds 50, with no gap for a hidden member', async () => {
+  const me = await world.member({ gender: 'male' });
+  await Promise.all(Array.from({ length: 51 }, () => world.member()));
+  const ranked = async () => (await me.ok.get('/members/ranking?gender=female')).items;
+  const before = await ranked();
+  await me.ok.put(`/blocks/${before[0].id}`);
+  assert.deepEqual([before.length, (await ranked()).length], [50, 50]);
+});
+
 describe('Nearby', () => {
   test('lists those within the radius, nearest first, in whole kilometres', async () => {
     for (const km of [24, 0, 26, 8, 3]) await placed(`${km} km`, northBy(km));

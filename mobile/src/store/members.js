@@ -3,7 +3,7 @@ import { api, defineEndpoints, pagedQuery, unstored } from './api';
 
 const providesTags = ['Members'];
 
-const joinLists = (filters) =>
+export const asParams = (filters) =>
   Object.fromEntries(
     Object.entries(filters).map(([name, value]) => [
       name,
@@ -24,7 +24,7 @@ export const {
     providesTags: ['Members', 'Relations'],
   }),
   matchingMembers: pagedQuery(build, {
-    query: (filters) => ({ url: '/members', params: joinLists(filters) }),
+    query: (filters) => ({ url: '/members', params: asParams(filters) }),
     providesTags,
   }),
   popularityRanking: pagedQuery(build, {

@@ -12,8 +12,9 @@ export default function MemberRow({ member, detail, children, ...row }) {
   const facts = [
     t(`city.${member.city}`),
     t('people.height', { cm: member.heightCm }),
-    t(`education.${member.education}`),
-  ];
+    // A button beside the row leaves room for two.
+    !row.action && t(`education.${member.education}`),
+  ].filter(Boolean);
   return (
     <ListRow
       leading={<Portrait member={member} />}

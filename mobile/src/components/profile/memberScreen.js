@@ -9,6 +9,7 @@ import Screen from '../layout/screen';
 import Stack from '../layout/stack';
 import { hasAnswer } from '../layout/staleNotice';
 import Tag from '../layout/tag';
+import AskMatchmakerButton from '../people/askMatchmakerButton';
 import MemberDetails from '../people/memberDetails';
 import PhotoCarousel from '../people/photoCarousel';
 import RelationButtons from '../people/relationButtons';
@@ -19,7 +20,8 @@ export default function MemberScreen({ navigation, route }) {
   const { id } = route.params;
   const query = useMemberProfileQuery(id);
   const distanceInNearby = useDistanceInNearby(id);
-  const isSelf = useMe().user.id === id;
+  const { user, profile } = useMe();
+  const isSelf = user.id === id;
   const shown = hasAnswer(query) ? query.currentData : null;
   const edit = (
     <Button title={t('me.editProfile')} onPress={() => navigation.navigate('EditProfile')} />
@@ -46,6 +48,7 @@ export default function MemberScreen({ navigation, route }) {
                 {!member.verified && <Tag large label={t('verification.unverified')} />}
                 {member.followsMe && <Tag large tone="primary" label={t('relation.followsMe')} />}
               </MemberDetails>
+              {member.gender !== profile.gender && <AskMatchmakerButton member={member} />}
             </Stack>
           </ScrollView>
         )}

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CRITERIA, OPEN_CRITERIA } from '#rules/criteria.js';
-import { searchSchema } from '#rules/members.js';
-import { oppositeGender } from '#rules/vocabulary.js';
-import { useMe } from '../../../store/me';
 import { useMatchingMembersInfiniteQuery } from '../../../store/members';
 import Button from '../../layout/button';
 import PagedList from '../../layout/pagedList';
@@ -12,11 +9,11 @@ import Tag from '../../layout/tag';
 import { describeWish } from '../../people/criteriaWords';
 import MemberRow from '../../people/memberRow';
 import FiltersSheet from './filtersSheet';
+import { useSearchFilters } from './useSearchFilters';
 
 export default function SearchPane() {
   const { t } = useTranslation();
-  const gender = oppositeGender(useMe().profile.gender);
-  const [filters, setFilters] = useState(() => searchSchema.parse({ ...OPEN_CRITERIA, gender }));
+  const [filters, setFilters] = useSearchFilters();
   const [isEditing, setEditing] = useState(false);
   const query = useMatchingMembersInfiniteQuery(filters);
   const edit = () => setEditing(true);
