@@ -31,6 +31,8 @@ export async function serve(config) {
   const stopJobs = startJobs(app.ctx);
   closeWithGrace({ delay: 20 * SECOND, logger: app.log }, async ({ err }) => {
     if (err) app.log.fatal({ err }, 'stopping');
+    // A connection that was busy when closing began would otherwise be kept alive.
+    setInterval(() => app.server.closeIdleConnections(), SECOND / 10);
     await Promise.all([app.close(), stopJobs()]);
     await database.close();
   });

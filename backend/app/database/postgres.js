@@ -54,6 +54,23 @@ async function listen(settings, channel, { onMessage, onGap }) {
   };
 }
 
+// Drizzle's own pooled transaction never gives its connection back if BEGIN fails, so each restart
+// of the database would shrink the pool for good.
+function pooledHandle(pool) {
+  const handleOn = (client) => drizzle(client, { casing: 'snake_case' });
+  const handles = new WeakMap();
+  async function transaction(work, config) {
+    const client = await pool.connect();
+    try {
+      if (!handles.has(client)) handles.set(client, handleOn(client));
+      return await handles.get(client).transaction(work, config);
+    } finally {
+      client.release();
+    }
+  }
+  return Object.assign(handleOn(pool), { transaction });
+}
+
 export async function openPostgres(connectionString, version) {
   // Compiling a query costs more than any of ours takes to run.
   const settings = {
@@ -67,7 +84,7 @@ export async function openPostgres(connectionString, version) {
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
   return {
-    db: drizzle(pool, { casing: 'snake_case' }),
+    db: pooledHandle(pool),
     embedded: false,
     listen: (channel, handlers) => listen(settings, channel, handlers),
     close: () => pool.end(),

@@ -40,8 +40,11 @@ export async function writeRows(db, { name, columns }, lines) {
   const insert = () =>
     db.execute(sql`insert into ${table} (${list}) overriding system value
       select ${list} from json_populate_recordset(null::${table}, ${`[${batch.splice(0)}]`}::text::json)`);
+  // What triggers would derive is in the backup too. Foreign keys are still checked.
+  await db.execute(sql`alter table ${table} disable trigger user`);
   for await (const line of lines) if (batch.push(line) === BATCH) await insert();
   await insert();
+  await db.execute(sql`alter table ${table} enable trigger user`);
 }
 
 export async function hasRows(db, { name }) {
