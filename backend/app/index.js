@@ -3,7 +3,7 @@ import Fastify from 'fastify';
 import { JSON_BODY_BYTES, PHOTO_BYTES } from '#rules/limits.js';
 import { buildContext } from './context.js';
 import frames from './frames/index.js';
-import { handleErrors } from './http/errorHandler.js';
+import { handleErrors, refuseAddress } from './http/errorHandler.js';
 import { publishOpenApi } from './http/openApi.js';
 import { mountRoutes } from './http/router.js';
 import { addSecurityHeaders } from './http/securityHeaders.js';
@@ -12,10 +12,11 @@ import { loggerOptions } from './logging.js';
 import { serveSocket } from './realtime/socket.js';
 import routes from './routes/index.js';
 
-export async function buildServer({ config, database, clock }) {
+export async function buildServer({ config, database, clock, logStream }) {
   const app = Fastify({
-    logger: loggerOptions(config),
+    logger: { ...loggerOptions(config), stream: logStream },
     bodyLimit: JSON_BODY_BYTES,
+    frameworkErrors: refuseAddress,
     trustProxy: config.trustProxy,
   });
   const ctx = await buildContext({ config, database, clock, log: app.log });

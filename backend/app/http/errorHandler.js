@@ -34,6 +34,12 @@ export function asRefusal(error) {
   return new Refusal(500, 'serverError', 'Something went wrong on our side.');
 }
 
+/** For an address that the router cannot even read, which its own answer would quote. */
+export function refuseAddress(error, request, reply) {
+  const { status, code, message } = notFound();
+  return reply.code(status).send({ code, message });
+}
+
 export function handleErrors(app) {
   app.setNotFoundHandler(() => {
     throw notFound();

@@ -4,6 +4,7 @@ import chat from './chat.js';
 import events from './events.js';
 import introductions from './introductions.js';
 import members from './members.js';
+import notifications from './notifications.js';
 import perks from './perks.js';
 import suggestions from './suggestions.js';
 import tickets from './tickets.js';
@@ -15,6 +16,7 @@ export default [
   events,
   introductions,
   members,
+  notifications,
   perks,
   suggestions,
   tickets,

@@ -1,11 +1,14 @@
 import { deletePosition, findPositions } from '../models/browsing/positions.js';
-import { deleteViewsOf } from '../models/browsing/views.js';
+import { deleteView, deleteViewsOf } from '../models/browsing/views.js';
 import { updateProfile } from '../models/profiles.js';
 import { forgetPositionIfHidden } from '../services/browsing/nearby.js';
 import { exportOwnLists } from '../services/browsing/ownLists.js';
 
 export default {
   settingsChanged: (ctx, { userId }) => forgetPositionIfHidden(ctx, userId),
+
+  // A suspended member's view stops counting towards popularity, so a blocker's must too.
+  blocked: (ctx, { blockerId, blockedId }) => deleteView(ctx, blockerId, blockedId),
 
   async deleting(ctx, { userId }) {
     // First, so that a Nearby request under way cannot store the position again.

@@ -59,6 +59,11 @@ export const pageNotifications = (ctx, readerId, page) =>
     page,
   );
 
+export const notificationsOf = (ctx, readerId) =>
+  select(ctx, columns)
+    .where(and(eq(userId, readerId), isShown))
+    .orderBy(position);
+
 export const countUnread = (ctx, readerId) =>
   first(
     select(ctx, { unread: count() }).where(and(eq(userId, readerId), eq(read, false), isShown)),

@@ -23,7 +23,8 @@ export async function fetchPage(
   { where, by, keyOf, ascending = false, present = (row) => row },
   { cursor, limit },
 ) {
-  const past = (key) => sql`${by} ${sql.raw(ascending ? '>' : '<')} ${key}`;
+  // As text, so that the database and not its driver refuses a value of the wrong type.
+  const past = (key) => sql`${by} ${sql.raw(ascending ? '>' : '<')} ${key.map(String)}`;
   const rows = await select
     .where(and(where, cursor ? past(readCursor(cursor, by.length)) : undefined))
     .orderBy(...by.map(ascending ? asc : desc))

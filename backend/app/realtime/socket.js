@@ -46,7 +46,15 @@ export function dropSilentSockets(server) {
  * relay?(ctx, news) }.
  */
 export async function serveSocket(app, ctx, frames) {
-  await app.register(websocket, { options: { maxPayload: FRAME_BYTES } });
+  await app.register(websocket, {
+    options: { maxPayload: FRAME_BYTES },
+    errorHandler(err, socket, request) {
+      // The library is already closing over a bad frame, with a code that cutting it off could lose.
+      if (err.code?.startsWith('WS_ERR_')) return request.log.info({ code: err.code }, 'bad frame');
+      request.log.error({ err }, 'socket failed');
+      socket.terminate();
+    },
+  });
   const server = app.websocketServer;
   const handlers = new Map(frames.map((handler) => [handler.type, handler]));
 

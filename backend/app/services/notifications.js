@@ -1,4 +1,4 @@
-import { insertNotifications, markRead } from '../models/notifications.js';
+import { insertNotifications, markRead, notificationsOf } from '../models/notifications.js';
 import { publishChange, publishEach } from '../realtime/publish.js';
 
 const BATCH = 500;
@@ -29,4 +29,9 @@ export const notify = (ctx, notice) => notifyEach(ctx, [notice]);
 export async function readNotifications(ctx, userId, ids) {
   await markRead(ctx, userId, ids);
   await publishChange(ctx, [userId], ['Notifications']);
+}
+
+export async function exportNotifications(ctx, userId) {
+  const rows = await notificationsOf(ctx, userId);
+  return rows.map(({ kind, nickname, read, createdAt }) => ({ kind, nickname, read, createdAt }));
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { PHOTO_BYTES, UPLOADS_A_DAY } from '#rules/limits.js';
@@ -49,7 +50,10 @@ export async function receivePhoto(ctx, ownerId, request) {
   const unreadable = () => Promise.reject(invalid({ file: 'required' }));
   const part =
     (await request.file({ throwFileSizeLimit: false }).catch(unreadable)) ?? (await unreadable());
-  const bytes = await part.toBuffer().catch(unreadable);
+  // An oversize file is refused at the limit, without waiting for its end.
+  const bytes = part.file.truncated
+    ? null
+    : await Promise.race([part.toBuffer(), once(part.file, 'limit')]).catch(unreadable);
   if (part.file.truncated) {
     const limit = PHOTO_BYTES / 1024 ** 2;
     throw tooLarge('photoTooLarge', `A photo is at most ${limit} MB.`, { limit });

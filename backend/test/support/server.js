@@ -8,11 +8,11 @@ import { openTestDatabase } from './database.js';
 export const scratchFolder = () => mkdtemp(path.join(tmpdir(), 'verified-singles-'));
 
 /** The real server on a throwaway database and a free port. `prepare(app)` runs before it listens. */
-export async function startTestServer({ clock, env, prepare }) {
+export async function startTestServer({ clock, env, prepare, logStream }) {
   const dataDir = await scratchFolder();
   const config = readConfig({ DATA_DIR: dataDir, LOG_LEVEL: 'error', ...env });
   const database = await openTestDatabase();
-  const app = await buildServer({ config, database, clock });
+  const app = await buildServer({ config, database, clock, logStream });
   await prepare?.(app);
   const address = await app.listen({ host: '127.0.0.1', port: 0 });
   return {

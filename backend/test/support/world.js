@@ -27,7 +27,7 @@ export function assertRefused(response, status, code) {
  * `delete`, which give { status, body, headers, bytes }; the same under `ok`, which insist on success and
  * give the body; `upload(bytes?)`; and `connect()`. Actors stay signed in when the clock moves.
  */
-export function serverForTests(env) {
+export function serverForTests(env, { logStream } = {}) {
   const clock = testClock();
   const sockets = [];
   let server;
@@ -98,7 +98,7 @@ export function serverForTests(env) {
   };
 
   before(async () => {
-    server = await startTestServer({ clock, env });
+    server = await startTestServer({ clock, env, logStream });
     Object.assign(world, { app: server.app, ctx: server.app.ctx, address: server.address });
   });
   beforeEach(async () => {

@@ -1,4 +1,4 @@
-import { eq, or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import { profileViews } from '../tables/members.js';
 
 export function recordView({ db, clock }, viewerId, targetId) {
@@ -8,6 +8,11 @@ export function recordView({ db, clock }, viewerId, targetId) {
     .values({ viewerId, targetId, at })
     .onConflictDoUpdate({ target: [profileViews.viewerId, profileViews.targetId], set: { at } });
 }
+
+export const deleteView = ({ db }, viewerId, targetId) =>
+  db
+    .delete(profileViews)
+    .where(and(eq(profileViews.viewerId, viewerId), eq(profileViews.targetId, targetId)));
 
 export const deleteViewsOf = ({ db }, userId) =>
   db

@@ -3,6 +3,7 @@ import {
   asc,
   desc,
   eq,
+  gt,
   gte,
   inArray,
   isNotNull,
@@ -194,7 +195,12 @@ export const forgetOldNicknames = ({ db, clock }) =>
     .where(and(isNotNull(sides.nickname), lt(sides.at, reportableSince(clock))));
 
 /** Leaves the times and outcomes, which are the other member's record too. */
-export async function eraseWordsOf({ db }, userId) {
+export async function eraseWordsOf({ db, clock }, userId) {
+  // A meeting that never came gives nobody a reason to report them by name.
+  await db
+    .update(sides)
+    .set({ nickname: null })
+    .where(and(eq(sides.userId, userId), gt(sides.at, clock.now())));
   await db.update(introductions).set({ note: '' }).where(involves(userId));
   await db.update(sides).set({ reason: '', feedback: null }).where(eq(sides.userId, userId));
   const theirs = db

@@ -37,6 +37,7 @@ export async function calendarFile(ctx, id, { signature, language }) {
   if (meeting?.state !== 'accepted') throw notFound();
   const { address, phone } = await findCentre(ctx, meeting.centreId);
   const { title, place, advice } = WORDS[language];
+  const location = [place(meeting.centreId, meeting.room), address].filter(Boolean).join(', ');
   const { error, value } = createEvent({
     productId: 'verified-singles',
     uid: `${id}@verified-singles`,
@@ -46,7 +47,8 @@ export async function calendarFile(ctx, id, { signature, language }) {
     title,
     start: meeting.at.getTime(),
     duration: { minutes: meeting.minutes },
-    location: [place(meeting.centreId, meeting.room), address].filter(Boolean).join(', '),
+    // The library escapes a line feed, but would let a lone carriage return end the line.
+    location: location.replace(/\r\n?/g, '\n'),
     description: [advice, phone].filter(Boolean).join('\n'),
     alarms: [{ action: 'display', description: title, trigger: { hours: 2, before: true } }],
   });
