@@ -83,7 +83,8 @@ test('an employee gets the console, and signing out leaves nothing stored', asyn
   open,
 }) => {
   const page = await open(await standIn.employee('staff'));
-  await expect(text(page, 'Choose a section on the left.')).toBeVisible();
+  await expect(field(page, 'Find a member')).toBeVisible();
+  await button(page, /Centre staff/).click();
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);

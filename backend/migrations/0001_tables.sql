@@ -505,7 +505,7 @@ CREATE INDEX "reports_by_target" ON "reports" USING btree ("target_id");--> stat
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "news_by_creation" ON "news" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "news_published" ON "news" USING btree ("published_at","id") WHERE published_at is not null;--> statement-breakpoint
-CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","created_at","position");--> statement-breakpoint
 CREATE INDEX "notifications_about" ON "notifications" USING btree ("about_member_id") WHERE about_member_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("user_id","once_key") WHERE once_key is not null;--> statement-breakpoint
 CREATE INDEX "perk_questions_threads" ON "perk_questions" USING btree ("user_id","perk_id","position");--> statement-breakpoint

@@ -37,20 +37,27 @@ const BACKGROUNDS = [
   'fcd9ec',
 ];
 
+const SHIRTS = ['#5c7cfa', '#f8f9fa', '#20c997', '#495057', '#ff8787', '#fcc419', '#9775fa'];
+
+const shirt = (fill) =>
+  `<path d="M130 990C160 880 270 860 345 815C400 890 520 905 590 845C680 875 790 890 820 990Z" fill="${fill}" stroke="#000" stroke-width="8" stroke-linejoin="round"/>`;
+
 /** One face for each `seed`; each `pose` has another backdrop. Lorelei is CC0, by Lisa Wischofsky. */
 export function drawPortrait({ seed, gender, pose }) {
   const svg = createAvatar(lorelei, {
     ...LOOKS[gender],
     seed: String(seed),
     size: 720,
-    flip: pose % 2 === 1,
-    scale: 100 + pose * 8,
-    translateY: 7,
     hairColor: ['1f1a17', '2c1b18', '4a312c', '5c3d2e'],
     skinColor: ['ffe5d0', 'fddcc2', 'f6d0b1'],
     hairAccessoriesProbability: 0,
+    glasses: variants(1, 3, 4),
     glassesProbability: 18,
     backgroundColor: [BACKGROUNDS[(seed + pose * 3) % BACKGROUNDS.length]],
   }).toString();
-  return sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
+  const dressed = svg.replace('</svg>', `${shirt(SHIRTS[(seed + pose) % SHIRTS.length])}</svg>`);
+  return sharp(Buffer.from(dressed))
+    .flop(pose % 2 === 1)
+    .jpeg({ quality: 92 })
+    .toBuffer();
 }

@@ -18,6 +18,7 @@ export const colors = {
   success: '#276749',
   successTint: '#e6f4ec',
   scrim: 'rgba(26, 26, 46, 0.55)',
+  veil: 'rgba(26, 26, 46, 0.35)',
   viewer: '#000000',
 };
 

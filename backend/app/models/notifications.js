@@ -55,7 +55,11 @@ export async function insertNotifications(ctx, rows) {
 export const pageNotifications = (ctx, readerId, page) =>
   fetchPage(
     select(ctx, columns),
-    { where: and(eq(userId, readerId), isShown), by: [position], keyOf: (row) => [row.position] },
+    {
+      where: and(eq(userId, readerId), isShown),
+      by: [createdAt, position],
+      keyOf: (row) => [row.createdAt, row.position],
+    },
     page,
   );
 

@@ -1,10 +1,11 @@
 import ConsoleFrame from '../components/console/consoleFrame';
 import ConsoleHomeScreen from '../components/console/consoleHomeScreen';
+import { MENU_ROUTE } from '../components/console/hooks/useMenuRoute';
 import { sectionsFor } from '../components/console/sectionsFor';
 import inbox from '../components/inbox/feature';
 import SignedInStack from './signedInStack';
 
-const home = { name: 'Console', path: 'console', component: ConsoleHomeScreen, first: true };
+const home = { name: MENU_ROUTE, path: 'console', component: ConsoleHomeScreen, first: true };
 const layout = (stack) => <ConsoleFrame {...stack} />;
 
 export default function ConsoleApp({ user }) {

@@ -29,5 +29,8 @@ export async function restoreLanguage() {
   if (chosen in LANGUAGES) await i18n.changeLanguage(chosen);
 }
 
+export const otherLanguage = () =>
+  Object.keys(LANGUAGES).find((language) => language !== i18n.language);
+
 export const chooseLanguage = (language) =>
   Promise.all([i18n.changeLanguage(language), AsyncStorage.setItem(STORAGE_KEY, language)]);

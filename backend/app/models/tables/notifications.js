@@ -27,7 +27,7 @@ export const notifications = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index('notifications_by_user').on(table.userId, table.position),
+    index('notifications_by_user').on(table.userId, table.createdAt, table.position),
     index('notifications_about')
       .on(table.aboutMemberId)
       .where(sql`about_member_id is not null`),

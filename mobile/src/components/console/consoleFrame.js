@@ -8,14 +8,17 @@ import Logo from '../layout/logo';
 import Row from '../layout/row';
 import Text from '../layout/text';
 import ConsoleMenu from './consoleMenu';
+import { useMenuRoute } from './hooks/useMenuRoute';
 
 /** The sidebar around the console's stack, when there is room for one. */
 export default function ConsoleFrame({ state, navigation, children }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  useMenuRoute({ state, navigation, isWide });
   return (
     <View style={styles.frame}>
-      {useIsWide() && (
+      {isWide && (
         <View role="navigation" style={[styles.sidebar, { paddingTop: top }]}>
           <Row style={styles.brand}>
             <Logo size={28} />

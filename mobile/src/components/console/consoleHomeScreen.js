@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../layout/emptyState';
 import { useIsWide } from '../layout/hooks/useIsWide';
 import InboxButton from '../layout/inboxButton';
 import Screen from '../layout/screen';
@@ -7,14 +6,7 @@ import ConsoleMenu from './consoleMenu';
 
 export default function ConsoleHomeScreen({ navigation }) {
   const { t } = useTranslation();
-  if (useIsWide())
-    return (
-      <EmptyState
-        icon="grid-outline"
-        title={t('console.title')}
-        text={t('console.chooseSection')}
-      />
-    );
+  if (useIsWide()) return null;
   return (
     <Screen title={t('console.title')} actions={<InboxButton />}>
       <ConsoleMenu onOpen={(name) => navigation.navigate(name)} />

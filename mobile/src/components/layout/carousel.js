@@ -17,9 +17,9 @@ export default function Carousel({ style, children }) {
       </Pages>
       {index > 0 && (
         <IconButton
-          icon="chevron-back-circle"
-          size={30}
-          color="scrim"
+          icon="chevron-back"
+          size={22}
+          color="inverse"
           label={t('common.previous')}
           style={[styles.arrow, styles.left]}
           onPress={() => pages.current.show(index - 1)}
@@ -27,9 +27,9 @@ export default function Carousel({ style, children }) {
       )}
       {index < children.length - 1 && (
         <IconButton
-          icon="chevron-forward-circle"
-          size={30}
-          color="scrim"
+          icon="chevron-forward"
+          size={22}
+          color="inverse"
           label={t('common.next')}
           style={[styles.arrow, styles.right]}
           onPress={() => pages.current.show(index + 1)}
@@ -48,13 +48,13 @@ export default function Carousel({ style, children }) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  arrow: { position: 'absolute', top: '50%', marginTop: -22 },
-  left: { left: 0 },
-  right: { right: 0 },
+  arrow: { position: 'absolute', top: '50%', marginTop: -22, backgroundColor: colors.veil },
+  left: { left: space.xs },
+  right: { right: space.xs },
   marks: {
     position: 'absolute',
     top: space.md,
-    alignSelf: 'center',
+    right: space.md,
     flexDirection: 'row',
     gap: space.xs,
     padding: space.xs,

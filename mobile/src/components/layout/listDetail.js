@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
+import { IsDetailPane } from './detailPane';
 import EmptyState from './emptyState';
 import { useIsWide } from './hooks/useIsWide';
 
@@ -27,7 +28,7 @@ export default function ListDetail({ list, detail, listWidth = 360 }) {
       </View>
       <View key={selectedId} style={styles.detail}>
         {selectedId ? (
-          detail(selectedId)
+          <IsDetailPane value>{detail(selectedId)}</IsDetailPane>
         ) : (
           <EmptyState icon="albums-outline" text={t('common.chooseFromList')} />
         )}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
+import { IsDetailPane } from './detailPane';
 import IconButton from './iconButton';
 import OfflineBanner from './offlineBanner';
 import Row from './row';
@@ -33,7 +34,8 @@ export default function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = isTab ? 0 : insets.bottom;
-  const isFirst = isTab || navigation.getState().routes[0].key === route.key;
+  const isDetailPane = useContext(IsDetailPane);
+  const isFirst = isTab || isDetailPane || navigation.getState().routes[0].key === route.key;
   const goBack = onBack ?? (isFirst ? null : () => navigation.goBack());
 
   return (
