@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { appForTests, press, type } from '../support/app';
 
@@ -74,7 +74,8 @@ test('with message notifications off, a message only raises the badge', async ()
   await openApp(mei, 'chats?pane=friends');
   await screen.findByText('No friends yet');
   await haoSays('嗨');
-  await press(/Requests\s*1/, 'tab');
+  await within(screen.getByRole('tab', { name: 'Requests' })).findByText('1');
+  await press('Requests', 'tab');
   await screen.findByText('嗨');
 
   await press('More');
