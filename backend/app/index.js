@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { JSON_BODY_BYTES, PHOTO_BYTES } from '#rules/limits.js';
+import { MINUTE } from '#rules/time.js';
 import { buildContext } from './context.js';
 import frames from './frames/index.js';
 import { handleErrors, refuseAddress } from './http/errorHandler.js';
@@ -16,6 +17,8 @@ export async function buildServer({ config, database, clock, logStream }) {
   const app = Fastify({
     logger: { ...loggerOptions(config), stream: logStream },
     bodyLimit: JSON_BODY_BYTES,
+    // To arrive in full: enough for the largest photo on a slow line.
+    requestTimeout: 3 * MINUTE,
     frameworkErrors: refuseAddress,
     trustProxy: config.trustProxy,
   });

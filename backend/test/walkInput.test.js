@@ -68,6 +68,7 @@ function fieldsOf({ params, body, operation }) {
   ];
 }
 
+const takes = (name) => (call) => call.operation.parameters?.some((one) => one.name === name);
 const errorsLogged = () => logged.splice(0).filter((line) => JSON.parse(line).level >= 50);
 
 test('generated bad input in any field of any route never gives a 500', async () => {
@@ -304,9 +305,20 @@ test('logs are JSON and hold no secret, words or position, even when queries fai
     assert.ok(!text.includes(secret), `The log holds ${secret}`);
 });
 
+test('a forged cursor with an extreme number never gives a 500', async () => {
+  const { calls, attempt } = await begin();
+  const other = randomUUID();
+  const keys = [1e308, 1e15, -1e15].flatMap((n) => [[n], [n, other], [n, other, 1], [1, n, other]]);
+  for (const call of calls.filter(takes('cursor'))) {
+    for (const key of keys) {
+      const { status } = await attempt(withValue(call, ['query', 'cursor'], writeCursor(key)));
+      assert.ok(status < 500, `${call.route} ${key}`);
+    }
+  }
+});
+
 test('every list holds 100 rows a page', async () => {
   const { calls, attempt } = await begin();
-  const takes = (name) => (call) => call.operation.parameters?.some((one) => one.name === name);
   assert.ok(calls.filter(takes('cursor')).every(takes('limit')));
   for (const call of calls.filter(takes('limit'))) {
     const page = (limit) => attempt(withValue(call, ['query', 'limit'], limit));

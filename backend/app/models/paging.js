@@ -1,12 +1,16 @@
 import { and, asc, desc, sql } from 'drizzle-orm';
 import { invalid } from '../errors.js';
 
+// Where a time belongs, the embedded database's driver throws on a number too large for a Date.
+const LARGEST_NUMBER = 1e15;
+
 export const writeCursor = (key) => Buffer.from(JSON.stringify(key)).toString('base64url');
 
 export function readCursor(cursor, length) {
   try {
     const key = JSON.parse(Buffer.from(cursor, 'base64url'));
-    const isPlain = (part) => typeof part === 'string' || typeof part === 'number';
+    const isPlain = (part) =>
+      typeof part === 'string' || (typeof part === 'number' && Math.abs(part) <= LARGEST_NUMBER);
     if (key.length === length && key.every(isPlain)) return key;
   } catch {
     // Refused below, like any other cursor that we did not write.
@@ -23,8 +27,7 @@ export async function fetchPage(
   { where, by, keyOf, ascending = false, present = (row) => row },
   { cursor, limit },
 ) {
-  // As text, so that the database and not its driver refuses a value of the wrong type.
-  const past = (key) => sql`${by} ${sql.raw(ascending ? '>' : '<')} ${key.map(String)}`;
+  const past = (key) => sql`${by} ${sql.raw(ascending ? '>' : '<')} ${key}`;
   const rows = await select
     .where(and(where, cursor ? past(readCursor(cursor, by.length)) : undefined))
     .orderBy(...by.map(ascending ? asc : desc))
