@@ -474,6 +474,7 @@ ALTER TABLE "suggestion_lists" ADD CONSTRAINT "suggestion_lists_user_id_users_id
 ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_employees" ON "users" USING btree ("role") WHERE role <> 'member';--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_active" ON "bookings" USING btree ("user_id") WHERE state in ('requested', 'confirmed');--> statement-breakpoint
 CREATE INDEX "bookings_active" ON "bookings" USING btree ("slot_start","id") WHERE state in ('requested', 'confirmed');--> statement-breakpoint
 CREATE INDEX "bookings_by_time" ON "bookings" USING btree ("slot_start","id");--> statement-breakpoint

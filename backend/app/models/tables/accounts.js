@@ -5,20 +5,28 @@ import { instant, primaryId } from '../columns.js';
 export const memberNumbers = pgSequence('member_numbers', { startWith: 10000001 });
 
 /** A deleted account keeps its row, emptied, so that what others wrote still has a sender. */
-export const users = pgTable('users', {
-  id: primaryId(),
-  login: text().unique('users_login'),
-  passwordHash: text(),
-  role: text().notNull(),
-  status: text().notNull().default('active'),
-  memberNo: text()
-    .unique('users_member_no')
-    .default(sql`'VS' || nextval('member_numbers')`),
-  staffName: text(),
-  vendorName: text(),
-  createdAt: instant().notNull(),
-  lastActiveAt: instant().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    login: text().unique('users_login'),
+    passwordHash: text(),
+    role: text().notNull(),
+    status: text().notNull().default('active'),
+    memberNo: text()
+      .unique('users_member_no')
+      .default(sql`'VS' || nextval('member_numbers')`),
+    staffName: text(),
+    vendorName: text(),
+    createdAt: instant().notNull(),
+    lastActiveAt: instant().notNull(),
+  },
+  (table) => [
+    index('users_employees')
+      .on(table.role)
+      .where(sql`role <> 'member'`),
+  ],
+);
 
 export const userId = () =>
   uuid()
