@@ -14,8 +14,7 @@ function damaged() {
   throw badInput('photoDamaged', 'The photo is damaged or cut short.');
 }
 
-/** Upright JPEGs in both sizes, on white, with no metadata. */
-export async function encodePhoto(bytes) {
+async function encode(bytes) {
   if (!isJpegOrPng(bytes)) throw badInput('notAPhoto', 'The file is not a JPEG or PNG image.');
   const source = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
   const original = await source.metadata().catch(damaged);
@@ -41,4 +40,13 @@ export async function encodePhoto(bytes) {
     rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data),
   ).toString('base64url');
   return { sizes: { full, list }, width: info.width, height: info.height, thumbhash };
+}
+
+let lastInLine = Promise.resolve();
+
+/** Upright JPEGs in both sizes, on white, with no metadata. One at a time, so a burst leaves cores for chat. */
+export function encodePhoto(bytes) {
+  const encoded = lastInLine.then(() => encode(bytes));
+  lastInLine = Promise.allSettled([encoded]);
+  return encoded;
 }

@@ -4,7 +4,8 @@ import { forgetEarlierOfKind } from '../../models/notifications.js';
 import { findWhoHasNotLooked } from '../../models/suggestions/lists.js';
 import { notifyEach } from '../notifications.js';
 
-const BATCH = 500;
+// Small, because chat waits while a batch's statements are built.
+const BATCH = 40;
 const kind = 'suggestionsReady';
 
 export async function remindOfSuggestions(ctx) {
