@@ -23,7 +23,7 @@ import {
 
 // Nobody demoted can reach these scores.
 const HIGH_SCORES = Array.from({ length: ROTATION.penalty }, (_, misses) => TOP_SCORE - misses);
-const EQUALS_WEIGHED_PER_PLACE = 4;
+const EQUALS_WEIGHED = 160;
 const DOUBLINGS = 10;
 
 /** All shuffle values, once round from `start`, in stretches that double in length. */
@@ -126,9 +126,9 @@ async function takeBest(ctx, search, source, places) {
     from (
       select * from (${source} offset 0) as ${candidates}
       where (select ${search.eligible})
-      limit ${places * EQUALS_WEIGHED_PER_PLACE}
+      limit ${places + EQUALS_WEIGHED}
     ) as ${candidates}
-    order by ${standing(search)} desc, ${search.unevenness}, ${exposureOf(ctx, candidates.userId)},
+    order by ${standing(search)} desc, ${exposureOf(ctx, candidates.userId)}, ${search.unevenness},
       hashtext(${search.seed} || ${candidates.userId}::text)
     limit ${places}`);
   return rows;
