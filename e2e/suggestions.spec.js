@@ -56,6 +56,11 @@ test('criteria, reasons, pass and undo, ask my matchmaker, and the next day’s 
   const [request] = (await api(mei, 'GET', '/match-requests')).items;
   expect(request.asked.map(({ id }) => id)).toEqual([hao.id]);
 
+  await page.mouse.wheel(0, 20_000);
+  await scrollTo(page, text(page, 'That is everyone for today'));
+  await expect(text(page, '20 of 20 seen today')).toBeVisible();
+  await expect.poll(() => api(mei, 'GET', '/suggestions/progress')).toEqual({ unseen: 0 });
+
   const names = async () =>
     (await api(mei, 'GET', '/suggestions')).items.map(({ member }) => member.nickname);
   const monday = await names();
