@@ -3,12 +3,11 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashScreen from './src/components/layout/crashScreen';
 import DialogHost from './src/components/layout/dialogHost';
+import { KeyboardProvider } from './src/components/layout/keyboard';
 import Splash from './src/components/layout/splash';
 import Root from './src/navigation/root';
 import { session } from './src/services/backend';
@@ -27,7 +26,7 @@ export default function App() {
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <View style={styles.app}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="dark" />
@@ -37,7 +36,7 @@ export default function App() {
           </ErrorBoundary>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -10,10 +10,11 @@ import { createAccountStore } from '../store/accountStore';
 import { api } from '../store/api';
 import { useMeQuery } from '../store/me';
 import GuestApp from './guestApp';
+import { loadSharedCode } from './sharedCode';
 
 // On the web these download only for those who need them.
-const MemberApp = lazy(() => import('./memberApp'));
-const ConsoleApp = lazy(() => import('./consoleApp'));
+const MemberApp = lazy(() => loadSharedCode().then(() => import('./memberApp')));
+const ConsoleApp = lazy(() => loadSharedCode().then(() => import('./consoleApp')));
 
 function audienceOf({ user, profile, criteria }) {
   if (user.status !== 'active') return 'suspended';

@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './pluralRules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';

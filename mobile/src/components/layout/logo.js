@@ -1,5 +1,5 @@
-import Svg, { Path, Rect } from 'react-native-svg';
 import { colors } from '../../theme';
+import { Path, Rect, Svg } from './shapes';
 
 export default function Logo({ size = 72 }) {
   return (

@@ -1,8 +1,8 @@
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, phoneWidth, radii, space } from '../../theme';
 import { useIsWide } from './hooks/useIsWide';
+import { KeyboardAvoidingView } from './keyboard';
 
 /** A panel over the dimmed screen: at the foot on a phone, in the middle when `centered` or wide. */
 export default function Overlay({ label, centered, onClose, above, children }) {

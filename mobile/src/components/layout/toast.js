@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '#rules/time.js';
 import { shownToast } from '../../services/dialogs';
 import { colors, phoneWidth, radii, space, touchSize } from '../../theme';
+import FadingIn from './fadingIn';
 import Row from './row';
 import Text from './text';
 import Touchable from './touchable';
@@ -29,11 +29,7 @@ export default function Toast({ toast }) {
 
   const Body = onPress ? Touchable : Row;
   return (
-    <Animated.View
-      entering={FadeIn}
-      role="status"
-      style={[styles.stage, { top: insets.top + BELOW_HEADER }]}
-    >
+    <FadingIn role="status" style={[styles.stage, { top: insets.top + BELOW_HEADER }]}>
       <Body style={[styles.toast, !onPress && styles.passive]} {...(onPress && { onPress: press })}>
         <Text variant="small" color="inverse">
           {text}
@@ -44,7 +40,7 @@ export default function Toast({ toast }) {
           </Text>
         )}
       </Body>
-    </Animated.View>
+    </FadingIn>
   );
 }
 

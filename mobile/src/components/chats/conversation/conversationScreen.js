@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { colors } from '../../../theme';
 import EmptyState from '../../layout/emptyState';
 import Failure from '../../layout/failure';
+import { KeyboardAvoidingView } from '../../layout/keyboard';
 import Loading from '../../layout/loading';
 import Screen from '../../layout/screen';
 import StaleNotice from '../../layout/staleNotice';
