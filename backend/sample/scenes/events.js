@@ -9,7 +9,7 @@ const EVENTS = [
   {
     title: '桌遊小聚',
     theme: '桌遊',
-    venue: '台北認證中心 交誼廳',
+    venue: '台北服務中心 交誼廳',
     description: '四人一桌，每二十分鐘換一次夥伴。規則現場教，不會玩也沒關係。',
     plan: { seats: 8, others: [5, 6], leads: ['man'] },
     feeTwd: 0,
