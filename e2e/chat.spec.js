@@ -11,7 +11,7 @@ import {
 } from './support/chat.js';
 import { button, expect, field, tab, test, text } from './support/fixtures.js';
 
-const chatsTab = (page) => page.locator('a[role=tab][aria-label=Chats]');
+const chatsTab = (page) => page.locator('a[role=tab]', { hasText: 'Chats' });
 const dialog = (page) => page.getByRole('dialog');
 
 test('Acceptance check 9: offline chat', async ({ standIn, api, open }) => {

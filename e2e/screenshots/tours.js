@@ -29,9 +29,9 @@ async function sampleIds(ctx, me) {
 }
 
 const MEMBER = list(`
-  home discover discover?pane=nearby discover?pane=search chats chats?pane=friends
+  discover?pane=nearby discover?pane=search chats chats?pane=friends
   chats?pane=requests chats/with/:peer introductions introductions/:introduction
-  introductions/:met/feedback match-request members/:peer me events events/:event registrations
+  introductions/:met/feedback match-request members/:peer home discover me events events/:event registrations
   members ranking new-this-week notifications chats/archive chats/search chats/report passes
   me/card me/visitors me/favourites me/blacklist me/profile me/criteria centres news news/:news
   perks perks/:perk settings support support/new support/tickets/:ticket`);

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import CountBadge from '../components/layout/countBadge';
 import Icon from '../components/layout/icon';
@@ -35,6 +35,8 @@ export default function Tabs() {
     tabBarInactiveTintColor: colors.muted,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: type.caption,
+    // The bar's height is fixed, so larger labels would be cut off.
+    tabBarAllowFontScaling: false,
     tabBarStyle: { height: 58 + bottom },
   };
   return (
@@ -46,7 +48,8 @@ export default function Tabs() {
           component={component}
           options={{
             title: t(tab.title),
-            tabBarAccessibilityLabel: t(tab.title),
+            // iOS would add English words. Elsewhere the title and the badge are read as they are.
+            tabBarAccessibilityLabel: Platform.OS === 'ios' ? t(tab.title) : undefined,
             tabBarIcon: (state) => <TabIcon {...tab} {...state} />,
           }}
         />

@@ -23,7 +23,7 @@ export default function ConversationTitle({ view: { member, conversation } }) {
   ];
   return (
     <Touchable
-      label={t('chat.profileOf', { nickname: member.nickname })}
+      accessibilityHint={t('chat.profileOf', { nickname: member.nickname })}
       style={styles.title}
       onPress={() => navigation.navigate('Member', { id: member.id })}
     >
