@@ -1,4 +1,5 @@
 const QUIET_MS = 300;
+const GREETING_MS = 6000;
 
 function doubleText() {
   const texts = [...document.querySelectorAll('[dir=auto]:not([data-doubled])')]
@@ -43,6 +44,8 @@ export async function openDevice({ browser, standIn, locale }, { account, troubl
   await page.goto(`${standIn.address}/app/`);
   await page.getByRole('button').first().waitFor();
   await settle();
+  // A sample member is greeted with a toast, which would cover the first screens.
+  if (account) await page.waitForTimeout(GREETING_MS);
   if (trouble === 'offline') await context.setOffline(true);
 
   return {
