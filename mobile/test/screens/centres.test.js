@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { appForTests, press, type } from '../support/app';
 
 const { standIn, openApp } = appForTests();
@@ -64,4 +65,14 @@ test("a centre's form names a wrong phone number", async () => {
   await type('Phone', '06-000-0004');
   await press('Save');
   await shows('Saved');
+});
+
+test("tapping a centre's number dials it", async () => {
+  const staff = await standIn.employee('staff');
+  const [taipei] = (await standIn.api(staff, 'GET', '/centres')).items;
+  await standIn.api(staff, 'PUT', '/staff/centres/taipei', { ...taipei, phone: '02-0000-0001' });
+  Linking.openURL.mockResolvedValue(true);
+  await openApp(await standIn.member(), 'centres');
+  await press(/02-0000-0001/);
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('tel:0200000001'));
 });
