@@ -8,13 +8,10 @@ import Touchable from './touchable';
 /** Looks like an input, and opens a picker. */
 export default function PickerBox({ label, text, icon, error, ...props }) {
   const { t } = useTranslation();
+  const shown = text || t('common.choose');
   return (
-    <Touchable
-      label={text ? `${label}: ${text}` : label}
-      style={[inputBox(error), styles.box]}
-      {...props}
-    >
-      <Text color={text ? 'strong' : 'muted'}>{text || t('common.choose')}</Text>
+    <Touchable label={`${label}: ${shown}`} style={[inputBox(error), styles.box]} {...props}>
+      <Text color={text ? 'strong' : 'muted'}>{shown}</Text>
       <Icon name={icon} size={18} color="muted" />
     </Touchable>
   );
