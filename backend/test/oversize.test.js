@@ -7,6 +7,7 @@ import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
+import { JSON_BODY_BYTES, PHOTO_BYTES } from '#rules/limits.js';
 import { createPostgresDatabase } from './support/database.js';
 import { PASSWORD } from './support/people.js';
 import { startServerProcess } from './support/process.js';
@@ -60,24 +61,34 @@ after(async () => {
   await rm(dataDir, { recursive: true, force: true });
 });
 
-test('an endless JSON body is refused, with or without its length', async () => {
+async function* justOverThenStalled(limit) {
+  yield Buffer.alloc(limit + 1024, 'x');
+  await new Promise(() => {});
+}
+
+test('an oversize JSON body or upload is refused without waiting for its end', async () => {
   for (const length of [{}, { 'content-length': 2 * HEAP_MB * MEGABYTE.length }]) {
     const { status, code } = await post(
       '/tickets',
       { ...JSON_TYPE, ...length },
-      megabytes(2 * HEAP_MB),
+      justOverThenStalled(JSON_BODY_BYTES),
     );
     assert.deepEqual([status, code], [413, 'bodyTooLarge']);
   }
+  const { status, code } = await upload(justOverThenStalled(PHOTO_BYTES));
+  assert.deepEqual([status, code], [413, 'photoTooLarge']);
 });
 
-test('an upload larger than the heap is refused without waiting for its end', async () => {
-  async function* neverEnding() {
-    yield* megabytes(2 * HEAP_MB);
-    await new Promise(() => {});
+// A sender who is still writing when the server hangs up may see that before it reads the answer.
+test('a flood larger than the heap is cut off, and the server lives', async () => {
+  for (const send of [(chunks) => post('/tickets', JSON_TYPE, chunks), upload]) {
+    const outcome = await send(megabytes(2 * HEAP_MB)).then(
+      ({ status }) => status,
+      ({ code }) => code,
+    );
+    assert.ok([413, 'EPIPE', 'ECONNRESET'].includes(outcome), String(outcome));
+    assert.equal((await fetch(`${server.address}/health`)).status, 200);
   }
-  const { status, code } = await upload(neverEnding());
-  assert.deepEqual([status, code], [413, 'photoTooLarge']);
 });
 
 test('small files that would unpack to more than the heap are refused', async () => {
