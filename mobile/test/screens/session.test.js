@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { appForTests, press, type } from '../support/app';
 
 const { standIn, openApp } = appForTests();
@@ -10,8 +11,9 @@ test('a member signs in and reaches the five tabs', async () => {
   await type('Phone number or e-mail', member.login);
   await type('Password', member.password);
   await press('Sign in');
-  for (const tab of ['Home', 'Discover', 'Chats', 'Events', 'Me'])
-    expect((await screen.findAllByLabelText(tab)).length).toBeGreaterThan(0);
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  for (const name of ['Home', 'Discover', 'Chats', 'Events', 'Me'])
+    expect(await screen.findByRole(role, { name })).toBeOnTheScreen();
 });
 
 test('a notification missed while the app was closed shows at its next start', async () => {
