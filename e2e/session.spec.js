@@ -41,8 +41,8 @@ test('a notification arrives, and stays readable offline', async ({ standIn, api
   await expect(text(page, 'Offline. Showing what was saved.')).toBeHidden();
 
   await expect
-    .poll(() => page.evaluate(() => JSON.stringify({ ...localStorage })))
-    .toContain('阿豪');
+    .poll(() => page.evaluate((id) => localStorage.getItem(`cache.v1:${id}`), mei.id))
+    .toContain('becameFriends');
   await page.route(/\/(me|notifications)(\?|$)/, (route) =>
     route.request().isNavigationRequest() ? route.continue() : route.abort(),
   );
