@@ -39,6 +39,7 @@ export function createHistory({ fetchRange, onStored }) {
   }
 
   const startOfLast = (count) => Math.max(1, newest - count + 1);
+  // Asked before fetching, so that a message which arrives meanwhile is not left outside the window.
   const endAt = (last) => (last >= newest ? null : last);
 
   function showLatest() {
@@ -89,8 +90,9 @@ export function createHistory({ fetchRange, onStored }) {
     async showNewer() {
       if (to === null) return;
       const last = Math.min(newest, to + PAGE);
+      const end = endAt(last);
       if (!(await fill(to + 1, last))) return;
-      to = endAt(last);
+      to = end;
       if (last - from >= WINDOW) from = last - AFTER_CUT + 1;
     },
 
@@ -98,8 +100,9 @@ export function createHistory({ fetchRange, onStored }) {
       if (held.has(seq) && seq >= from && seq <= (to ?? newest)) return;
       const first = Math.max(1, Math.min(seq, newest) - PAGE + 1);
       const last = Math.min(newest, first + 2 * PAGE - 1);
+      const end = endAt(last);
       if (!(await fill(first, last))) return;
-      [from, to] = [first, endAt(last)];
+      [from, to] = [first, end];
       jumps += 1;
     },
   };
