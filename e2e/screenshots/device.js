@@ -1,5 +1,9 @@
+import { sql } from 'drizzle-orm';
+import { PHONE } from '../support/fixtures.js';
+import { controlsOf } from './controls.js';
+
 const QUIET_MS = 300;
-const GREETING_MS = 6000;
+const TALLEST = 3000;
 
 function doubleText() {
   const texts = [...document.querySelectorAll('[dir=auto]:not([data-doubled])')]
@@ -15,17 +19,38 @@ function doubleText() {
   }
 }
 
+/** How much of the topmost sheet, or else of the screen, is scrolled out of sight. */
+function hiddenHeight() {
+  const top = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+  const hidden = [...top.querySelectorAll('div')]
+    .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
+    .filter((element) => !element.closest('[aria-hidden=true]'))
+    .map((element) => element.scrollHeight - element.clientHeight);
+  return Math.max(0, ...hidden);
+}
+
+/** A device that has shown the account's notifications already, so that no toast covers a screen. */
+async function storageOf(standIn, account) {
+  const { rows } = await standIn.ctx.db.execute(
+    sql`select id from notifications where user_id = ${account.id}`,
+  );
+  return Object.entries({
+    'session.v1': await standIn.newSession(account),
+    [`pushed:${account.id}`]: rows.map(({ id }) => id),
+  }).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+}
+
 /** One browser page, signed in for a tour and put in the tour's trouble, if it has one. */
 export async function openDevice({ browser, standIn, locale }, { account, trouble, largeText }) {
-  const session = account && JSON.stringify(await standIn.newSession(account));
-  const localStorage = session ? [{ name: 'session.v1', value: session }] : [];
+  const localStorage = account ? await storageOf(standIn, account) : [];
   const context = await browser.newContext({
     locale,
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE,
     reducedMotion: 'reduce',
     storageState: { cookies: [], origins: [{ origin: standIn.address, localStorage }] },
   });
   const page = await context.newPage();
+  page.setDefaultTimeout(20_000);
   const pending = new Set();
   page.on('request', (request) => pending.add(request));
   page.on('requestfinished', (request) => pending.delete(request));
@@ -36,20 +61,37 @@ export async function openDevice({ browser, standIn, locale }, { account, troubl
     while (pending.size > 0);
   }
 
+  async function resize(size) {
+    await page.setViewportSize(size);
+    await settle();
+    if (!largeText) return;
+    await page.evaluate(doubleText);
+    await settle();
+  }
+
+  async function restart() {
+    await context.setOffline(false);
+    await page.setViewportSize(PHONE);
+    await page.goto('about:blank');
+    pending.clear();
+    await page.goto(`${standIn.address}/app/`);
+    await page.getByRole('button').first().waitFor();
+    await settle();
+    await context.setOffline(trouble === 'offline');
+  }
+
   if (trouble === 'error')
     await page.route(
       ({ pathname }) => !/^\/(app|auth|photos|me$)/.test(pathname),
       (route) => route.fulfill({ status: 500, json: {} }),
     );
-  await page.goto(`${standIn.address}/app/`);
-  await page.getByRole('button').first().waitFor();
-  await settle();
-  // A sample member is greeted with a toast, which would cover the first screens.
-  if (account) await page.waitForTimeout(GREETING_MS);
-  if (trouble === 'offline') await context.setOffline(true);
+  await restart();
 
   return {
     page,
+    controls: { ...controlsOf(page, locale), settle },
+    resize,
+    restart,
     close: () => context.close(),
     async visit(path) {
       await page.evaluate((address) => {
@@ -58,10 +100,12 @@ export async function openDevice({ browser, standIn, locale }, { account, troubl
       }, `/app/${path}`);
       await settle();
     },
-    async resize(size) {
-      await page.setViewportSize(size);
-      await settle();
-      if (largeText) await page.evaluate(doubleText);
+    /** Makes the window tall enough to show what lies below the fold. False if nothing does. */
+    async unfold() {
+      const hidden = await page.evaluate(hiddenHeight);
+      const { width, height } = page.viewportSize();
+      if (hidden > 1) await resize({ width, height: Math.min(height + hidden, TALLEST) });
+      return hidden > 1;
     },
   };
 }

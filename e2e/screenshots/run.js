@@ -1,83 +1,91 @@
-// npm run screenshots -- [pattern…]: each pattern is matched against "zh-TW/member/chats" and the like.
+// npm run screenshots -- [pattern…]: each pattern is matched against "zh-TW/member/home" and the like.
 import { chromium } from '@playwright/test';
-import { loadSampleData } from '../../backend/sample/index.js';
 import { startStandIn } from '../../backend/test/standIn/index.js';
 import config from '../../playwright.config.js';
 import { DESKTOP, PHONE } from '../support/fixtures.js';
 import { screensMissing } from './declared.js';
-import { openDevice } from './device.js';
 import { findOverflow, findRawText, findViolations } from './inspect.js';
+import { setStage } from './stage.js';
 import { writeStrip } from './strip.js';
-import { planTours } from './tours.js';
+import tours from './tours/index.js';
+import { walk } from './walk.js';
 
 const LOCALES = ['zh-TW', 'en'];
-const PHONES = [{ width: 360, height: 640 }, PHONE];
-const DEVICES_AT_ONCE = 4;
-const STRIP = ['home', 'discover', 'chats', 'chats/with/:peer', 'introductions/:introduction'].map(
-  (path) => nameOf('zh-TW', 'member', path),
-);
+const SMALL_PHONE = { width: 360, height: 640 };
+const DEVICES_AT_ONCE = Number(process.env.DEVICES ?? 4);
+const STRIP = [
+  'member/home',
+  'dating/discover',
+  'dating/chats',
+  'dating/chats-with-peer',
+  'dating/introductions-introduction',
+].map((name) => `zh-TW/${name}`);
 
-function nameOf(locale, tour, path) {
-  return `${locale}/${tour}/${path.replace(/\W+/g, '-')}`;
-}
-
-const fileOf = (name, { width }) => `screenshots/${width}/${name}.png`;
+const fileOf = (name, folder) => `screenshots/${folder}/${name}.png`;
 const patterns = process.argv.slice(2).map((pattern) => new RegExp(pattern));
 const isChosen = (name) => patterns.length === 0 || patterns.some((pattern) => pattern.test(name));
 
-function report(name, problems) {
-  for (const problem of new Set(problems)) {
-    console.error(`${name}: ${problem}`);
+function report(prefix, problems) {
+  for (const problem of problems) {
+    console.error(prefix + problem);
     process.exitCode = 1;
   }
 }
 
-async function shoot(device, name, sizes) {
+async function shoot(device, name, { wide }) {
   const { page } = device;
-  for (const size of sizes) {
+  const problems = [];
+  for (const size of [SMALL_PHONE, PHONE, ...(wide ? [DESKTOP] : [])]) {
     await device.resize(size);
-    await page.screenshot({ path: fileOf(name, size) });
-    report(`${name} at ${size.width}`, await findOverflow(page));
+    await page.screenshot({ path: fileOf(name, size.width) });
+    problems.push(...(await findOverflow(page)));
+    if (size !== SMALL_PHONE && (await device.unfold()))
+      await page.screenshot({ path: fileOf(name, `${size.width}-full`) });
+    if (size === SMALL_PHONE) problems.push(...(await findViolations(page)));
   }
-  report(name, [...(await findRawText(page)), ...(await findViolations(page))]);
+  if (wide) problems.push(...(await findViolations(page)));
+  problems.push(...(await findRawText(page)));
+  await page.setViewportSize(PHONE);
+  return problems;
 }
 
-async function walk(site, { locale, title, tour }) {
-  const paths = tour.paths.filter((path) => isChosen(nameOf(locale, title, path)));
-  if (paths.length === 0) return;
-  const device = await openDevice({ ...site, locale }, tour);
-  for (const path of paths) {
-    const name = nameOf(locale, title, path);
-    const address = path.replace(/:(\w+)/, (_, id) => site.ids[id]);
-    await device.visit(address);
-    const { pathname } = new URL(device.page.url());
-    if (pathname !== `/app/${address.split('?')[0]}`) report(name, [`opened ${pathname}`]);
-    await shoot(device, name, tour.wide ? [...PHONES, DESKTOP] : PHONES);
+/** Each language has a server of its own, so that what one's steps save is new to the other. */
+async function shootLocale(browser, locale) {
+  const waiting = Object.entries(tours)
+    .map(([title, tour]) => {
+      const prefix = `${locale}/${title}/`;
+      return { ...tour, prefix, shots: tour.shots.filter(({ name }) => isChosen(prefix + name)) };
+    })
+    .filter(({ shots }) => shots.length > 0)
+    .sort((a, b) => b.shots.length - a.shots.length);
+  if (waiting.length === 0) return;
+
+  const standIn = await startStandIn();
+  try {
+    const site = { browser, locale, stage: await setStage(standIn) };
+    const walkWaiting = async () => {
+      for (let tour; (tour = waiting.shift());) {
+        const look = (device, { name }) => shoot(device, tour.prefix + name, tour);
+        report(tour.prefix, await walk(site, tour, look));
+        console.log(`${tour.prefix} ${tour.shots.length} shots`);
+      }
+    };
+    await Promise.all(Array.from({ length: DEVICES_AT_ONCE }, walkWaiting));
+  } finally {
+    await standIn.stop();
   }
-  await device.close();
-  console.log(`${locale}/${title}: ${paths.length} screens`);
 }
 
-const standIn = await startStandIn();
+const paths = Object.values(tours).flatMap(({ shots }) => shots.map(({ path }) => path));
+report('no shot of ', screensMissing(paths));
+
 const browser = await chromium.launch(config.use.launchOptions);
 try {
-  await loadSampleData(standIn.ctx, console.log);
-  const { tours, ids } = await planTours(standIn);
-  report('no shot', screensMissing(Object.values(tours).flatMap(({ paths }) => paths)));
-
-  const waiting = LOCALES.flatMap((locale) =>
-    Object.entries(tours).map(([title, tour]) => ({ locale, title, tour })),
-  );
-  await Promise.all(
-    Array.from({ length: DEVICES_AT_ONCE }, async () => {
-      while (waiting.length > 0) await walk({ browser, standIn, ids }, waiting.shift());
-    }),
-  );
-  if (STRIP.every(isChosen)) {
-    const files = STRIP.map((name) => fileOf(name, PHONE));
-    await writeStrip(files, PHONE, 'docs/screens.png');
-  }
+  for (const locale of LOCALES) await shootLocale(browser, locale);
 } finally {
   await browser.close();
-  await standIn.stop();
+}
+if (STRIP.every(isChosen)) {
+  const files = STRIP.map((name) => fileOf(name, PHONE.width));
+  await writeStrip(files, PHONE, 'docs/screens.png');
 }
