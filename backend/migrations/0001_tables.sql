@@ -486,7 +486,7 @@ CREATE INDEX "registrations_seats" ON "registrations" USING btree ("event_id","g
 CREATE INDEX "introduction_events_by_introduction" ON "introduction_events" USING btree ("introduction_id","position");--> statement-breakpoint
 CREATE INDEX "introduction_sides_by_user" ON "introduction_sides" USING btree ("user_id","at","introduction_id");--> statement-breakpoint
 CREATE INDEX "introduction_sides_named" ON "introduction_sides" USING btree ("at") WHERE nickname is not null;--> statement-breakpoint
-CREATE INDEX "introductions_by_request" ON "introductions" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "introductions_by_request" ON "introductions" USING btree ("request_id","state","at");--> statement-breakpoint
 CREATE INDEX "introductions_by_centre" ON "introductions" USING btree ("centre_id","at");--> statement-breakpoint
 CREATE INDEX "introductions_by_proposal" ON "introductions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "introductions_live" ON "introductions" USING btree ("at") WHERE state in ('proposed', 'accepted');--> statement-breakpoint

@@ -1,9 +1,20 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { MINUTE } from '#rules/time.js';
 import { SetupError } from '../errors.js';
 import { migrate } from './migrations.js';
 
 const RECONNECT_DELAY = 500;
+// A new connection must sign in, and read the catalogue and plan its statements again.
+const IDLE_CONNECTION_LIFE = 10 * MINUTE;
+
+const PLANNING = [
+  // Compiling a query, or starting workers for it, costs more than any of ours takes to run.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default is a spinning disk's, and has everyone's rows scanned to find one busy member's.
+  'random_page_cost=1.1',
+];
 
 // A broken connection also fails its running query, which is where the error is handled.
 const ignore = () => {};
@@ -72,15 +83,14 @@ function pooledHandle(pool) {
 }
 
 export async function openPostgres(connectionString, version) {
-  // Compiling a query costs more than any of ours takes to run.
   const settings = {
     connectionString,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
-    options: '-c jit=off',
+    options: PLANNING.map((setting) => `-c ${setting}`).join(' '),
   };
   await migrateAlone(settings, version);
-  const pool = new pg.Pool(settings)
+  const pool = new pg.Pool({ ...settings, idleTimeoutMillis: IDLE_CONNECTION_LIFE })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
   return {

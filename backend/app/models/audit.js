@@ -8,9 +8,19 @@ import { profiles } from './tables/profiles.js';
 
 const ONE_READING = 10 * MINUTE;
 
-/** Records that an employee read or changed something. The console names `action` as `audit.<action>`. */
-export const audit = ({ db, clock }, actor, action, { memberId, ...details } = {}) =>
-  db.insert(auditLog).values({ actorId: actor.id, action, memberId, details, at: clock.now() });
+/** Records that an employee read or changed things. The console names `action` as `audit.<action>`. */
+export const auditEach = ({ db, clock }, actor, action, entries) =>
+  db.insert(auditLog).values(
+    entries.map(({ memberId, ...details }) => ({
+      actorId: actor.id,
+      action,
+      memberId,
+      details,
+      at: clock.now(),
+    })),
+  );
+
+export const audit = (ctx, actor, action, entry = {}) => auditEach(ctx, actor, action, [entry]);
 
 /** An open screen fetches again on every change, so the same reading is logged once in ten minutes. */
 export async function auditReading(ctx, actor, action, { memberId, ...details } = {}) {

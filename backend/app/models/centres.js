@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { CENTRE_IDS } from '#rules/vocabulary.js';
+import { prepared, preparedRow } from './prepared.js';
 import { first } from './sql.js';
 import { centres } from './tables/centres.js';
 
@@ -22,12 +23,15 @@ const AT_FIRST = [
 
 export const seedCentres = ({ db }) => db.insert(centres).values(AT_FIRST).onConflictDoNothing();
 
-export const findCentre = ({ db }, id) =>
-  first(db.select().from(centres).where(eq(centres.id, id)));
+export const findCentre = preparedRow(({ db }, id) =>
+  db.select().from(centres).where(eq(centres.id, id)),
+);
+
+const allCentres = prepared(({ db }) => db.select().from(centres));
 
 /** North to south. */
-export async function listCentres({ db }) {
-  const rows = await db.select().from(centres);
+export async function listCentres(ctx) {
+  const rows = await allCentres(ctx);
   return CENTRE_IDS.map((id) => rows.find((centre) => centre.id === id));
 }
 

@@ -1,5 +1,6 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import { first } from './sql.js';
+import { and, eq } from 'drizzle-orm';
+import { prepared, preparedRow } from './prepared.js';
+import { among } from './sql.js';
 import { profiles } from './tables/profiles.js';
 import { visibleTo } from './visibility.js';
 
@@ -27,8 +28,10 @@ const selectVisible = ({ db }, viewerId, which) =>
     .from(profiles)
     .where(and(which, visibleTo(viewerId)));
 
-export const findVisibleMember = (ctx, viewerId, id) =>
-  first(selectVisible(ctx, viewerId, eq(profiles.userId, id)));
+export const findVisibleMember = preparedRow((ctx, viewerId, id) =>
+  selectVisible(ctx, viewerId, eq(profiles.userId, id)),
+);
 
-export const findVisibleMembers = (ctx, viewerId, ids) =>
-  selectVisible(ctx, viewerId, inArray(profiles.userId, ids));
+export const findVisibleMembers = prepared((ctx, viewerId, ids) =>
+  selectVisible(ctx, viewerId, among(profiles.userId, ids)),
+);

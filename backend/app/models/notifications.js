@@ -1,7 +1,8 @@
 import { and, count, eq, inArray, isNull, lt, or } from 'drizzle-orm';
 import { DAY, earlier } from '#rules/time.js';
 import { fetchPage } from './paging.js';
-import { first } from './sql.js';
+import { prepared, preparedRow } from './prepared.js';
+import { among } from './sql.js';
 import { users } from './tables/accounts.js';
 import { notifications } from './tables/notifications.js';
 import { profiles } from './tables/profiles.js';
@@ -34,6 +35,8 @@ const isShown = and(
   or(eq(users.status, 'active'), inArray(kind, SHOWN_WHILE_SUSPENDED)),
 );
 
+const findShown = prepared((ctx, ids) => select(ctx, columns).where(and(among(id, ids), isShown)));
+
 /** Gives the new ones that their readers may see. */
 export async function insertNotifications(ctx, rows) {
   const added = await ctx.db
@@ -41,14 +44,9 @@ export async function insertNotifications(ctx, rows) {
     .values(rows)
     .onConflictDoNothing()
     .returning({ id });
-  return select(ctx, columns).where(
-    and(
-      inArray(
-        id,
-        added.map((row) => row.id),
-      ),
-      isShown,
-    ),
+  return findShown(
+    ctx,
+    added.map((row) => row.id),
   );
 }
 
@@ -68,10 +66,9 @@ export const notificationsOf = (ctx, readerId) =>
     .where(and(eq(userId, readerId), isShown))
     .orderBy(position);
 
-export const countUnread = (ctx, readerId) =>
-  first(
-    select(ctx, { unread: count() }).where(and(eq(userId, readerId), eq(read, false), isShown)),
-  );
+export const countUnread = preparedRow((ctx, readerId) =>
+  select(ctx, { unread: count() }).where(and(eq(userId, readerId), eq(read, false), isShown)),
+);
 
 export const markRead = ({ db }, readerId, ids) =>
   db

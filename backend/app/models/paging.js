@@ -19,6 +19,16 @@ export function readCursor(cursor, length) {
 }
 
 /**
+ * `select`, sorted as its pages are, as a subquery to take a page from. Conditions on that are tested
+ * in order and only until the page is full, which suits those too costly to test on every row.
+ */
+export const sortedFirst = (select, by) =>
+  select
+    .orderBy(...by.map(desc))
+    .offset(sql`0`)
+    .as('sorted');
+
+/**
  * One keyset page of a select that has no `where` yet. `by` is a unique run of columns, all sorted
  * one way, and `keyOf(row)` gives their values.
  */

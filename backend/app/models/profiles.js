@@ -1,12 +1,15 @@
 import { eq, sql } from 'drizzle-orm';
+import { prepared, preparedRow } from './prepared.js';
 import { first } from './sql.js';
 import { criteria, profiles } from './tables/profiles.js';
 
-export const findProfile = ({ db }, userId) =>
-  first(db.select().from(profiles).where(eq(profiles.userId, userId)));
+export const findProfile = preparedRow(({ db }, userId) =>
+  db.select().from(profiles).where(eq(profiles.userId, userId)),
+);
 
-export const findCriteria = ({ db }, userId) =>
-  first(db.select().from(criteria).where(eq(criteria.userId, userId)));
+export const findCriteria = preparedRow(({ db }, userId) =>
+  db.select().from(criteria).where(eq(criteria.userId, userId)),
+);
 
 export const upsertProfile = ({ db, clock }, userId, values) =>
   db
@@ -23,11 +26,15 @@ export const upsertCriteria = ({ db }, userId, values) =>
 export const updateProfile = ({ db }, userId, values) =>
   first(db.update(profiles).set(values).where(eq(profiles.userId, userId)).returning());
 
-export const refreshListing = (ctx, userId) =>
-  updateProfile(ctx, userId, {
-    listed: sql`exists (select 1 from users join criteria on criteria.user_id = users.id
+export const refreshListing = prepared(({ db }, userId) =>
+  db
+    .update(profiles)
+    .set({
+      listed: sql`exists (select 1 from users join criteria on criteria.user_id = users.id
       where users.id = ${userId} and users.status = 'active')`,
-  });
+    })
+    .where(eq(profiles.userId, userId)),
+);
 
 export async function deleteProfile({ db }, userId) {
   await db.delete(criteria).where(eq(criteria.userId, userId));

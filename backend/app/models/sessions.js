@@ -1,5 +1,6 @@
 import { and, eq, gt, isNotNull, lt, ne, or, sql } from 'drizzle-orm';
 import { DAY, earlier } from '#rules/time.js';
+import { preparedRow } from './prepared.js';
 import { first } from './sql.js';
 import { sessions, users } from './tables/accounts.js';
 import { criteria, profiles } from './tables/profiles.js';
@@ -26,33 +27,25 @@ export function rotateSession({ db, clock }, id, { presentedHash, successorHash 
   );
 }
 
-const statements = new WeakMap();
-
-// Every request runs this, so it is prepared once for each handle.
-export function selectSessionUser({ db }, sessionId) {
-  if (!statements.has(db)) {
-    const statement = db
-      .select({
-        id: users.id,
-        sessionId: sessions.id,
-        role: users.role,
-        status: users.status,
-        vendorName: users.vendorName,
-        lastActiveAt: users.lastActiveAt,
-        gender: profiles.gender,
-        verified: sql`${profiles.verification} is not distinct from 'verified'`,
-        finished: and(isNotNull(profiles.userId), isNotNull(criteria.userId)),
-      })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .leftJoin(profiles, eq(profiles.userId, users.id))
-      .leftJoin(criteria, eq(criteria.userId, users.id))
-      .where(eq(sessions.id, sql.placeholder('sessionId')))
-      .prepare('session_user');
-    statements.set(db, statement);
-  }
-  return first(statements.get(db).execute({ sessionId }));
-}
+export const selectSessionUser = preparedRow(({ db }, sessionId) =>
+  db
+    .select({
+      id: users.id,
+      sessionId: sessions.id,
+      role: users.role,
+      status: users.status,
+      vendorName: users.vendorName,
+      lastActiveAt: users.lastActiveAt,
+      gender: profiles.gender,
+      verified: sql`${profiles.verification} is not distinct from 'verified'`,
+      finished: and(isNotNull(profiles.userId), isNotNull(criteria.userId)),
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(profiles, eq(profiles.userId, users.id))
+    .leftJoin(criteria, eq(criteria.userId, users.id))
+    .where(eq(sessions.id, sessionId)),
+);
 
 export const deleteSession = ({ db }, id) => db.delete(sessions).where(eq(sessions.id, id));
 

@@ -2,6 +2,10 @@ import { sql } from 'drizzle-orm';
 
 export const first = async (query) => (await query)[0];
 
+/** One SQL text and one plan for any number of ids: the subquery hides their number from the planner. */
+export const among = (column, ids) =>
+  sql`${column} = any((select ${sql.param(ids)}::uuid[])::uuid[])`;
+
 /** A LIKE pattern that finds the text itself, wildcards included. */
 export const containing = (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 

@@ -1,12 +1,16 @@
 import { eq } from 'drizzle-orm';
+import { preparedRow } from './prepared.js';
 import { first } from './sql.js';
 import { barredLogins, users } from './tables/accounts.js';
 
-export const findUser = ({ db }, id) => first(db.select().from(users).where(eq(users.id, id)));
+export const findUser = preparedRow(({ db }, id) =>
+  db.select().from(users).where(eq(users.id, id)),
+);
 
 /** Changes to one account take this lock first, so they happen one at a time. */
-export const lockUser = ({ db }, id) =>
-  first(db.select().from(users).where(eq(users.id, id)).for('no key update'));
+export const lockUser = preparedRow(({ db }, id) =>
+  db.select().from(users).where(eq(users.id, id)).for('no key update'),
+);
 
 export const findUserByLogin = ({ db }, login) =>
   first(db.select().from(users).where(eq(users.login, login)));

@@ -4,8 +4,12 @@ import { sql } from 'drizzle-orm';
 
 export const CHANNEL = 'realtime';
 
-/** Envelopes are { to: [user id or employee role], frame }. One statement sends them all. */
+/**
+ * Envelopes are { to: [user id or employee role], frame }. One statement sends them all, and inside
+ * `inTransaction` it waits for the end, so that one serves the whole transaction.
+ */
 export async function publishEach(ctx, envelopes) {
+  if (ctx.unpublished) return void ctx.unpublished.push(...envelopes);
   if (envelopes.length === 0) return;
   const payloads = JSON.stringify(envelopes.map((envelope) => JSON.stringify(envelope)));
   await ctx.db.execute(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { chatReportSchema, contactReportSchema } from '#rules/chat.js';
-import { listContacts, reportContact, reportConversation } from '../services/chat/reports.js';
+import { pageContacts } from '../models/chat/contacts.js';
+import { reportContact, reportConversation } from '../services/chat/reports.js';
 import { idParams, pageOf, pageQuery } from './schemas/common.js';
 
 const filing = {
@@ -28,7 +29,7 @@ export default [
     response: pageOf(
       z.object({ memberId: z.string(), nickname: z.string().nullable(), at: z.date() }),
     ),
-    handle: (ctx, { user, query }) => listContacts(ctx, user.id, query),
+    handle: (ctx, { user, query }) => pageContacts(ctx, user.id, query),
   },
   {
     ...filing,

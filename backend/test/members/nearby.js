@@ -28,6 +28,18 @@ describe('Nearby', () => {
     assert.deepEqual(paged, names(await nearby(me)));
   });
 
+  test('a cursor shows no distance, cannot be altered, and measures nothing from elsewhere', async () => {
+    for (const km of [1, 2, 3]) await placed(`${km} km`, northBy(km));
+    const me = await world.member();
+    const { nextCursor } = await nearby(me, { query: '?limit=1' });
+    const query = `?cursor=${nextCursor}`;
+    assert.doesNotMatch(Buffer.from(nextCursor, 'base64url').toString(), /\d\.\d{4}/);
+    assert.deepEqual(names(await nearby(me, { query })), ['2 km', '3 km']);
+    assert.deepEqual(await nearby(me, { query, ...northBy(4) }), await nearby(me, { query }));
+    const altered = `/nearby?cursor=${[...nextCursor].reverse().join('')}`;
+    assertRefused(await me.post(altered, { ...HERE, radiusKm: 5 }), 400, 'invalidInput');
+  });
+
   test('stores only a grid point, and only while showNearby is on', async () => {
     const me = await world.member();
     await nearby(me);

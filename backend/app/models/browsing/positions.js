@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, lt, ne, sql } from 'drizzle-orm';
 import { POSITION_LIFETIME } from '#rules/position.js';
 import { earlier } from '#rules/time.js';
 import { memberColumns } from '../members.js';
@@ -28,19 +28,23 @@ export const findPositions = (ctx, userIds) =>
     .from(positions)
     .where(and(inArray(positions.userId, userIds), isFresh(ctx)));
 
-/** Nearest first, however far: the index stops at the limit, so a radius would save nothing. */
-export const findNearest = (ctx, viewerId, { lat, lng }, { offset, limit }) =>
-  ctx.db
-    .select({ ...memberColumns(), ...coordinates })
+/**
+ * Nearest first, however far: the index stops at the limit, so a radius would save nothing. Each row's
+ * `chord` is its place in that order, and all are `beyond` the one given.
+ */
+export function findNearest(ctx, viewerId, { lat, lng }, { beyond, limit }) {
+  const chord = sql`(sphere_point(${positions.lat}, ${positions.lng}, hashtext(${positions.userId}::text))
+    <-> sphere_point(${lat}, ${lng}, 0))`;
+  return ctx.db
+    .select({ ...memberColumns(), ...coordinates, chord })
     .from(positions)
     .innerJoin(profiles, eq(profiles.userId, positions.userId))
-    .where(and(isFresh(ctx), ne(positions.userId, viewerId), visibleTo(viewerId)))
-    .orderBy(
-      sql`sphere_point(${positions.lat}, ${positions.lng}, hashtext(${positions.userId}::text))
-        <-> sphere_point(${lat}, ${lng}, 0)`,
+    .where(
+      and(gt(chord, beyond), isFresh(ctx), ne(positions.userId, viewerId), visibleTo(viewerId)),
     )
-    .offset(offset)
+    .orderBy(chord)
     .limit(limit);
+}
 
 export const deletePosition = ({ db }, userId) =>
   db.delete(positions).where(eq(positions.userId, userId));

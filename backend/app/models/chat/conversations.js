@@ -1,4 +1,5 @@
 import { and, eq, inArray, isNotNull, lt, sql } from 'drizzle-orm';
+import { prepared, preparedRow } from '../prepared.js';
 import { first } from '../sql.js';
 import { conversations, seats } from '../tables/chat.js';
 import { profiles } from '../tables/profiles.js';
@@ -17,12 +18,22 @@ export const selectSeats = ({ db }, columns) =>
     .innerJoin(conversations, eq(conversations.id, seats.conversationId))
     .leftJoin(profiles, eq(profiles.userId, seats.peerId));
 
+export const openingColumns = {
+  peerId: seats.peerId,
+  peerDeleted: seats.peerDeleted,
+  hidden: seats.hidden,
+};
+
+/**
+ * Whether the member may see the conversation of one of their seats, or of a row of its `openingColumns`.
+ * As a scalar subquery, the profile is read only for rows that get this far.
+ */
+export const isOpen = (memberId, seat = seats) =>
+  sql`case when ${seat.peerDeleted} then not ${seat.hidden}
+    else (select ${visibleTo(memberId)} from ${profiles} where ${profiles.userId} = ${seat.peerId}) end`;
+
 /** The seats whose conversation that member may see. */
-export const openTo = (memberId) =>
-  and(
-    eq(seats.memberId, memberId),
-    sql`case when ${seats.peerDeleted} then not ${seats.hidden} else ${visibleTo(memberId)} end`,
-  );
+export const openTo = (memberId) => and(eq(seats.memberId, memberId), isOpen(memberId));
 
 const seatColumns = {
   id: conversations.id,
@@ -37,19 +48,18 @@ const seatColumns = {
   readSeq: seats.readSeq,
 };
 
-export const findOpenSeat = (ctx, memberId, id) =>
-  first(selectSeats(ctx, seatColumns).where(and(eq(seats.conversationId, id), openTo(memberId))));
+export const findOpenSeat = preparedRow((ctx, memberId, id) =>
+  selectSeats(ctx, seatColumns).where(and(eq(seats.conversationId, id), openTo(memberId))),
+);
 
 /** These two find a hidden conversation too. */
-export const findSeat = (ctx, memberId, id) =>
-  first(selectSeats(ctx, seatColumns).where(seatOf(id, memberId)));
+export const findSeat = preparedRow((ctx, memberId, id) =>
+  selectSeats(ctx, seatColumns).where(seatOf(id, memberId)),
+);
 
-export const findSeatWith = (ctx, memberId, peerId) =>
-  first(
-    selectSeats(ctx, seatColumns).where(
-      and(eq(seats.memberId, memberId), eq(seats.peerId, peerId)),
-    ),
-  );
+export const findSeatWith = preparedRow((ctx, memberId, peerId) =>
+  selectSeats(ctx, seatColumns).where(and(eq(seats.memberId, memberId), eq(seats.peerId, peerId))),
+);
 
 export async function insertConversation({ db, clock }, oneId, otherId) {
   const { id } = await first(
@@ -99,7 +109,7 @@ const lockWhere = ({ db }, which) =>
 export const conversationIdsOf = ({ db }, memberId) =>
   db.select({ id: seats.conversationId }).from(seats).where(eq(seats.memberId, memberId));
 
-export const lockConversation = (ctx, id) => lockWhere(ctx, eq(conversations.id, id));
+export const lockConversation = prepared((ctx, id) => lockWhere(ctx, eq(conversations.id, id)));
 
 export const lockConversationsOf = (ctx, memberId) =>
   lockWhere(ctx, inArray(conversations.id, conversationIdsOf(ctx, memberId)));

@@ -1,34 +1,37 @@
 // Each of these reads one member's seats, so its cost follows their own chats, not the membership.
-import { and, eq, getTableColumns, gt, gte, inArray, not, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, not, or, sql } from 'drizzle-orm';
 import { UNREAD_CEILING } from '#rules/chat.js';
 import { memberColumns } from '../members.js';
-import { fetchPage } from '../paging.js';
+import { fetchPage, sortedFirst } from '../paging.js';
+import { prepared, preparedRow } from '../prepared.js';
 import { areFriends, hasFavourite, isFollowing } from '../relations.js';
-import { first } from '../sql.js';
+import { among } from '../sql.js';
 import { conversations, messages, seats } from '../tables/chat.js';
 import { profiles } from '../tables/profiles.js';
 import { follows } from '../tables/relations.js';
 import { visibleTo } from '../visibility.js';
-import { openTo, selectSeats } from './conversations.js';
+import { isOpen, openingColumns, openTo, selectSeats } from './conversations.js';
 
 const isIncoming = sql`(not ${conversations.accepted} and ${conversations.requesterId} is not distinct from ${seats.peerId})`;
 const isArchived = sql`(${seats.archivedSeq} is not null and (${seats.muted} or ${seats.archivedSeq} >= ${conversations.lastSeq}))`;
 const isChat = and(not(isIncoming), or(gt(conversations.lastSeq, 0), conversations.introduced));
-const isFavourite = hasFavourite(seats.memberId, seats.peerId);
+const isFavouriteOf = (memberId) => hasFavourite(memberId, seats.peerId);
 
 const BOXES = {
-  chats: { holds: and(isChat, not(isArchived)), pinned: isFavourite },
-  archived: { holds: and(isChat, isArchived), pinned: isFavourite },
+  chats: { holds: and(isChat, not(isArchived)), pinned: isFavouriteOf },
+  archived: { holds: and(isChat, isArchived), pinned: isFavouriteOf },
   requests: {
     holds: and(isIncoming, not(seats.dismissed)),
-    pinned: eq(profiles.verification, 'verified'),
+    pinned: () => eq(profiles.verification, 'verified'),
   },
 };
 
-const unread = sql`(select count(*)::int from (select 1 from messages waiting
-  where waiting.conversation_id = ${seats.conversationId} and waiting.seq > ${seats.readSeq}
-    and waiting.sender_id = ${seats.peerId} and waiting.kind <> 'unsent'
-  limit ${UNREAD_CEILING}) counted)`;
+const unreadAt = (seat) => sql`select 1 from messages waiting
+  where waiting.conversation_id = ${seat.conversationId} and waiting.seq > ${seat.readSeq}
+    and waiting.sender_id = ${seat.peerId} and waiting.kind <> 'unsent'`;
+
+const countOf = (rows) =>
+  sql`(select count(*)::int from (${rows} limit ${sql.raw(String(UNREAD_CEILING))}) counted)`;
 
 const summaryColumns = {
   ...getTableColumns(conversations),
@@ -38,31 +41,38 @@ const summaryColumns = {
   readSeq: seats.readSeq,
   peerReadSeq: sql`case when ${conversations.accepted} then (select theirs.read_seq from chat_seats theirs
     where theirs.conversation_id = ${seats.conversationId} and theirs.member_id = ${seats.peerId}) else 0 end`,
-  unread,
+  unread: countOf(unreadAt(seats)),
   archived: isArchived,
-  favourite: isFavourite,
+  favourite: isFavouriteOf(seats.memberId),
   friend: areFriends(seats.memberId, seats.peerId),
   member: memberColumns(),
   lastMessage: getTableColumns(messages),
 };
 
 /** Those of `ids` that the member may see. */
-export const findSummaries = (ctx, memberId, ids) =>
+export const findSummaries = prepared((ctx, memberId, ids) =>
   selectSeats(ctx, summaryColumns)
     .leftJoin(
       messages,
       and(eq(messages.conversationId, conversations.id), eq(messages.seq, conversations.lastSeq)),
     )
-    .where(and(inArray(seats.conversationId, ids), openTo(memberId)));
+    .where(and(among(seats.conversationId, ids), openTo(memberId))),
+);
 
 export function pageConversationIds(ctx, memberId, box, page) {
-  const pinned = sql`(${BOXES[box].pinned})::int`;
+  const pinned = sql`(${BOXES[box].pinned(memberId)})::int`.as('pinned');
   const { id, activeAt } = conversations;
+  const held = sortedFirst(
+    selectSeats(ctx, { pinned, activeAt, id, ...openingColumns }).where(
+      and(eq(seats.memberId, memberId), BOXES[box].holds),
+    ),
+    [pinned, activeAt, id],
+  );
   return fetchPage(
-    selectSeats(ctx, { pinned, activeAt, id }),
+    ctx.db.select().from(held),
     {
-      where: and(openTo(memberId), BOXES[box].holds),
-      by: [pinned, activeAt, id],
+      where: isOpen(memberId, held),
+      by: [held.pinned, held.activeAt, held.id],
       keyOf: (row) => [row.pinned, row.activeAt, row.id],
       present: (row) => row.id,
     },
@@ -70,13 +80,29 @@ export function pageConversationIds(ctx, memberId, box, page) {
   );
 }
 
-export const countUnreadChats = (ctx, memberId) =>
-  first(
-    selectSeats(ctx, {
-      chats: sql`coalesce(sum(${unread}) filter (where ${BOXES.chats.holds}), 0)::int`,
-      requests: sql`(count(*) filter (where ${BOXES.requests.holds} and ${unread} > 0))::int`,
-    }).where(and(openTo(memberId), not(seats.muted), gt(conversations.lastSeq, seats.readSeq))),
+export const countUnreadChats = preparedRow((ctx, memberId) => {
+  const { conversationId, readSeq } = seats;
+  const [inChats, inRequests] = ['chats', 'requests'].map((box) =>
+    sql`${BOXES[box].holds}`.as(box),
   );
+  const behind = ctx.db
+    .$with('behind')
+    .as(
+      selectSeats(ctx, { conversationId, readSeq, inChats, inRequests, ...openingColumns }).where(
+        and(eq(seats.memberId, memberId), not(seats.muted), sql`(${unreadAt(seats)} limit 1) = 1`),
+      ),
+    );
+  const openIn = (box) => sql`where ${box} and ${isOpen(memberId, behind)}`;
+  return ctx.db
+    .with(behind)
+    .select({
+      chats: countOf(
+        sql`select from ${behind}, lateral (${unreadAt(behind)} offset 0) unread ${openIn(behind.inChats)}`,
+      ),
+      requests: countOf(sql`select from ${behind} ${openIn(behind.inRequests)}`),
+    })
+    .from(sql`(select) once`);
+});
 
 export function pageFriends({ db }, memberId, present, page) {
   const ordinary = sql`(not ${hasFavourite(memberId, profiles.userId)})::int`;

@@ -1,8 +1,8 @@
 import { and, between, desc, eq, gt, inArray, like, lte, or, sql } from 'drizzle-orm';
 import { QUOTE_LENGTH, REQUEST_MESSAGES } from '#rules/chat.js';
-import { fetchPage } from '../paging.js';
+import { fetchPage, sortedFirst } from '../paging.js';
 import { containing, first } from '../sql.js';
-import { conversations, messages } from '../tables/chat.js';
+import { conversations, messages, seats } from '../tables/chat.js';
 import { conversationIdsOf, selectSeats } from './conversations.js';
 import { inSomeBox } from './lists.js';
 
@@ -89,21 +89,34 @@ export const removePhotosOf = (ctx, senderId) =>
       ),
     );
 
+const placeOf = (message) => [message.sentAt, message.conversationId, message.seq];
+
 export function pageMatches(ctx, memberId, { text, conversationId }, page) {
-  const searched = selectSeats(ctx, { id: conversations.id }).where(
-    and(inSomeBox(memberId), conversationId && eq(conversations.id, conversationId)),
+  const searched = ctx.db
+    .select({ id: seats.conversationId })
+    .from(seats)
+    .where(
+      and(eq(seats.memberId, memberId), conversationId && eq(seats.conversationId, conversationId)),
+    );
+  const matches = sortedFirst(
+    ctx.db
+      .select()
+      .from(messages)
+      .where(
+        and(
+          // As an array, the planner cannot choose to scan everyone's messages.
+          sql`${messages.conversationId} = any(array${searched})`,
+          like(sql`coalesce(${messages.searchText}, ${messages.text})`, containing(text)),
+        ),
+      ),
+    placeOf(messages),
+  );
+  const isListed = selectSeats(ctx, { listed: sql`true` }).where(
+    and(eq(seats.conversationId, matches.conversationId), inSomeBox(memberId)),
   );
   return fetchPage(
-    ctx.db.select().from(messages),
-    {
-      where: and(
-        // As an array, the planner cannot choose to scan everyone's messages.
-        sql`${messages.conversationId} = any(array${searched})`,
-        like(sql`coalesce(${messages.searchText}, ${messages.text})`, containing(text)),
-      ),
-      by: [messages.sentAt, messages.conversationId, messages.seq],
-      keyOf: (row) => [row.sentAt, row.conversationId, row.seq],
-    },
+    ctx.db.select().from(matches),
+    { where: sql`${isListed}`, by: placeOf(matches), keyOf: placeOf },
     page,
   );
 }

@@ -2,12 +2,13 @@
 import { and, asc, count, desc, eq, inArray } from 'drizzle-orm';
 import { LIVE_STATES } from '#rules/introduction.js';
 import { memberColumns } from '../members.js';
-import { first } from '../sql.js';
+import { prepared } from '../prepared.js';
+import { among, first } from '../sql.js';
 import { users } from '../tables/accounts.js';
 import { introductionSides as sides, matchmakerNotes as notes } from '../tables/introductions.js';
 import { criteria, profiles } from '../tables/profiles.js';
 
-export const findClients = ({ db }, ids) =>
+export const findClients = prepared(({ db }, ids) =>
   db
     .select({
       ...memberColumns(),
@@ -20,13 +21,14 @@ export const findClients = ({ db }, ids) =>
     .from(profiles)
     .innerJoin(users, eq(users.id, profiles.userId))
     .innerJoin(criteria, eq(criteria.userId, profiles.userId))
-    .where(inArray(profiles.userId, ids));
+    .where(among(profiles.userId, ids)),
+);
 
 export const countLiveInvitations = ({ db }, ids) =>
   db
     .select({ userId: sides.userId, live: count() })
     .from(sides)
-    .where(and(inArray(sides.userId, ids), inArray(sides.state, LIVE_STATES)))
+    .where(and(among(sides.userId, ids), inArray(sides.state, LIVE_STATES)))
     .groupBy(sides.userId);
 
 export const listMatchmakers = ({ db }) =>

@@ -1,8 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   and,
   asc,
   desc,
   eq,
+  getTableColumns,
   gt,
   gte,
   inArray,
@@ -14,11 +16,13 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { BOOKED_STATES, LIVE_STATES, REPORTABLE_DAYS } from '#rules/introduction.js';
 import { endOf, roomFreeAfter } from '#rules/introductionSlots.js';
 import { DAY, earlier } from '#rules/time.js';
 import { fetchPage } from '../paging.js';
-import { lockName } from '../sql.js';
+import { prepared } from '../prepared.js';
+import { among, first, lockName } from '../sql.js';
 import { users } from '../tables/accounts.js';
 import {
   introductionEvents as events,
@@ -34,64 +38,72 @@ import {
 export const lockDiary = (ctx) => lockName(ctx, 'introductions');
 
 const involves = (userId) =>
-  sql`${introductions.id} in (select introduction_id from introduction_sides where user_id = ${userId})`;
-const isLive = inArray(introductions.state, LIVE_STATES);
+  sql`${introductions.id} = any(array(select introduction_id from introduction_sides where user_id = ${userId}))`;
+// Inlined, so that a shared plan can use the partial indexes.
+const isIn = (states) => inArray(introductions.state, states).inlineParams();
+const isLive = isIn(LIVE_STATES);
 const startsWithin = (from, until) => and(gte(introductions.at, from), lt(introductions.at, until));
 
-/** Whole introductions, as the state machine takes them, with the request's present matchmaker. */
-async function load({ db }, where) {
-  const rows = await db
-    .select({ introduction: introductions, ownerId: users.id, ownerName: users.staffName })
+const [memberSide, partnerSide] = ['member_side', 'partner_side'].map((name) => alias(sides, name));
+const sideOf = (side, userId) =>
+  and(eq(side.introductionId, introductions.id), eq(side.userId, userId));
+
+const selectWhole = ({ db }, where) =>
+  db
+    .select({
+      ...getTableColumns(introductions),
+      memberSide,
+      partnerSide,
+      ownerId: users.id,
+      ownerName: users.staffName,
+    })
     .from(introductions)
+    .innerJoin(memberSide, sideOf(memberSide, introductions.memberId))
+    .innerJoin(partnerSide, sideOf(partnerSide, introductions.partnerId))
     .innerJoin(matchRequests, eq(matchRequests.id, introductions.requestId))
     .leftJoin(users, eq(users.id, matchRequests.ownerId))
     .where(where)
     .orderBy(asc(introductions.at), asc(introductions.id));
-  if (rows.length === 0) return [];
-  const ids = rows.map(({ introduction }) => introduction.id);
-  const sideRows = await db.select().from(sides).where(inArray(sides.introductionId, ids));
-  const byKey = new Map(sideRows.map((side) => [side.introductionId + side.userId, side]));
-  return rows.map(({ introduction, ...owner }) => ({
-    ...introduction,
-    ...owner,
-    sides: [introduction.memberId, introduction.partnerId].map((userId) =>
-      byKey.get(introduction.id + userId),
-    ),
-  }));
+
+/** Finds whole introductions, as the state machine takes them, with the request's present matchmaker. */
+function finder(conditionOn) {
+  const find = prepared((ctx, ...values) => selectWhole(ctx, conditionOn(...values)));
+  return async (...values) =>
+    (await find(...values)).map(({ memberSide: one, partnerSide: other, ...row }) => ({
+      ...row,
+      sides: [one, other],
+    }));
 }
 
-export const findIntroductions = (ctx, ids) => load(ctx, inArray(introductions.id, ids));
-export const findIntroduction = async (ctx, id) => (await findIntroductions(ctx, [id]))[0];
-export const introductionsOf = (ctx, userId) => load(ctx, involves(userId));
-export const liveOfMember = (ctx, userId) => load(ctx, and(isLive, involves(userId)));
+const findById = finder((id) => eq(introductions.id, id));
+export const findIntroduction = (ctx, id) => first(findById(ctx, id));
+export const findIntroductions = finder((ids) => among(introductions.id, ids));
+export const introductionsOf = finder(involves);
+export const liveOfMember = finder((userId) => and(isLive, involves(userId)));
+export const liveBetween = finder((one, other) => and(isLive, involves(one), involves(other)));
+export const liveOfRequest = finder((requestId) =>
+  and(isLive, eq(introductions.requestId, requestId)),
+);
 
-export const liveBetween = (ctx, one, other) =>
-  load(ctx, and(isLive, involves(one), involves(other)));
+export const liveAtCentreFrom = finder((centreId, from) =>
+  and(isLive, eq(introductions.centreId, centreId), gte(introductions.at, from)),
+);
 
-export const liveOfRequest = (ctx, requestId) =>
-  load(ctx, and(isLive, eq(introductions.requestId, requestId)));
+export const proposalsOverdueAt = finder((now) =>
+  and(isIn(['proposed']), lte(introductions.lapsesAt, now)),
+);
 
-export const upcomingAtCentre = (ctx, centreId) =>
-  load(
-    ctx,
-    and(isLive, eq(introductions.centreId, centreId), gte(introductions.at, ctx.clock.now())),
-  );
+export const acceptedWithin = finder((from, until) =>
+  and(isIn(['accepted']), startsWithin(from, until)),
+);
 
-export const overdueProposals = (ctx) =>
-  load(ctx, and(eq(introductions.state, 'proposed'), lte(introductions.lapsesAt, ctx.clock.now())));
-
-export const acceptedWithin = (ctx, from, until) =>
-  load(ctx, and(eq(introductions.state, 'accepted'), startsWithin(from, until)));
-
-export const onBoard = (ctx, centreId, from, until) =>
-  load(
-    ctx,
-    and(
-      eq(introductions.centreId, centreId),
-      startsWithin(from, until),
-      or(inArray(introductions.state, BOOKED_STATES), eq(introductions.endReason, 'noShow')),
-    ),
-  );
+export const onBoard = finder((centreId, from, until) =>
+  and(
+    eq(introductions.centreId, centreId),
+    startsWithin(from, until),
+    or(isIn(BOOKED_STATES), eq(introductions.endReason, 'noShow')),
+  ),
+);
 
 /** What stands in the way of a meeting of these members at this centre, without its sides. */
 export function bookedMeetings({ db }, { centreId, memberIds, from, until, exceptId }) {
@@ -103,7 +115,7 @@ export function bookedMeetings({ db }, { centreId, memberIds, from, until, excep
         and(
           which,
           startsWithin(from, until),
-          inArray(introductions.state, BOOKED_STATES),
+          isIn(BOOKED_STATES),
           exceptId && ne(introductions.id, exceptId),
         ),
       );
@@ -145,26 +157,33 @@ export async function insertIntroductions({ db }, list) {
   await db.insert(sides).values(sideRows);
 }
 
-export async function updateIntroduction({ db }, introduction) {
-  const { id, sides: both, ownerId, ownerName, ...row } = withEnds(introduction);
-  await db.update(introductions).set(row).where(eq(introductions.id, id));
-  for (const { userId, answer, reason, wantsMove, arrivedAt, noShow, feedback } of both) {
-    await db
-      .update(sides)
-      .set({ answer, reason, wantsMove, arrivedAt, noShow, feedback })
-      .where(and(eq(sides.introductionId, id), eq(sides.userId, userId)));
+/** Writes only the columns that differ, if any do. */
+async function updateChanged({ db }, table, which, before, after) {
+  const changed = Object.keys(getTableColumns(table))
+    .filter((name) => after[name] !== undefined && !isDeepStrictEqual(before[name], after[name]))
+    .map((name) => [name, after[name]]);
+  if (changed.length > 0) await db.update(table).set(Object.fromEntries(changed)).where(which);
+}
+
+export async function updateIntroduction(ctx, before, after) {
+  const { id } = before;
+  await updateChanged(ctx, introductions, eq(introductions.id, id), before, withEnds(after));
+  for (const [index, side] of after.sides.entries()) {
+    const isThisSide = and(eq(sides.introductionId, id), eq(sides.userId, side.userId));
+    await updateChanged(ctx, sides, isThisSide, before.sides[index], side);
   }
 }
 
 export const insertEvents = ({ db }, rows) => db.insert(events).values(rows);
 
-export const historyOf = ({ db }, introductionId) =>
+export const historyOf = prepared(({ db }, introductionId) =>
   db
     .select({ event: events, staffName: users.staffName })
     .from(events)
     .leftJoin(users, eq(users.id, events.actorId))
     .where(eq(events.introductionId, introductionId))
-    .orderBy(asc(events.position));
+    .orderBy(asc(events.position)),
+);
 
 const reportableSince = (clock) => earlier(clock.now(), REPORTABLE_DAYS * DAY);
 

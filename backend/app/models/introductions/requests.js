@@ -1,6 +1,7 @@
 import { and, asc, desc, eq, getTableColumns, inArray, ne } from 'drizzle-orm';
 import { fetchPage } from '../paging.js';
-import { first } from '../sql.js';
+import { prepared, preparedRow } from '../prepared.js';
+import { among, first } from '../sql.js';
 import { users } from '../tables/accounts.js';
 import { matchRequests, requestCandidates as candidates } from '../tables/introductions.js';
 
@@ -10,11 +11,14 @@ const select = ({ db }) =>
     .from(matchRequests)
     .leftJoin(users, eq(users.id, matchRequests.ownerId));
 
-export const findRequests = (ctx, ids) => select(ctx).where(inArray(matchRequests.id, ids));
-export const findRequest = (ctx, id) => first(findRequests(ctx, [id]));
+export const findRequests = prepared((ctx, ids) => select(ctx).where(among(matchRequests.id, ids)));
+export const findRequest = preparedRow((ctx, id) => select(ctx).where(eq(matchRequests.id, id)));
 
-export const liveRequestsOf = (ctx, userIds) =>
-  select(ctx).where(and(inArray(matchRequests.userId, userIds), ne(matchRequests.state, 'closed')));
+export const liveRequestsOf = prepared((ctx, userIds) =>
+  select(ctx).where(
+    and(among(matchRequests.userId, userIds), ne(matchRequests.state, 'closed').inlineParams()),
+  ),
+);
 export const liveRequestOf = (ctx, userId) => first(liveRequestsOf(ctx, [userId]));
 
 export const requestsOf = (ctx, userId) =>
@@ -44,12 +48,13 @@ export function insertRequest({ db, clock }, values) {
 export const updateRequest = ({ db }, id, values) =>
   db.update(matchRequests).set(values).where(eq(matchRequests.id, id));
 
-export const candidatesOf = ({ db }, requestId) =>
+export const candidatesOf = prepared(({ db }, requestId) =>
   db
     .select()
     .from(candidates)
     .where(eq(candidates.requestId, requestId))
-    .orderBy(asc(candidates.createdAt));
+    .orderBy(asc(candidates.createdAt)),
+);
 
 export const insertCandidate = ({ db, clock }, candidate) =>
   db

@@ -116,7 +116,7 @@ export const introductions = pgTable(
   },
   (table) => [
     unique('introductions_schedule').on(table.id, table.state, table.at, table.endsAt),
-    index('introductions_by_request').on(table.requestId),
+    index('introductions_by_request').on(table.requestId, table.state, table.at),
     index('introductions_by_centre').on(table.centreId, table.at),
     index('introductions_by_proposal').on(table.createdAt),
     index('introductions_live')

@@ -1,28 +1,35 @@
 import { haversineKm, shownDistanceKm, snapToGrid } from '#rules/position.js';
 import { invalid } from '../../errors.js';
+import { seal, unseal } from '../../keys.js';
 import { deletePosition, findNearest, storePosition } from '../../models/browsing/positions.js';
-import { readCursor, writeCursor } from '../../models/paging.js';
 import { findProfile } from '../../models/profiles.js';
 import { presentMember } from '../members.js';
 
-// The cursor counts rows, because a keyset would tell the exact distance of the last one.
-function offsetOf(cursor) {
-  const [offset] = cursor ? readCursor(cursor, 1) : [0];
-  if (!Number.isSafeInteger(offset) || offset < 0) throw invalid({ cursor: 'invalid' });
-  return offset;
+const PLACE_LENGTH = 80;
+
+// The cursor holds the exact distance of the last row, so it is sealed. It holds the first page's
+// position too, or trying it from other places would measure that distance.
+const writePlace = (ctx, from, beyond) =>
+  // Padded, so that its length says nothing either.
+  seal(ctx.keys.cursor, JSON.stringify({ from, beyond }).padEnd(PLACE_LENGTH));
+
+function readPlace(ctx, cursor) {
+  const text = unseal(ctx.keys.cursor, cursor);
+  if (!text) throw invalid({ cursor: 'invalid' });
+  return JSON.parse(text);
 }
 
 export async function listNearby(ctx, viewerId, { radiusKm, ...position }, { cursor, limit }) {
   const here = snapToGrid(position);
-  const offset = offsetOf(cursor);
+  const { from, beyond } = cursor ? readPlace(ctx, cursor) : { from: here, beyond: -1 };
   await storePosition(ctx, viewerId, here);
-  const nearest = await findNearest(ctx, viewerId, here, { offset, limit: limit + 1 });
-  const within = nearest.filter((row) => haversineKm(here, row) <= radiusKm);
+  const nearest = await findNearest(ctx, viewerId, from, { beyond, limit: limit + 1 });
+  const within = nearest.filter((row) => haversineKm(from, row) <= radiusKm);
   return {
     items: within
       .slice(0, limit)
-      .map((row) => ({ ...presentMember(ctx, row), distanceKm: shownDistanceKm(here, row) })),
-    nextCursor: within.length > limit ? writeCursor([offset + limit]) : null,
+      .map((row) => ({ ...presentMember(ctx, row), distanceKm: shownDistanceKm(from, row) })),
+    nextCursor: within.length > limit ? writePlace(ctx, from, within[limit - 1].chord) : null,
   };
 }
 

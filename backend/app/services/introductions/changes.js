@@ -9,7 +9,7 @@ import {
   insertEvents,
   liveOfRequest,
   lockDiary,
-  overdueProposals,
+  proposalsOverdueAt,
   updateIntroduction,
 } from '../../models/introductions/introductions.js';
 import { findRequest, updateRequest } from '../../models/introductions/requests.js';
@@ -20,7 +20,7 @@ import { openConversation } from '../chat/conversations.js';
 import { notifyEach } from '../notifications.js';
 import { makeFriends } from '../relations.js';
 import { inTransaction } from '../transaction.js';
-import { namingClashes } from './clashes.js';
+import { mayClash, namingClashes } from './clashes.js';
 import { refusal } from './refusals.js';
 
 export const refreshDesk = (ctx) => publishChange(ctx, ['staff'], ['Matchmaking']);
@@ -72,7 +72,8 @@ export async function apply(ctx, before, action) {
   const after = advance(before, action, ctx.clock.now());
   if (after.refused) throw refusal(after.refused);
   if (isDeepStrictEqual(after, before)) return before;
-  await namingClashes(ctx, after, (inner) => updateIntroduction(inner, after));
+  const write = (inner) => updateIntroduction(inner, before, after);
+  await (mayClash(before, after) ? namingClashes(ctx, after, write) : write(ctx));
   await recordChange(ctx, before, after, action);
   return after;
 }
@@ -85,7 +86,8 @@ export function inDiary(outer, work, pair) {
   return inTransaction(outer, async (ctx) => {
     if (pair) await lockPair(ctx, ...pair);
     await lockDiary(ctx);
-    for (const overdue of await overdueProposals(ctx)) await apply(ctx, overdue, { type: 'lapse' });
+    for (const overdue of await proposalsOverdueAt(ctx, ctx.clock.now()))
+      await apply(ctx, overdue, { type: 'lapse' });
     return work?.(ctx);
   });
 }

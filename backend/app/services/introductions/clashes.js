@@ -1,3 +1,4 @@
+import { BOOKED_STATES } from '#rules/introduction.js';
 import { shareRoom, shareTime } from '#rules/introductionSlots.js';
 import { DAY, earlier, later, taiwanDate, taiwanTime } from '#rules/time.js';
 import { violates } from '../../database/failures.js';
@@ -34,6 +35,12 @@ async function memberClash(ctx, wanted, booked) {
     { ...describe(other, other.endsAt), memberId, nickname },
   );
 }
+
+const bookingOf = ({ state, centreId, room, at, minutes }) =>
+  BOOKED_STATES.includes(state) && [centreId, room, at.getTime(), minutes].join();
+
+/** Only a change that books a new place or time can. */
+export const mayClash = (before, after) => ![false, bookingOf(before)].includes(bookingOf(after));
 
 /** Lets the database judge `write`, in a savepoint, and turns its refusal into one that names the clash. */
 export async function namingClashes(ctx, wanted, write) {

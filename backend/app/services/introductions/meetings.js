@@ -11,7 +11,7 @@ import {
 } from '#rules/introductionSlots.js';
 import { DAY, later, taiwanDate, taiwanInstant } from '#rules/time.js';
 import { found, invalid } from '../../errors.js';
-import { audit, auditReading } from '../../models/audit.js';
+import { auditEach, auditReading } from '../../models/audit.js';
 import { findCentre } from '../../models/centres.js';
 import {
   bookedMeetings,
@@ -35,10 +35,13 @@ async function describe(ctx, id) {
   return { ...shown, history: events.map(({ event, staffName }) => ({ ...event, staffName })) };
 }
 
-async function auditBoth(ctx, staff, action, { id, sides }, details) {
-  for (const { userId } of sides)
-    await audit(ctx, staff, action, { memberId: userId, introductionId: id, ...details });
-}
+const auditBoth = (ctx, staff, action, { id, sides }, details) =>
+  auditEach(
+    ctx,
+    staff,
+    action,
+    sides.map(({ userId }) => ({ memberId: userId, introductionId: id, ...details })),
+  );
 
 export async function showToStaff(ctx, staff, id) {
   const shown = await describe(ctx, id);

@@ -8,9 +8,9 @@ import {
   acceptedWithin,
   eraseWordsOf,
   introductionsOf,
+  liveAtCentreFrom,
   liveBetween,
   liveOfMember,
-  upcomingAtCentre,
 } from '../../models/introductions/introductions.js';
 import { eraseRequestsOf, liveRequestOf, requestsOf } from '../../models/introductions/requests.js';
 import { notifyEach } from '../notifications.js';
@@ -63,7 +63,7 @@ export async function forgetMember(ctx, userId) {
 export function recheckMeetings(outer, centreId) {
   return inDiary(outer, async (ctx) => {
     const centre = await findCentre(ctx, centreId);
-    for (const meeting of await upcomingAtCentre(ctx, centreId)) {
+    for (const meeting of await liveAtCentreFrom(ctx, centreId, ctx.clock.now())) {
       const fits = !placeRefusal(centre, meeting, ctx.clock.now());
       await apply(ctx, meeting, { type: 'checkPlace', fits });
     }
