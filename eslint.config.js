@@ -18,6 +18,10 @@ const features = readdirSync(app('components')).filter((name) => !SHARED_PARTS.i
 const layered = (layers) =>
   layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
 
+const sections = readdirSync(app('components/console'), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => name);
+
 const zones = [
   ...layered(['routes', 'services', 'models'].map(server)),
   ...layered(['navigation', 'components', 'store', 'services'].map(app)),
@@ -25,6 +29,11 @@ const zones = [
     target: app(`components/${name}`),
     from: app('components'),
     except: [name, ...SHARED_PARTS].map((allowed) => `./${allowed}`),
+  })),
+  ...sections.filter((name) => name !== 'hooks').map((name) => ({
+    target: app(`components/console/${name}`),
+    from: app('components/console'),
+    except: [`./${name}`, './shared'],
   })),
   { target: app('components/people'), from: app('components'), except: ['./people', './layout'] },
   { target: app('components/layout'), from: app('components'), except: ['./layout'] },

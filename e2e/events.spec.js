@@ -113,3 +113,29 @@ test('an editor takes attendance on a phone', async ({ standIn, publish, open })
   await page.getByRole('checkbox', { name: 'Attended' }).click();
   await expect(page.getByRole('checkbox', { name: 'Attended' })).toBeChecked();
 });
+
+test('a save made after a colleague’s is refused, and keeps the work of both', async ({
+  api,
+  publish,
+  open,
+}) => {
+  const { id, editor } = await publish();
+  const desk = await open(editor, `console/edit-events/${id}`);
+  await field(desk, 'Title').fill('My title');
+  await field(desk, 'Description').fill('My long description');
+  const theirs = eventBody({ title: 'Their title', venue: 'Their venue' });
+  await api(editor, 'PUT', `/staff/events/${id}`, theirs);
+
+  await button(desk, 'Save').click();
+  await expect(text(desk, /^Not saved: a colleague/)).toBeVisible();
+  await expect(text(desk, 'Title: “Their title”')).toBeVisible();
+  await expect(field(desk, 'Venue')).toHaveValue('Their venue');
+
+  await button(desk, 'Save').click();
+  await expect(button(desk, 'Edit')).toBeVisible();
+  expect(await api(editor, 'GET', `/staff/events/${id}`)).toMatchObject({
+    title: 'My title',
+    description: 'My long description',
+    venue: 'Their venue',
+  });
+});

@@ -7,6 +7,7 @@ import { publishChange } from '../realtime/publish.js';
 import { photoIdIn, photoUrl } from './photoAddresses.js';
 import { attachPhotos, releasePhotos } from './photos.js';
 import { inTransaction } from './transaction.js';
+import { nextVersion } from './versions.js';
 
 const presenter = (ctx) => (row) => ({
   ...row,
@@ -37,12 +38,13 @@ async function replacePicture(ctx, editor, { id, picture = null }, url) {
 }
 
 /** Creates an item, or with `id` edits one. Editing keeps its date of publication. */
-export function saveNews(outer, editor, { pictureUrl, published, ...words }, id) {
+export function saveNews(outer, editor, { pictureUrl, published, ...words }, id, seen) {
   return inTransaction(outer, async (ctx) => {
-    const before = id ? found(await lockNews(ctx, id)) : { id: randomUUID() };
+    const before = id ? found(await lockNews(ctx, id)) : { id: randomUUID(), version: 0 };
     const saved = await upsertNews(ctx, before.id, {
       ...words,
-      picture: await replacePicture(ctx, editor, before, pictureUrl),
+version: nextVersion(before, seen),
+picture: await replacePicture(ctx, editor, before, pictureUrl),
       publishedAt: published ? (before.publishedAt ?? ctx.clock.now()) : null,
     });
     await audit(ctx, editor, 'newsSaved', { newsId: saved.id });

@@ -8,7 +8,8 @@ import {
   findQuestionFor,
   insertPerk,
   insertQuestion,
-  questionsOf,
+lockPerk,
+questionsOf,
   setReply,
   threadOf,
   updatePerk,
@@ -18,6 +19,7 @@ import { publishChange } from '../realtime/publish.js';
 import { notify } from './notifications.js';
 import { admitPost } from './posting.js';
 import { inTransaction } from './transaction.js';
+import { nextVersion } from './versions.js';
 
 const questionsChanged = (ctx) => publishChange(ctx, ['staff', 'agent'], ['PerkQuestions']);
 
@@ -32,10 +34,15 @@ export const readPerkFor = async (ctx, userId, perkId) => ({
   questions: await threadOf(ctx, { userId, perkId }, PAGE_ROWS),
 });
 
+async function editPerk(ctx, id, values, seen) {
+const version = nextVersion(found(await lockPerk(ctx, id)), seen);
+return updatePerk(ctx, id, { ...values, version });
+}
+
 /** Creates a perk, or with `id` edits one. */
-export function savePerk(outer, editor, values, id) {
+export function savePerk(outer, editor, values, id, seen) {
   return inTransaction(outer, async (ctx) => {
-    const perk = found(await (id ? updatePerk(ctx, id, values) : insertPerk(ctx, values)));
+    const perk = await (id ? editPerk(ctx, id, values, seen) : insertPerk(ctx, values));
     await audit(ctx, editor, 'perkSaved', { perkId: perk.id });
     await publishChange(ctx, ['staff', 'editor'], ['Perks']);
     return perk;

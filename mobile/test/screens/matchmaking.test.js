@@ -27,7 +27,7 @@ test('a matchmaker goes from the queue to a sent proposal, and on to the partner
   expect((await standIn.api(hao, 'GET', '/introductions')).items).toMatchObject([
     { at: '2027-03-02T07:00:00.000Z', room: 'A', note: '你們都喜歡爬山。' },
   ]);
-  await press('Open 阿豪’s file');
+  await press(/阿豪/, 'link');
   expect(await screen.findByText(hao.login)).toBeOnTheScreen();
 });
 

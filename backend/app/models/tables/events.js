@@ -1,5 +1,5 @@
 import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../columns.js';
+import { instant, primaryId, version } from '../columns.js';
 import { userId } from './accounts.js';
 
 export const events = pgTable(
@@ -19,6 +19,7 @@ export const events = pgTable(
     verifiedOnly: boolean().notNull(),
     // Never full: that is worked out from the registrations.
     state: text().notNull(),
+version: version(),
   },
   (table) => [index('events_by_start').on(table.startAt, table.id)],
 );

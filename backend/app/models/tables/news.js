@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../columns.js';
+import { instant, primaryId, version } from '../columns.js';
 
 export const news = pgTable(
   'news',
@@ -11,6 +11,7 @@ export const news = pgTable(
     picture: jsonb(),
     // Null while it is a draft.
     publishedAt: instant(),
+version: version(),
     createdAt: instant().notNull(),
   },
   (table) => [

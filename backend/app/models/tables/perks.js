@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { bigint, boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../columns.js';
+import { instant, primaryId, version } from '../columns.js';
 import { userId } from './accounts.js';
 
 export const perks = pgTable(
@@ -14,6 +14,7 @@ export const perks = pgTable(
     body: text().notNull(),
     validUntil: date({ mode: 'string' }).notNull(),
     published: boolean().notNull(),
+version: version(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import { idParams, pageOf, pageQuery } from './common.js';
 
 /** The four routes by which editors list, read, create and edit one kind of thing, drafts included. */
-export function publishingRoutes({ url, noun, body, response, list, read, save }) {
+export function publishingRoutes({ url, noun, body, response: shown, list, read, save }) {
+const response = shown.extend({ version: z.int() });
   const one = { url: `${url}/:id`, params: idParams };
   return [
     {
@@ -29,9 +31,10 @@ export function publishingRoutes({ url, noun, body, response, list, read, save }
     {
       method: 'PUT',
       ...one,
-      summary: `Edit, publish or withdraw one ${noun}`,
-      body,
-      handle: (ctx, request) => save(ctx, request.user, request.body, request.params.id),
+      summary: `Edit, publish or withdraw one ${noun}. Given the version that was read, a stale edit gets 409`,
+query: z.object({ version: z.coerce.number().int().min(1).optional() }),
+body,
+handle: (ctx, request) => save(ctx, request.user, request.body, request.params.id, request.query.version),
     },
   ].map((route) => ({ access: 'editor', response, ...route }));
 }

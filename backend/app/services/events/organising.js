@@ -17,6 +17,7 @@ import {
 } from '../../models/events/registrations.js';
 import { notifyEach } from '../notifications.js';
 import { inTransaction } from '../transaction.js';
+import { nextVersion } from '../versions.js';
 import { refusal } from './refusals.js';
 import { eventsChanged, noticeAbout } from './seats.js';
 import { presentEvent } from './views.js';
@@ -54,13 +55,14 @@ async function create(ctx, values) {
   return insertEvent(ctx, values);
 }
 
-async function edit(ctx, id, values) {
+async function edit(ctx, id, values, seen) {
   const before = found(await lockEvent(ctx, id));
   if (before.state === 'cancelled') throw refusal('eventCancelled');
-  const registrants = await registrantsOf(ctx, id);
+  const version = nextVersion(before, seen);
+const registrants = await registrantsOf(ctx, id);
   checkStart(ctx, before, values);
   checkKeepsSeats(before, values, registrants);
-  const event = await updateEvent(ctx, id, values);
+  const event = await updateEvent(ctx, id, { ...values, version });
 
   const tell = (kind) =>
     notifyEach(
@@ -77,9 +79,9 @@ async function edit(ctx, id, values) {
 }
 
 /** Creates an event, or with `id` edits one. Cancelling is final. */
-export function saveEvent(outer, editor, values, id) {
+export function saveEvent(outer, editor, values, id, seen) {
   return inTransaction(outer, async (ctx) => {
-    const event = await (id ? edit(ctx, id, values) : create(ctx, values));
+    const event = await (id ? edit(ctx, id, values, seen) : create(ctx, values));
     const action = event.state === 'cancelled' ? 'eventCancelled' : 'eventSaved';
     await audit(ctx, editor, action, { eventId: event.id });
     await eventsChanged(ctx);

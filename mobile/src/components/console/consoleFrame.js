@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
+import { FocusArea } from '../layout/focus';
 import { useIsWide } from '../layout/hooks/useIsWide';
 import InboxButton from '../layout/inboxButton';
 import Logo from '../layout/logo';
@@ -15,6 +16,7 @@ export default function ConsoleFrame({ state, navigation, children }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const isWide = useIsWide();
+const current = state.routes[state.index];
   useMenuRoute({ state, navigation, isWide });
   return (
     <View style={styles.frame}>
@@ -28,12 +30,12 @@ export default function ConsoleFrame({ state, navigation, children }) {
             <InboxButton />
           </Row>
           <ConsoleMenu
-            current={state.routes[state.index].name}
+            current={current.name}
             onOpen={(name) => navigation.reset({ routes: [{ name }] })}
           />
         </View>
       )}
-      <View style={styles.fill}>{children}</View>
+      <FocusArea role="main" shows={current.key} style={styles.fill}>{children}</FocusArea>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
 import { IsDetailPane } from './detailPane';
 import EmptyState from './emptyState';
+import { FocusArea } from './focus';
 import { useIsWide } from './hooks/useIsWide';
 
 /**
@@ -26,13 +27,11 @@ export default function ListDetail({ list, detail, listWidth = 360 }) {
       <View style={[styles.list, { width: listWidth }]}>
         {list({ selectedId, select: (id) => navigation.setParams({ id }) })}
       </View>
-      <View key={selectedId} style={styles.detail}>
+      <FocusArea key={selectedId} shows={selectedId} style={styles.detail}>
         {selectedId ? (
           <IsDetailPane value>{detail(selectedId)}</IsDetailPane>
         ) : (
-          <EmptyState icon="albums-outline" text={t('common.chooseFromList')} />
-        )}
-      </View>
+          <EmptyState icon="albums-outline" text={t('common.chooseFromList')} />)}</FocusArea>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, phoneWidth, radii, space } from '../../theme';
+import { useFocusReturn } from './focus';
 import { useIsWide } from './hooks/useIsWide';
 import { KeyboardAvoidingView } from './keyboard';
 
@@ -8,6 +9,7 @@ import { KeyboardAvoidingView } from './keyboard';
 export default function Overlay({ label, centered, onClose, above, children }) {
   const insets = useSafeAreaInsets();
   const isFloating = useIsWide() || centered;
+useFocusReturn();
   return (
     <Modal
       transparent
@@ -16,7 +18,8 @@ export default function Overlay({ label, centered, onClose, above, children }) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
+      {/* With any tabIndex, even -1, a browser's Modal would put the focus here. */}
+<Pressable aria-hidden tabIndex={null} style={styles.scrim} onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           style={[

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { keysFor } from './focus';
 
 export default function Touchable({ role = 'button', label, disabled, style, ...props }) {
   return (
@@ -7,8 +8,7 @@ export default function Touchable({ role = 'button', label, disabled, style, ...
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...props}
-    />
+      {...keysFor(role)} {...props} />
   );
 }
 

@@ -7,8 +7,7 @@ import { defineEndpoints } from '../api';
 const storageKey = () => `deskCentre.v1:${session.account.get().id}`;
 const storedCentre = z.enum(CENTRE_IDS).nullable().catch(null);
 
-/** The centre where this employee last worked on this device, or null for all of them. */
-export const { useDeskCentreQuery, useSetDeskCentreMutation } = defineEndpoints(
+const { useDeskCentreQuery, useSetDeskCentreMutation } = defineEndpoints(
   ['DeskCentre'],
   (build) => ({
     deskCentre: build.query({
@@ -24,3 +23,10 @@ export const { useDeskCentreQuery, useSetDeskCentreMutation } = defineEndpoints(
     }),
   }),
 );
+
+/** The centre where this employee last worked on this device. No `centreId` means all of them. */
+export function useDeskCentre() {
+  const { data, isLoading } = useDeskCentreQuery();
+  const [setCentre] = useSetDeskCentreMutation();
+  return { centreId: data ?? undefined, setCentre, isLoading };
+}

@@ -1,10 +1,8 @@
-import { defineEndpoints, pagedQuery, unstored } from '../api';
+import { defineEndpoints, pagedQuery } from '../api';
 
 const TAGS = { events: 'Events', perks: 'Perks', news: 'News' };
 const tagsOf = (result, error, { kind }) => [TAGS[kind]];
 
-// An editor must start from the server's copy, and a list of members is not left on the device.
-unstored.add('publication').add('eventRegistrants');
 
 /** `kind` is events, perks or news. */
 export const {
@@ -23,9 +21,9 @@ export const {
     providesTags: tagsOf,
   }),
   savePublication: build.mutation({
-    query: ({ kind, id, data }) =>
+    query: ({ kind, id, version, data }) =>
       id
-        ? { method: 'PUT', url: `/staff/${kind}/${id}`, data }
+        ? { method: 'PUT', url: `/staff/${kind}/${id}`, params: { version }, data }
         : { method: 'POST', url: `/staff/${kind}`, data },
     invalidatesTags: tagsOf,
   }),

@@ -1,10 +1,8 @@
-import { defineEndpoints, pagedQuery, unstored } from '../api';
+import { defineEndpoints, pagedQuery } from '../api';
 
 const TAGS = { tickets: 'Tickets', 'perk-questions': 'PerkQuestions' };
 const tagsOf = (result, error, { queue }) => [TAGS[queue]];
 
-// What members wrote in private is not left on an agent's device.
-unstored.add('agentQueue').add('agentQueueItem');
 
 /** `queue` is tickets or perk-questions. */
 export const { useAgentQueueInfiniteQuery, useAgentQueueItemQuery, useActOnQueueItemMutation } =

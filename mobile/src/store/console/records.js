@@ -1,11 +1,8 @@
-import { defineEndpoints, pagedQuery, unstored } from '../api';
+import { defineEndpoints, pagedQuery } from '../api';
 
 const tags = ['Records', 'Reports'];
 const post = (url, data) => ({ method: 'POST', url, data });
 
-// Members' records and evidence are not left on an employee's device.
-for (const name of ['memberSearch', 'record', 'deskBookings', 'reportQueue', 'report', 'auditLog'])
-  unstored.add(name);
 
 export const {
   useMemberSearchInfiniteQuery,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAuditLogInfiniteQuery } from '../../../store/console/records';
 import PagedList from '../../layout/pagedList';
 import Screen from '../../layout/screen';
-import EntryRow from './entryRow';
+import AuditRow from '../shared/records/auditRow';
 
 export default function AuditScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export default function AuditScreen({ navigation, route }) {
       <PagedList
         query={useAuditLogInfiniteQuery({ memberId })}
         renderItem={(entry) => (
-          <EntryRow
+          <AuditRow
             entry={entry}
             about={[entry.nickname, entry.memberNo].filter(Boolean).join(' ')}
             chevron={Boolean(entry.memberId)}

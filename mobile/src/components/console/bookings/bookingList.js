@@ -5,7 +5,7 @@ import { taiwanDate } from '#rules/time.js';
 import { now } from '../../../services/backend';
 import { formatDayTime, formatTime } from '../../../services/format';
 import { choicesOf } from '../../../services/wording';
-import { useDeskCentreQuery, useSetDeskCentreMutation } from '../../../store/console/desk';
+import { useDeskCentre } from '../../../store/console/desk';
 import { useDeskBookingsInfiniteQuery } from '../../../store/console/records';
 import PagedList from '../../layout/pagedList';
 import Row from '../../layout/row';
@@ -13,9 +13,9 @@ import Screen from '../../layout/screen';
 import Segmented from '../../layout/segmented';
 import Text from '../../layout/text';
 import BookingTag from '../../people/bookingTag';
-import DateStepper from '../dayBoard/dateStepper';
-import CentreChip from '../matchmaking/centreChip';
-import RecordRow from '../members/recordRow';
+import CentreChip from '../shared/centreChip';
+import DateStepper from '../shared/dateStepper';
+import RecordRow from '../shared/records/recordRow';
 
 export default function BookingList({ selectedId, select }) {
   const { t } = useTranslation();
@@ -23,10 +23,8 @@ export default function BookingList({ selectedId, select }) {
   const [view, setView] = useState('day');
   const [chosenDate, setDate] = useState(null);
   const date = chosenDate ?? today;
-  const desk = useDeskCentreQuery();
-  const [setCentre] = useSetDeskCentreMutation();
-  const centreId = desk.data ?? undefined;
-  const query = useDeskBookingsInfiniteQuery({ view, centreId, date }, { skip: desk.isLoading });
+  const { centreId, setCentre, isLoading } = useDeskCentre();
+  const query = useDeskBookingsInfiniteQuery({ view, centreId, date }, { skip: isLoading });
   const formatSlot = view === 'day' ? formatTime : formatDayTime;
 
   const renderItem = ({ member, ...booking }) => (
@@ -52,7 +50,7 @@ export default function BookingList({ selectedId, select }) {
         <CentreChip orAll value={centreId} onChange={setCentre} />
         {view === 'day' && <DateStepper value={date} today={today} onChange={setDate} />}
       </Row>
-      {!desk.isLoading && (
+      {!isLoading && (
         <PagedList
           query={query}
           extraData={selectedId}

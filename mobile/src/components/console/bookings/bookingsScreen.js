@@ -1,5 +1,5 @@
 import ListDetail from '../../layout/listDetail';
-import MemberRecord from '../members/memberRecord';
+import MemberRecord from '../shared/records/memberRecord';
 import BookingList from './bookingList';
 
 /** The selection is a member, whose record holds the visit and everything needed to verify them. */

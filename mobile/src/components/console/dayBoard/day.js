@@ -7,8 +7,8 @@ import Button from '../../layout/button';
 import EmptyState from '../../layout/emptyState';
 import { useIsWide } from '../../layout/hooks/useIsWide';
 import Notice from '../../layout/notice';
-import MeetingDetails from '../matchmaking/meeting/meetingDetails';
-import Pane from '../matchmaking/pane';
+import MeetingDetails from '../shared/meetings/meetingDetails';
+import Pane from '../shared/pane';
 import DaySummary from './daySummary';
 import RoomGrid from './roomGrid';
 

@@ -4,26 +4,24 @@ import { taiwanDate } from '#rules/time.js';
 import { CENTRE_IDS } from '#rules/vocabulary.js';
 import { toast } from '../../../services/dialogs';
 import { printPage } from '../../../services/printing';
-import { useDeskCentreQuery, useSetDeskCentreMutation } from '../../../store/console/desk';
+import { useDeskCentre } from '../../../store/console/desk';
 import { useDayBoardQuery } from '../../../store/console/matchmaking';
 import Button from '../../layout/button';
 import QueryView from '../../layout/queryView';
-import CentreChip from '../matchmaking/centreChip';
-import { useNow } from '../matchmaking/hooks/useNow';
-import ToolbarScreen from '../matchmaking/toolbarScreen';
-import DateStepper from './dateStepper';
+import CentreChip from '../shared/centreChip';
+import DateStepper from '../shared/dateStepper';
+import { useNow } from '../shared/hooks/useNow';
+import ToolbarScreen from '../shared/toolbarScreen';
 import Day from './day';
 import { daySheet } from './daySheet';
 
 export default function DayBoardScreen({ route, navigation }) {
   const { t } = useTranslation();
   const now = useNow();
-  const desk = useDeskCentreQuery();
-  const [setCentre] = useSetDeskCentreMutation();
-  const centreId = desk.data ?? CENTRE_IDS[0];
+  const { centreId = CENTRE_IDS[0], setCentre, isLoading } = useDeskCentre();
   const today = taiwanDate(now);
   const date = plainDate.safeParse(route.params?.date).data ?? today;
-  const query = useDayBoardQuery({ centreId, date }, { skip: desk.isLoading });
+  const query = useDayBoardQuery({ centreId, date }, { skip: isLoading });
   const board = query.currentData;
 
   const print = () => printPage(daySheet(board, now)).catch(() => toast(t('dayBoard.cannotPrint')));

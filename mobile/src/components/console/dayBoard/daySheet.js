@@ -1,7 +1,7 @@
 import { formatAs, formatDayTime } from '../../../services/format';
 import { html } from '../../../services/html';
 import { i18n } from '../../../services/language';
-import { nameOf, standingOf, timesOf } from '../matchmaking/wording';
+import { nameOf, standingOf, timesOf } from '../shared/meetings/wording';
 
 const COLUMNS = ['time', 'room', 'member', 'partner', 'matchmaker', 'standing', 'remarks'];
 

@@ -7,7 +7,7 @@ import Stack from '../../layout/stack';
 import Tag from '../../layout/tag';
 import Text from '../../layout/text';
 import PortraitPair from '../../people/portraitPair';
-import { namesOf, roomName, standingOf } from '../matchmaking/wording';
+import { namesOf, roomName, standingOf } from '../shared/meetings/wording';
 
 export default function DaySummary({ board: { date, opening, items }, now, onSelect }) {
   const { t } = useTranslation();

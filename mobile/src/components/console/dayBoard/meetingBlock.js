@@ -7,7 +7,7 @@ import Row from '../../layout/row';
 import Text from '../../layout/text';
 import Touchable from '../../layout/touchable';
 import Portrait from '../../people/portrait';
-import { nameOf, namesOf, standingOf, timesOf } from '../matchmaking/wording';
+import { nameOf, namesOf, standingOf, timesOf } from '../shared/meetings/wording';
 
 const ROOM_FOR_TWO_LINES = 60;
 

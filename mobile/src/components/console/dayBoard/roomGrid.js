@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { formatTime } from '../../../services/format';
 import { colors, space } from '../../../theme';
 import Text from '../../layout/text';
-import { roomName } from '../matchmaking/wording';
+import { roomName } from '../shared/meetings/wording';
 import MeetingBlock from './meetingBlock';
 import { timeScale } from './timeScale';
 

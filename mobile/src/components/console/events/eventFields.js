@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { EVENT_LENGTHS } from '#rules/event.js';
 import { choicesOf } from '../../../services/wording';
 import ChoiceField from '../../layout/choiceField';
 import FormInput from '../../layout/formInput';
 import Row from '../../layout/row';
-import TextInputs from '../publishing/textInputs';
 import InstantField from './instantField';
 
 export default function EventFields({ form }) {
@@ -12,7 +10,7 @@ export default function EventFields({ form }) {
   const input = (name) => ({ form, name, label: t(`publishing.field.${name}`) });
   return (
     <>
-      <TextInputs form={form} lengths={EVENT_LENGTHS} />
+      
       {['start', 'end'].map((edge) => (
         <FormInput
           key={edge}

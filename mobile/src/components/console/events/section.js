@@ -1,7 +1,7 @@
-import { eventSchema } from '#rules/event.js';
+import { EVENT_LENGTHS, eventSchema } from '#rules/event.js';
 import { now } from '../../../services/backend';
 import { formatDayTime } from '../../../services/format';
-import { publishingSection } from '../publishing/publishingSection';
+import { publishingSection } from '../shared/publishing/publishingSection';
 import EventFields from './eventFields';
 import EventPreview from './eventPreview';
 
@@ -34,5 +34,6 @@ export default publishingSection({
     state: 'draft',
   },
   valuesOf: (event) => ({ ...event, state: event.state === 'full' ? 'open' : event.state }),
-  Fields: EventFields,
+  lengths: EVENT_LENGTHS,
+Fields:  EventFields,
 });

@@ -1,5 +1,5 @@
 import MemberFileScreen from './file/memberFileScreen';
-import MeetingScreen from './meeting/meetingScreen';
+import MeetingScreen from './meetingScreen';
 import QueueScreen from './queue/queueScreen';
 
 const ofIntroduction = (icon) => ({

@@ -8,7 +8,7 @@ import PagedList from '../../layout/pagedList';
 import Screen from '../../layout/screen';
 import Stack from '../../layout/stack';
 import TextField from '../../layout/textField';
-import RecordRow from './recordRow';
+import RecordRow from '../shared/records/recordRow';
 
 export default function MemberSearch({ selectedId, select }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import ListDetail from '../../layout/listDetail';
-import MemberRecord from './memberRecord';
+import MemberRecord from '../shared/records/memberRecord';
 import MemberSearch from './memberSearch';
 
 export default function MembersScreen() {

@@ -3,10 +3,9 @@ import { NEWS_LENGTHS, newsSchema } from '#rules/news.js';
 import { formatDate } from '../../../services/format';
 import FormInput from '../../layout/formInput';
 import PhotoField from '../../layout/photoField';
-import ArticlePreview from '../publishing/articlePreview';
-import PublishedInput from '../publishing/publishedInput';
-import { publishingSection } from '../publishing/publishingSection';
-import TextInputs from '../publishing/textInputs';
+import ArticlePreview from '../shared/publishing/articlePreview';
+import PublishedInput from '../shared/publishing/publishedInput';
+import { publishingSection } from '../shared/publishing/publishingSection';
 
 const dateOf = ({ publishedAt }) => publishedAt && formatDate(publishedAt);
 
@@ -14,12 +13,12 @@ function NewsFields({ form, upload }) {
   const { t } = useTranslation();
   return (
     <>
-      <TextInputs form={form} lengths={NEWS_LENGTHS} />
+      
       <FormInput
         form={form}
         name="pictureUrl"
         as={PhotoField}
-        label={t('publishing.field.picture')}
+        label={t('publishing.field.pictureUrl')}
         hint={t('publishing.hint.picture')}
         {...upload}
       />
@@ -37,5 +36,6 @@ export default publishingSection({
   Preview: ({ item }) => <ArticlePreview {...item} byline={dateOf(item)} />,
   schema: newsSchema,
   blank: { title: '', body: '', pictureUrl: null, published: false },
-  Fields: NewsFields,
+  lengths: NEWS_LENGTHS,
+Fields:  NewsFields,
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import ListDetail from '../../layout/listDetail';
-import QueueList from '../queues/queueList';
+import AgentQueue from '../shared/agentQueue';
 import QuestionDetail from './questionDetail';
 
 const describe = ({ text, nickname, perk, createdAt }) => ({
@@ -14,7 +14,7 @@ export default function PerkQuestionsScreen() {
   return (
     <ListDetail
       list={(selection) => (
-        <QueueList
+        <AgentQueue
           queue="perk-questions"
           title={t('queues.perkQuestions')}
           states={['open', 'answered']}

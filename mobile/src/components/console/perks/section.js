@@ -4,10 +4,9 @@ import { now } from '../../../services/backend';
 import DateField from '../../layout/dateField';
 import FormInput from '../../layout/formInput';
 import { perkByline } from '../../people/perkByline';
-import ArticlePreview from '../publishing/articlePreview';
-import PublishedInput from '../publishing/publishedInput';
-import { publishingSection } from '../publishing/publishingSection';
-import TextInputs from '../publishing/textInputs';
+import ArticlePreview from '../shared/publishing/articlePreview';
+import PublishedInput from '../shared/publishing/publishedInput';
+import { publishingSection } from '../shared/publishing/publishingSection';
 
 function stateOf(perk) {
   if (!perk.published) return 'draft';
@@ -18,7 +17,7 @@ function PerkFields({ form }) {
   const { t } = useTranslation();
   return (
     <>
-      <TextInputs form={form} lengths={PERK_LENGTHS} />
+      
       <FormInput
         form={form}
         name="validUntil"
@@ -39,5 +38,6 @@ export default publishingSection({
   Preview: ({ item }) => <ArticlePreview {...item} byline={perkByline(item)} />,
   schema: perkSchema,
   blank: { vendorName: '', title: '', body: '', validUntil: '', published: false },
-  Fields: PerkFields,
+  lengths: PERK_LENGTHS,
+Fields:  PerkFields,
 });

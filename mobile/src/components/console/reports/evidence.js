@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../layout/card';
 import Text from '../../layout/text';
 import Thread from '../../layout/thread';
-import PhotoStrip from '../members/photoStrip';
+import PhotoStrip from '../shared/records/photoStrip';
 
 const asPost = ({ fromReported, text, photoUrl, sentAt }) => ({
   from: fromReported ? 'reported' : 'reporter',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDayTime } from '../../../services/format';
-import { useReportQuery } from '../../../store/console/records';
+import { useDecideReportMutation, useReportQuery } from '../../../store/console/records';
 import Button from '../../layout/button';
 import Card from '../../layout/card';
 import Notice from '../../layout/notice';
@@ -10,9 +10,9 @@ import QueryView from '../../layout/queryView';
 import Row from '../../layout/row';
 import Screen from '../../layout/screen';
 import Text from '../../layout/text';
-import RecordRow from '../members/recordRow';
+import DecisionSheet from '../shared/records/decisionSheet';
+import RecordRow from '../shared/records/recordRow';
 import Evidence from './evidence';
-import ReportDecisionSheet from './reportDecisionSheet';
 
 const VARIANTS = { dismiss: 'secondary', suspend: 'danger', reinstate: 'secondary' };
 
@@ -53,6 +53,7 @@ function Summary({ report }) {
 export default function ReportDetail({ id }) {
   const { t } = useTranslation();
   const query = useReportQuery(id);
+const [decideReport] = useDecideReportMutation();
   const [decision, setDecision] = useState(null);
   const actions = query.currentData ? actionsOn(query.currentData) : [];
   const footer = actions.length > 0 && (
@@ -68,7 +69,8 @@ export default function ReportDetail({ id }) {
       ))}
     </Row>
   );
-  const removePhoto = (photo) => setDecision({ action: 'removePhoto', photo });
+  const removePhoto = (photo) => setDecision({ action: 'remove-photo', photo });
+const save = (values) => decideReport({ id, action: decision.photo ? 'removePhoto' : decision.action, ...values }).unwrap();
 
   return (
     <Screen scroll title={query.currentData?.nickname ?? t('reports.title')} footer={footer}>
@@ -87,7 +89,7 @@ export default function ReportDetail({ id }) {
           </>
         )}
       </QueryView>
-      {decision && <ReportDecisionSheet id={id} {...decision} onClose={() => setDecision(null)} />}
+      {decision && <DecisionSheet {...decision} onSave={save} onClose={() => setDecision(null)} />}
     </Screen>
   );
 }

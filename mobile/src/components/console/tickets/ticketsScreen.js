@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TICKET_STATES } from '#rules/support.js';
 import ListDetail from '../../layout/listDetail';
-import QueueList from '../queues/queueList';
+import AgentQueue from '../shared/agentQueue';
 import TicketDetail, { nameOf } from './ticketDetail';
 
 const describe = ({ subject, member, since }) => ({
@@ -15,7 +15,7 @@ export default function TicketsScreen() {
   return (
     <ListDetail
       list={(selection) => (
-        <QueueList
+        <AgentQueue
           queue="tickets"
           title={t('queues.tickets')}
           states={TICKET_STATES}

@@ -4,9 +4,9 @@ import { choicesOf } from '../../../../services/wording';
 import { useChangeRequestMutation } from '../../../../store/console/matchmaking';
 import ChoiceField from '../../../layout/choiceField';
 import FormInput from '../../../layout/formInput';
+import FormSheet from '../../../layout/formSheet';
 import { useSchemaForm } from '../../../layout/hooks/useSchemaForm';
 import Notice from '../../../layout/notice';
-import FormSheet from '../formSheet';
 
 export default function CloseRequestSheet({ request, onClose }) {
   const { t } = useTranslation();

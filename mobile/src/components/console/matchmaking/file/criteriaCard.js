@@ -5,6 +5,7 @@ import { CRITERIA, criteriaSchema } from '#rules/criteria.js';
 import { useRecordCriteriaMutation } from '../../../../store/console/matchmaking';
 import Button from '../../../layout/button';
 import Card from '../../../layout/card';
+import FormSheet from '../../../layout/formSheet';
 import { useSchemaForm } from '../../../layout/hooks/useSchemaForm';
 import Notice from '../../../layout/notice';
 import Row from '../../../layout/row';
@@ -12,7 +13,6 @@ import Tag from '../../../layout/tag';
 import Text from '../../../layout/text';
 import CriteriaFields from '../../../people/criteriaFields';
 import { describeWish } from '../../../people/criteriaWords';
-import FormSheet from '../formSheet';
 
 function CriteriaSheet({ member, criteria, onClose }) {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { isLive } from '#rules/introduction.js';
 import Button from '../../../layout/button';
 import Card from '../../../layout/card';
 import EmptyState from '../../../layout/emptyState';
-import MeetingDetails from '../meeting/meetingDetails';
-import Pane from '../pane';
+import MeetingDetails from '../../shared/meetings/meetingDetails';
+import Pane from '../../shared/pane';
 
 /** `firstId`, then the live introductions, soonest first, then the past ones with their feedback. */
 export default function IntroductionsPane({ introductions, firstId, onFindPartner }) {

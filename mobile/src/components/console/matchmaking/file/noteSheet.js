@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { FILE_NOTE_LENGTH, fileNoteSchema } from '#rules/matchRequest.js';
 import { useAddMatchNoteMutation } from '../../../../store/console/matchmaking';
 import FormInput from '../../../layout/formInput';
+import FormSheet from '../../../layout/formSheet';
 import { useSchemaForm } from '../../../layout/hooks/useSchemaForm';
-import FormSheet from '../formSheet';
 
 export default function NoteSheet({ member, onClose }) {
   const { t } = useTranslation();

@@ -8,9 +8,9 @@ import { useCentresQuery } from '../../../../store/centres';
 import { useSaveRequestForMemberMutation } from '../../../../store/console/matchmaking';
 import ChoiceField from '../../../layout/choiceField';
 import FormInput from '../../../layout/formInput';
+import FormSheet from '../../../layout/formSheet';
 import { useSchemaForm } from '../../../layout/hooks/useSchemaForm';
 import AvailabilityGrid from '../../../people/availabilityGrid';
-import FormSheet from '../formSheet';
 
 /** Edits the member's live request, or opens one for them at the desk. */
 export default function RequestSheet({ file: { member, request }, onOpened, onClose }) {

@@ -5,7 +5,7 @@ import { colors, space, tones } from '../../../../theme';
 import PagedList from '../../../layout/pagedList';
 import Row from '../../../layout/row';
 import Text from '../../../layout/text';
-import { useNow } from '../hooks/useNow';
+import { useNow } from '../../shared/hooks/useNow';
 import QueueRow from './queueRow';
 import { TASK_TONES } from './tasks';
 

@@ -7,7 +7,7 @@ import Row from '../../../layout/row';
 import Text from '../../../layout/text';
 import Portrait from '../../../people/portrait';
 import PortraitPair from '../../../people/portraitPair';
-import { describeSpan, nameOf, namesOf, roomName } from '../wording';
+import { describeSpan, nameOf, namesOf, roomName } from '../../shared/meetings/wording';
 
 const LONG_WAIT = 7 * DAY;
 

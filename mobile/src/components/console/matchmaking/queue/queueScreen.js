@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE } from '#rules/time.js';
-import { useDeskCentreQuery, useSetDeskCentreMutation } from '../../../../store/console/desk';
+import { useDeskCentre } from '../../../../store/console/desk';
 import { useMatchQueueInfiniteQuery } from '../../../../store/console/matchmaking';
 import { useIsWide } from '../../../layout/hooks/useIsWide';
 import ListDetail from '../../../layout/listDetail';
-import CentreChip from '../centreChip';
+import CentreChip from '../../shared/centreChip';
+import MatchmakerChip from '../../shared/matchmakerChip';
+import ToolbarScreen from '../../shared/toolbarScreen';
 import MemberFile from '../file/memberFile';
 import MemberFileScreen from '../file/memberFileScreen';
-import MatchmakerChip from '../matchmakerChip';
-import ToolbarScreen from '../toolbarScreen';
 import QueueList from './queueList';
 import TaskTiles from './taskTiles';
 
@@ -17,15 +17,13 @@ function Queue({ route, navigation }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { id: selectedId, meeting } = route.params ?? {};
-  const desk = useDeskCentreQuery();
-  const [setCentre] = useSetDeskCentreMutation();
+  const { centreId, setCentre, isLoading } = useDeskCentre();
   const [owner, setOwner] = useState();
   const [task, setTask] = useState();
-  const centreId = desk.data ?? undefined;
   // Time alone makes a proposal about to lapse or an outcome due, and no word comes of that.
   const query = useMatchQueueInfiniteQuery(
     { centreId, owner, task },
-    { skip: desk.isLoading, pollingInterval: MINUTE },
+    { skip: isLoading, pollingInterval: MINUTE },
   );
   const counts = query.data?.pages[0].counts;
 

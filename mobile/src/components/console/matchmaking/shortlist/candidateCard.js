@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,12 +9,10 @@ import Button from '../../../layout/button';
 import Card from '../../../layout/card';
 import IconButton from '../../../layout/iconButton';
 import Row from '../../../layout/row';
-import Stack from '../../../layout/stack';
 import Tag from '../../../layout/tag';
 import Text from '../../../layout/text';
-import Touchable from '../../../layout/touchable';
 import MemberName from '../../../people/memberName';
-import Portrait from '../../../people/portrait';
+import FileLink from '../../shared/fileLink';
 import Comparison from './comparison';
 
 function Marks({ candidate: { asked, saved, meetsMustHaves, request, liveInvitations } }) {
@@ -43,7 +40,7 @@ function Marks({ candidate: { asked, saved, meetsMustHaves, request, liveInvitat
 
 export default function CandidateCard({ file, candidate, startsOpen, onPropose }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  
   const [setSaved, { isLoading }] = useSetSavedCandidateMutation();
   const [isOpen, setOpen] = useState(startsOpen);
   const { member, score, saved } = candidate;
@@ -62,20 +59,12 @@ export default function CandidateCard({ file, candidate, startsOpen, onPropose }
   return (
     <Card role="group" aria-label={nickname} style={styles.card}>
       <Row wrap>
-        <Touchable
-          label={t('matchmaking.file.of', { nickname })}
-          style={styles.person}
-          onPress={() => navigation.push('ConsoleMatchFile', { id: member.id })}
-        >
-          <Portrait member={member} size={64} />
-          <Stack gap="xs" grow>
-            <MemberName member={member} />
+        <FileLink member={member} size={64} style={styles.person}><MemberName member={member} />
             <Text variant="small" color="body">
               {facts.join(' · ')}
             </Text>
             <Marks candidate={candidate} />
-          </Stack>
-        </Touchable>
+          </FileLink>
         <Row gap="xs" style={styles.actions}>
           <Text mono color="primaryStrong" style={styles.score}>
             {score}
@@ -114,13 +103,7 @@ export default function CandidateCard({ file, candidate, startsOpen, onPropose }
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
-  person: {
-    flexGrow: 1,
-    flexBasis: 260,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-  },
+  person: { flexGrow: 1, flexBasis: 260 },
   actions: { marginLeft: 'auto' },
   score: { fontSize: 20, flexShrink: 0 },
 });

@@ -8,10 +8,10 @@ import EmptyState from '../../../layout/emptyState';
 import Notice from '../../../layout/notice';
 import QueryView from '../../../layout/queryView';
 import Row from '../../../layout/row';
-import ProposalSheet from '../meeting/proposalSheet';
-import Pane from '../pane';
+import Pane from '../../shared/pane';
 import CandidateCard from './candidateCard';
 import FilterSheet from './filterSheet';
+import ProposalSheet from './proposalSheet';
 
 const AT_A_TIME = 20;
 

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useSavePublicationMutation } from '../../../../../store/console/publishing';
+import { useSchemaForm } from '../../../../layout/hooks/useSchemaForm';
+
+// A picture's address is signed afresh each day, so only its path says whether it changed.
+const comparable = (name, value) => String(name === 'pictureUrl' ? value?.split('?')[0] : value);
+
+/**
+ * The form for one item, or for a new one. When a save is refused because a colleague saved first,
+ * their changes are taken into the fields that were not edited here. `clashes` holds their values
+ * for the rest, which the next save replaces.
+ */
+export function useEditing({ kind, schema, blank, valuesOf = (saved) => saved }, item, refetch) {
+  const [savePublication] = useSavePublicationMutation();
+  const [base, setBase] = useState(item);
+  const [clashes, setClashes] = useState({});
+  const form = useSchemaForm(schema, item ? valuesOf(item) : blank);
+
+  function catchUp(latest) {
+    const [before, theirs, mine] = [valuesOf(base), valuesOf(latest), form.getValues()];
+    const differ = (name, one, other) => comparable(name, one[name]) !== comparable(name, other[name]);
+    const clashing = {};
+    for (const name of Object.keys(blank).filter((each) => differ(each, before, theirs))) {
+      if (!differ(name, before, mine)) form.setValue(name, theirs[name]);
+      else if (differ(name, theirs, mine)) clashing[name] = theirs[name];
+    }
+    setClashes(clashing);
+    setBase(latest);
+  }
+
+  async function save(data) {
+    const { error } = await savePublication({ kind, id: base?.id, version: base?.version, data });
+    if (error?.code === 'editedMeanwhile') catchUp(await refetch().unwrap());
+    if (error) throw error;
+  }
+
+  return { form, version: base?.version, clashes, save };
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import ListRow from '../../../layout/listRow';
+import Row from '../../../layout/row';
+import Text from '../../../layout/text';
+import Portrait from '../../../people/portrait';
+import StandingTag from './standingTag';
+
+/** A member in a staff list. `tag` replaces their standing. */
+export default function RecordRow({ member, tag, children, ...row }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow leading={<Portrait member={member} size={44} />} {...row}>
+      {children}
+      <Row wrap spread gap="xs">
+        <Text bold>{member.nickname ?? t(`records.unnamed.${member.status}`)}</Text>
+        {tag ?? <StandingTag member={member} />}
+      </Row>
+      <Text variant="caption" color="body" mono numberOfLines={1}>
+        {[member.memberNo, member.maskedLogin].filter(Boolean).join(' · ')}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { isActive } from '#rules/booking.js';
+import { formatDate } from '../../../../services/format';
+import Button from '../../../layout/button';
+import Card from '../../../layout/card';
+import Row from '../../../layout/row';
+import Text from '../../../layout/text';
+import StandingTag from './standingTag';
+import VisitRow from './visitRow';
+
+const ACTIONS = {
+  unverified: { 'walk-in': 'primary' },
+  rejected: { 'walk-in': 'primary' },
+  pending: { verify: 'primary', reject: 'secondary', 'walk-in': 'quiet' },
+  verified: { revoke: 'quietDanger' },
+};
+
+export default function VerificationCard({ record, decide }) {
+  const { t } = useTranslation();
+  const { verification, verificationReason, verifiedAt, verifiedCentreId } = record.profile;
+  const visit = record.bookings.find(isActive);
+  const actions = record.status === 'active' || verifiedAt ? ACTIONS[verification] : {};
+  const note = verifiedAt
+    ? t('people.badge', { centre: t(`centre.${verifiedCentreId}`), date: formatDate(verifiedAt) })
+    : verificationReason;
+  return (
+    <Card title={t('records.verification')} action={<StandingTag member={record} />}>
+      {Boolean(note) && <Text color="body">{note}</Text>}
+      {visit && <VisitRow booking={visit} />}
+      <Row wrap>
+        {Object.entries(actions).map(([action, variant]) => (
+          <Button
+            key={action}
+            compact
+            variant={variant}
+            title={t(`records.${action}.title`)}
+            onPress={() => decide(action)}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
