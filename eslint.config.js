@@ -5,7 +5,7 @@ import expoRules from 'eslint-config-expo/flat/utils/expo.js';
 import reactRules from 'eslint-config-expo/flat/utils/react.js';
 import imports from 'eslint-plugin-import';
 import globals from 'globals';
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 
 const here = (folder) => path.join(import.meta.dirname, folder);
 const app = (folder) => here(`mobile/src/${folder}`);
@@ -18,9 +18,9 @@ const features = readdirSync(app('components')).filter((name) => !SHARED_PARTS.i
 const layered = (layers) =>
   layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
 
-const sections = readdirSync(app('components/console'), { withFileTypes: true })
-  .filter((entry) => entry.isDirectory())
-  .map(({ name }) => name);
+const sections = readdirSync(app('components/console')).filter((name) =>
+  existsSync(app(`components/console/${name}/section.js`)),
+);
 
 const zones = [
   ...layered(['routes', 'services', 'models'].map(server)),
@@ -30,11 +30,16 @@ const zones = [
     from: app('components'),
     except: [name, ...SHARED_PARTS].map((allowed) => `./${allowed}`),
   })),
-  ...sections.filter((name) => name !== 'hooks').map((name) => ({
+  ...sections.map((name) => ({
     target: app(`components/console/${name}`),
     from: app('components/console'),
     except: [`./${name}`, './shared'],
   })),
+  {
+    target: app('components/console/shared'),
+    from: app('components/console'),
+    except: ['./shared'],
+  },
   { target: app('components/people'), from: app('components'), except: ['./people', './layout'] },
   { target: app('components/layout'), from: app('components'), except: ['./layout'] },
   { target: here('rules'), from: [here('backend'), here('mobile')] },

@@ -114,7 +114,8 @@ CREATE TABLE "events" (
 	"capacity_male" integer NOT NULL,
 	"capacity_female" integer NOT NULL,
 	"verified_only" boolean NOT NULL,
-	"state" text NOT NULL
+	"state" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "registrations" (
@@ -275,6 +276,7 @@ CREATE TABLE "news" (
 	"body" text NOT NULL,
 	"picture" jsonb,
 	"published_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -309,6 +311,7 @@ CREATE TABLE "perks" (
 	"body" text NOT NULL,
 	"valid_until" date NOT NULL,
 	"published" boolean NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

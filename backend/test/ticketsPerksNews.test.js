@@ -6,7 +6,7 @@ import { auditLog } from '../app/models/tables/moderation.js';
 import { announce } from '../app/services/announce.js';
 import { purgePhotos } from '../app/services/photos.js';
 import { setStatus } from '../app/services/standing.js';
-import { PERK, TICKET } from './support/community.js';
+import { eventBody, PERK, TICKET } from './support/community.js';
 import { assertRefused, serverForTests } from './support/world.js';
 
 const world = serverForTests();
@@ -179,9 +179,25 @@ test("a colleague's edit keeps an announcement's picture and date, or removes th
   const pictureUrl = (await editor.upload()).body.url;
   const item = await editor.ok.post('/staff/news', { title: 'Typo', body: '…', pictureUrl });
   world.clock.advance(MINUTE);
-  const edited = { ...item, title: 'Fixed' };
+  const edited = { ...item, title: 'Fixed', version: 2 };
   assert.deepEqual(await colleague.ok.put(`/staff/news/${item.id}`, edited), edited);
   await colleague.ok.put(`/staff/news/${item.id}`, { ...edited, pictureUrl: null });
   await purgePhotos(world.ctx);
   assert.equal((await world.guest.get(pictureUrl)).status, 404);
+});
+
+test('of two saves made from one version, the later is refused and changes nothing', async () => {
+  const editor = await world.employee('editor');
+  const bodies = { events: eventBody(), perks: PERK, news: { title: 'Hours', body: 'Longer.' } };
+  for (const [kind, body] of Object.entries(bodies)) {
+    const { id, version } = await editor.ok.post(`/staff/${kind}`, body);
+    const url = `/staff/${kind}/${id}`;
+    const saves = await Promise.all(
+      ['One', 'Other'].map((title) => editor.put(`${url}?version=${version}`, { ...body, title })),
+    );
+    const [won, lost] = saves.sort((one, other) => one.status - other.status);
+    assertRefused(lost, 409, 'editedMeanwhile');
+    assert.deepEqual(await editor.ok.get(url), won.body);
+    await editor.ok.put(`${url}?version=${won.body.version}`, body);
+  }
 });

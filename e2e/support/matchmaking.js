@@ -3,7 +3,8 @@ export const tile = (page, name) => page.getByRole('checkbox', { name, exact: tr
 export const group = (page, name) => page.getByRole('group', { name, exact: true });
 export const at = (day, time) => `2027-03-${day}T${time}:00+08:00`;
 
-export const addWoman = (standIn, nickname, more) => standIn.member({ nickname, verified: true, ...more });
+export const addWoman = (standIn, nickname, more) =>
+  standIn.member({ nickname, verified: true, ...more });
 export const addMan = (standIn, nickname, more) =>
   addWoman(standIn, nickname, { gender: 'male', ...more });
 

@@ -11,7 +11,8 @@ const withVendorKey = (perk) => ({ ...perk, vendorKey: vendorKeyOf(perk.vendorNa
 
 export const findPerk = ({ db }, id) => first(db.select().from(perks).where(eq(perks.id, id)));
 
-export const lockPerk = ({ db }, id) => first(db.select().from(perks).where(eq(perks.id, id)).for('no key update'));
+export const lockPerk = ({ db }, id) =>
+  first(db.select().from(perks).where(eq(perks.id, id)).for('no key update'));
 
 export function pagePerks({ db, clock }, page, { withDrafts } = {}) {
   const isOnOffer = and(eq(perks.published, true), gte(perks.validUntil, taiwanDate(clock.now())));

@@ -43,8 +43,8 @@ export function saveNews(outer, editor, { pictureUrl, published, ...words }, id,
     const before = id ? found(await lockNews(ctx, id)) : { id: randomUUID(), version: 0 };
     const saved = await upsertNews(ctx, before.id, {
       ...words,
-version: nextVersion(before, seen),
-picture: await replacePicture(ctx, editor, before, pictureUrl),
+      version: nextVersion(before, seen),
+      picture: await replacePicture(ctx, editor, before, pictureUrl),
       publishedAt: published ? (before.publishedAt ?? ctx.clock.now()) : null,
     });
     await audit(ctx, editor, 'newsSaved', { newsId: saved.id });

@@ -8,8 +8,8 @@ import {
   findQuestionFor,
   insertPerk,
   insertQuestion,
-lockPerk,
-questionsOf,
+  lockPerk,
+  questionsOf,
   setReply,
   threadOf,
   updatePerk,
@@ -35,8 +35,8 @@ export const readPerkFor = async (ctx, userId, perkId) => ({
 });
 
 async function editPerk(ctx, id, values, seen) {
-const version = nextVersion(found(await lockPerk(ctx, id)), seen);
-return updatePerk(ctx, id, { ...values, version });
+  const version = nextVersion(found(await lockPerk(ctx, id)), seen);
+  return updatePerk(ctx, id, { ...values, version });
 }
 
 /** Creates a perk, or with `id` edits one. */

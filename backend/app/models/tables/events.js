@@ -19,7 +19,7 @@ export const events = pgTable(
     verifiedOnly: boolean().notNull(),
     // Never full: that is worked out from the registrations.
     state: text().notNull(),
-version: version(),
+    version: version(),
   },
   (table) => [index('events_by_start').on(table.startAt, table.id)],
 );

@@ -11,7 +11,7 @@ export const news = pgTable(
     picture: jsonb(),
     // Null while it is a draft.
     publishedAt: instant(),
-version: version(),
+    version: version(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -14,7 +14,7 @@ export const perks = pgTable(
     body: text().notNull(),
     validUntil: date({ mode: 'string' }).notNull(),
     published: boolean().notNull(),
-version: version(),
+    version: version(),
     createdAt: instant().notNull(),
   },
   (table) => [

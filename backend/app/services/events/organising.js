@@ -59,7 +59,7 @@ async function edit(ctx, id, values, seen) {
   const before = found(await lockEvent(ctx, id));
   if (before.state === 'cancelled') throw refusal('eventCancelled');
   const version = nextVersion(before, seen);
-const registrants = await registrantsOf(ctx, id);
+  const registrants = await registrantsOf(ctx, id);
   checkStart(ctx, before, values);
   checkKeepsSeats(before, values, registrants);
   const event = await updateEvent(ctx, id, { ...values, version });

@@ -16,7 +16,7 @@ export default function ConsoleFrame({ state, navigation, children }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const isWide = useIsWide();
-const current = state.routes[state.index];
+  const current = state.routes[state.index];
   useMenuRoute({ state, navigation, isWide });
   return (
     <View style={styles.frame}>
@@ -35,7 +35,9 @@ const current = state.routes[state.index];
           />
         </View>
       )}
-      <FocusArea role="main" shows={current.key} style={styles.fill}>{children}</FocusArea>
+      <FocusArea role="main" shows={current.key} style={styles.fill}>
+        {children}
+      </FocusArea>
     </View>
   );
 }

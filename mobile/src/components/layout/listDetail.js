@@ -31,7 +31,9 @@ export default function ListDetail({ list, detail, listWidth = 360 }) {
         {selectedId ? (
           <IsDetailPane value>{detail(selectedId)}</IsDetailPane>
         ) : (
-          <EmptyState icon="albums-outline" text={t('common.chooseFromList')} />)}</FocusArea>
+          <EmptyState icon="albums-outline" text={t('common.chooseFromList')} />
+        )}
+      </FocusArea>
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { KeyboardAvoidingView } from './keyboard';
 export default function Overlay({ label, centered, onClose, above, children }) {
   const insets = useSafeAreaInsets();
   const isFloating = useIsWide() || centered;
-useFocusReturn();
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -19,7 +19,7 @@ useFocusReturn();
       onRequestClose={onClose}
     >
       {/* With any tabIndex, even -1, a browser's Modal would put the focus here. */}
-<Pressable aria-hidden tabIndex={null} style={styles.scrim} onPress={onClose} />
+      <Pressable aria-hidden tabIndex={null} style={styles.scrim} onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           style={[

@@ -8,7 +8,9 @@ export default function Touchable({ role = 'button', label, disabled, style, ...
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...keysFor(role)} {...props} />
+      {...keysFor(role)}
+      {...props}
+    />
   );
 }
 

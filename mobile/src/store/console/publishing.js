@@ -3,7 +3,6 @@ import { defineEndpoints, pagedQuery } from '../api';
 const TAGS = { events: 'Events', perks: 'Perks', news: 'News' };
 const tagsOf = (result, error, { kind }) => [TAGS[kind]];
 
-
 /** `kind` is events, perks or news. */
 export const {
   usePublicationsInfiniteQuery,

@@ -3,7 +3,6 @@ import { defineEndpoints, pagedQuery } from '../api';
 const TAGS = { tickets: 'Tickets', 'perk-questions': 'PerkQuestions' };
 const tagsOf = (result, error, { queue }) => [TAGS[queue]];
 
-
 /** `queue` is tickets or perk-questions. */
 export const { useAgentQueueInfiniteQuery, useAgentQueueItemQuery, useActOnQueueItemMutation } =
   defineEndpoints(Object.values(TAGS), (build) => ({

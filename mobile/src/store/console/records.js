@@ -3,7 +3,6 @@ import { defineEndpoints, pagedQuery } from '../api';
 const tags = ['Records', 'Reports'];
 const post = (url, data) => ({ method: 'POST', url, data });
 
-
 export const {
   useMemberSearchInfiniteQuery,
   useRecordQuery,

@@ -10,7 +10,6 @@ export default function EventFields({ form }) {
   const input = (name) => ({ form, name, label: t(`publishing.field.${name}`) });
   return (
     <>
-      
       {['start', 'end'].map((edge) => (
         <FormInput
           key={edge}

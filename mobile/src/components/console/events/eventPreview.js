@@ -53,7 +53,10 @@ export default function EventPreview({ item: event }) {
       danger: true,
     });
     const data = { ...event, state: 'cancelled' };
-    if (isSure) await save({ kind: 'events', id: event.id, version: event.version, data }).unwrap().catch(toastFailure);
+    if (isSure)
+      await save({ kind: 'events', id: event.id, version: event.version, data })
+        .unwrap()
+        .catch(toastFailure);
   }
 
   const header = (

@@ -35,5 +35,5 @@ export default publishingSection({
   },
   valuesOf: (event) => ({ ...event, state: event.state === 'full' ? 'open' : event.state }),
   lengths: EVENT_LENGTHS,
-Fields:  EventFields,
+  Fields: EventFields,
 });

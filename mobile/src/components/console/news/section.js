@@ -13,7 +13,6 @@ function NewsFields({ form, upload }) {
   const { t } = useTranslation();
   return (
     <>
-      
       <FormInput
         form={form}
         name="pictureUrl"
@@ -37,5 +36,5 @@ export default publishingSection({
   schema: newsSchema,
   blank: { title: '', body: '', pictureUrl: null, published: false },
   lengths: NEWS_LENGTHS,
-Fields:  NewsFields,
+  Fields: NewsFields,
 });

@@ -17,7 +17,6 @@ function PerkFields({ form }) {
   const { t } = useTranslation();
   return (
     <>
-      
       <FormInput
         form={form}
         name="validUntil"
@@ -39,5 +38,5 @@ export default publishingSection({
   schema: perkSchema,
   blank: { vendorName: '', title: '', body: '', validUntil: '', published: false },
   lengths: PERK_LENGTHS,
-Fields:  PerkFields,
+  Fields: PerkFields,
 });

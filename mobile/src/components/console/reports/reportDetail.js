@@ -53,7 +53,7 @@ function Summary({ report }) {
 export default function ReportDetail({ id }) {
   const { t } = useTranslation();
   const query = useReportQuery(id);
-const [decideReport] = useDecideReportMutation();
+  const [decideReport] = useDecideReportMutation();
   const [decision, setDecision] = useState(null);
   const actions = query.currentData ? actionsOn(query.currentData) : [];
   const footer = actions.length > 0 && (
@@ -70,7 +70,12 @@ const [decideReport] = useDecideReportMutation();
     </Row>
   );
   const removePhoto = (photo) => setDecision({ action: 'remove-photo', photo });
-const save = (values) => decideReport({ id, action: decision.photo ? 'removePhoto' : decision.action, ...values }).unwrap();
+  const save = (values) =>
+    decideReport({
+      id,
+      action: decision.photo ? 'removePhoto' : decision.action,
+      ...values,
+    }).unwrap();
 
   return (
     <Screen scroll title={query.currentData?.nickname ?? t('reports.title')} footer={footer}>

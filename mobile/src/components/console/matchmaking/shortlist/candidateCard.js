@@ -40,7 +40,7 @@ function Marks({ candidate: { asked, saved, meetsMustHaves, request, liveInvitat
 
 export default function CandidateCard({ file, candidate, startsOpen, onPropose }) {
   const { t } = useTranslation();
-  
+
   const [setSaved, { isLoading }] = useSetSavedCandidateMutation();
   const [isOpen, setOpen] = useState(startsOpen);
   const { member, score, saved } = candidate;
@@ -59,12 +59,13 @@ export default function CandidateCard({ file, candidate, startsOpen, onPropose }
   return (
     <Card role="group" aria-label={nickname} style={styles.card}>
       <Row wrap>
-        <FileLink member={member} size={64} style={styles.person}><MemberName member={member} />
-            <Text variant="small" color="body">
-              {facts.join(' · ')}
-            </Text>
-            <Marks candidate={candidate} />
-          </FileLink>
+        <FileLink member={member} size={64} style={styles.person}>
+          <MemberName member={member} />
+          <Text variant="small" color="body">
+            {facts.join(' · ')}
+          </Text>
+          <Marks candidate={candidate} />
+        </FileLink>
         <Row gap="xs" style={styles.actions}>
           <Text mono color="primaryStrong" style={styles.score}>
             {score}

@@ -36,7 +36,7 @@ function lastWordOf(introduction, { userId, answer, wantsMove, noShow, feedback 
 /** One member's part: their own answer and words, their arrival, and their feedback. */
 export default function MeetingSide({ introduction, side, now }) {
   const { t } = useTranslation();
-  
+
   const { setArrived, isBusy } = useMeetingActions(introduction);
   const { userId, member, reason, arrivedAt, feedback } = side;
   const nickname = nameOf(member);
@@ -46,13 +46,15 @@ export default function MeetingSide({ introduction, side, now }) {
 
   return (
     <Stack gap="sm" padding="md" role="group" aria-label={nickname} style={styles.side}>
-      <Row wrap><FileLink member={member} size={touchSize} style={styles.person}><Text bold numberOfLines={1}>
-              {nickname}
-            </Text>
-            <Text variant="caption" color="body" mono>
-              {member?.memberNo}
-            </Text>
-          </FileLink>
+      <Row wrap>
+        <FileLink member={member} size={touchSize} style={styles.person}>
+          <Text bold numberOfLines={1}>
+            {nickname}
+          </Text>
+          <Text variant="caption" color="body" mono>
+            {member?.memberNo}
+          </Text>
+        </FileLink>
         {isDue ? (
           <Chip
             icon={arrivedAt ? 'checkmark-circle' : 'ellipse-outline'}

@@ -22,7 +22,7 @@ function Form({ type, item, refetch }) {
   useLeaveGuard(form);
 
   async function saveAndLeave(data) {
-await save(data);
+    await save(data);
     toast(t('common.saved'));
     navigation.popTo(name, item && { id: item.id });
   }
@@ -34,14 +34,19 @@ await save(data);
       title={t(`publishing.${kind}.${item ? 'edit' : 'new'}`)}
       footer={
         <Stack style={styles.column}>
-          <SubmitButton form={form} title={t('common.save')} disabled={busy} onSave={saveAndLeave} />
+          <SubmitButton
+            form={form}
+            title={t('common.save')}
+            disabled={busy}
+            onSave={saveAndLeave}
+          />
         </Stack>
       }
     >
       <Stack gap="lg" style={styles.column}>
         <Clashes clashes={clashes} texts={lengths} />
-<TextInputs form={form} lengths={lengths} />
-<Fields key={version} form={form} upload={{ busy, onBusy }} />
+        <TextInputs form={form} lengths={lengths} />
+        <Fields key={version} form={form} upload={{ busy, onBusy }} />
       </Stack>
     </Screen>
   );
@@ -50,7 +55,8 @@ await save(data);
 export default function EditorScreen({ type, id }) {
   const { t } = useTranslation();
   const query = usePublicationQuery({ kind: type.kind, id }, { skip: !id });
-  if (!id || query.currentData) return <Form type={type} item={query.currentData} refetch={query.refetch} />;
+  if (!id || query.currentData)
+    return <Form type={type} item={query.currentData} refetch={query.refetch} />;
   return (
     <Screen title={t(`publishing.${type.kind}.edit`)}>
       <QueryView query={query}>{() => null}</QueryView>

@@ -79,14 +79,14 @@ const DECISIONS = {
   revoke: { Fields: SharedReason, variant: 'danger' },
   suspend: { variant: 'danger' },
   reinstate: {},
-dismiss: {},
+  dismiss: {},
   'remove-photo': { variant: 'danger' },
 };
 
 /** A decision about a member, from their record or a report. `profile` is as staff last saw it. */
 export default function DecisionSheet({ action, photo, profile, onSave, onClose }) {
   const { t } = useTranslation();
-  
+
   const { schema = reasonSchema, Fields = ReasonInput, valuesOf, variant } = DECISIONS[action];
   const form = useSchemaForm(schema, valuesOf?.(profile) ?? { reason: '' });
   const words = (part) => t(`records.${action}.${part}`);

@@ -13,12 +13,12 @@ import VerificationCard from './verificationCard';
 export default function MemberRecord({ id }) {
   const { t } = useTranslation();
   const query = useRecordQuery(id);
-const [changeRecord] = useChangeRecordMutation();
+  const [changeRecord] = useChangeRecordMutation();
   const [decision, setDecision] = useState(null);
   const { profile, status, memberNo } = query.currentData ?? {};
   const name = profile?.nickname ?? t(status ? `records.unnamed.${status}` : 'records.title');
   const decide = (action, photo) => setDecision({ action, photo, profile });
-const save = (values) => changeRecord({ id, action: decision.action, ...values }).unwrap();
+  const save = (values) => changeRecord({ id, action: decision.action, ...values }).unwrap();
 
   return (
     <Screen

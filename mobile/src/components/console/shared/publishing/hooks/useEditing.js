@@ -18,7 +18,8 @@ export function useEditing({ kind, schema, blank, valuesOf = (saved) => saved },
 
   function catchUp(latest) {
     const [before, theirs, mine] = [valuesOf(base), valuesOf(latest), form.getValues()];
-    const differ = (name, one, other) => comparable(name, one[name]) !== comparable(name, other[name]);
+    const differ = (name, one, other) =>
+      comparable(name, one[name]) !== comparable(name, other[name]);
     const clashing = {};
     for (const name of Object.keys(blank).filter((each) => differ(each, before, theirs))) {
       if (!differ(name, before, mine)) form.setValue(name, theirs[name]);
