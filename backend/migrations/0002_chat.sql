@@ -83,15 +83,17 @@ BEGIN
     SELECT "conversationId", seq, revision, "senderId", "clientId", (SELECT stored_at::timestamptz), kind, text, "searchText", photo, "replyTo", caution
     FROM passed
   ), told AS MATERIALIZED (
-    SELECT row_to_json(news)::text AS news FROM (
-      SELECT "conversationId", seq, revision, "senderId", "clientId", "sentAt", kind, text, photo, "replyTo", caution,
+    SELECT row_to_json(outcome)::text AS outcome, passed.text FROM passed, LATERAL (
+      SELECT "conversationId", seq, revision, "senderId", "clientId", "sentAt", kind, photo, "replyTo", caution,
         "recipientId", muted, dismissed, "wasAccepted", accepted
-      FROM passed
-    ) news
+    ) outcome
   )
   SELECT '[' || string_agg(outcome, ',') || ']' INTO outcomes FROM (
-    SELECT news AS outcome,
-      pg_notify('realtime', '{"origin":"' || origin || '","relay":"message.send","news":' || news || '}')
+    -- The caller has the text, so only other processes are sent it.
+    SELECT outcome, pg_notify('realtime', concat(
+      '{"origin":"', origin, '","relay":"message.send","news":', left(outcome, -1),
+      ',"text":', coalesce(to_json(told.text), 'null'), '}}'
+    ))
     FROM told
     UNION ALL
     SELECT json_build_object('conversationId', "conversationId", 'verdict', verdict)::text, NULL

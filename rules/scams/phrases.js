@@ -47,29 +47,31 @@ const isInsideWord = (text, index) =>
 
 // The trie's nodes are numbers, and one map holds every edge: an object each takes far more memory.
 const ROOT = 0;
-const edgeKey = (node, code) => node * 0x10000 + code;
+const UTF16_UNITS = 0x10000;
+const edgeKey = (node, code) => node * UTF16_UNITS + code;
 
 function buildTrie(cues) {
   const edges = new Map();
-  const endings = new Map();
-  let nodes = 0;
+  const endings = [undefined];
 
   function add(phrase, cue) {
     let node = ROOT;
     for (const letter of phrase) {
       if (!counts(letter.charCodeAt(0))) continue;
-      const child = edges.get(edgeKey(node, letter.charCodeAt(0))) ?? ++nodes;
+      const child = edges.get(edgeKey(node, letter.charCodeAt(0))) ?? endings.push(undefined) - 1;
       for (const spelling of letter + (variants.get(letter) ?? ''))
         edges.set(edgeKey(node, spelling.charCodeAt(0)), child);
       node = child;
     }
     const ending = { cue, isStem: phrase.endsWith('*'), words: phrase.trim().split(' ').length };
-    endings.set(node, [...(endings.get(node) ?? []), ending]);
+    endings[node] = [...(endings[node] ?? []), ending];
   }
 
   for (const [cue, patterns] of Object.entries(cues))
     for (const phrase of patterns.flatMap(expand)) add(phrase, cue);
-  return { edges, endings };
+  // Every character of every message takes the first step, so that one is a table.
+  const firstSteps = Uint32Array.from({ length: UTF16_UNITS }, (_, code) => edges.get(code));
+  return { edges, endings, firstSteps };
 }
 
 /**
@@ -77,19 +79,20 @@ function buildTrie(cues) {
  * Gives a function from text in its search form to the set of cues found.
  */
 export function phraseFinder(cues) {
-  const { edges, endings } = buildTrie(cues);
+  const { edges, endings, firstSteps } = buildTrie(cues);
 
   return (text) => {
     const found = new Set();
     for (let start = 0; start < text.length; start++) {
-      if (isInsideWord(text, start)) continue;
-      let node = edges.get(edgeKey(ROOT, text.charCodeAt(start)));
+      let node = firstSteps[text.charCodeAt(start)];
+      if (!node || isInsideWord(text, start)) continue;
       let pieces = 1;
       for (let end = start + 1; node; end++) {
-        endings.get(node)?.forEach(({ cue, isStem, words }) => {
+        if (endings[node]) {
           // Counting pieces keeps "online" from being read as "on LINE".
-          if (pieces >= words && (isStem || !isInsideWord(text, end))) found.add(cue);
-        });
+          for (const { cue, isStem, words } of endings[node])
+            if (pieces >= words && (isStem || !isInsideWord(text, end))) found.add(cue);
+        }
         if (end < text.length && !counts(text.charCodeAt(end))) pieces++;
         while (end < text.length && !counts(text.charCodeAt(end))) end++;
         node = end < text.length && edges.get(edgeKey(node, text.charCodeAt(end)));

@@ -17,7 +17,7 @@ const authFrame = z.object({ type: z.literal('auth'), accessToken: z.string() })
 
 function readFrame(data) {
   try {
-    return JSON.parse(data);
+    return JSON.parse(data.toString());
   } catch {
     return null;
   }

@@ -101,6 +101,8 @@ test('search finds Chinese and English literally, in my own conversations only',
     'ＣＯＦＦＥＥ在臺南',
     'a_b',
     '收回的咖啡',
+    '好啊，明天見！',
+    'Sure, see you!',
   ];
   for (const line of lines) await hao.say(line);
   await hao.ok.delete(`${url}/messages/6`);
@@ -117,6 +119,8 @@ test('search finds Chinese and English literally, in my own conversations only',
   assert.deepEqual(await find('100%'), [lines[1]]);
   assert.deepEqual(await find(' coffee在台南 '), [lines[3]]);
   assert.deepEqual(await find('_'), [lines[4]]);
+  assert.deepEqual(await find('啊,明天見!'), [lines[6]]);
+  assert.deepEqual(await find('sure， see'), [lines[7]]);
   const { nextCursor } = await search('咖啡', '&limit=1');
   assert.deepEqual(await find('咖啡', `&cursor=${nextCursor}`), [lines[0]]);
 });

@@ -8,8 +8,8 @@ import { inSomeBox } from './lists.js';
 
 /**
  * One commit for drafts of different conversations; see migrations/0002_chat.sql. Gives, in any order,
- * each stored message with its recipient, or { conversationId, verdict }. Every process but `origin`
- * hears of the stored ones.
+ * each stored message with its recipient but not its text, or { conversationId, verdict }. Every process
+ * but `origin` hears of the stored ones.
  */
 export async function storeMessages({ db, clock }, drafts, origin = '') {
   const ids = `{${drafts.map((draft) => draft.conversationId)}}`;

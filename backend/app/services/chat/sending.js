@@ -61,6 +61,7 @@ export async function sendMessage(ctx, connection, frame) {
   const { verdict } = outcome;
   if (verdict && verdict !== 'repeated') throw REFUSALS[verdict]();
 
+  outcome.text = draft.text ?? null;
   const row = verdict ? await findMessageByClientId(ctx, draft) : outcome;
   const message = presentMessage(ctx, row, draft.senderId, row);
   const { id, seq } = message;
