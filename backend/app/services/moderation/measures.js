@@ -4,6 +4,7 @@ import { releasePhotos } from '../photos.js';
 import { profileChanged, withDerivedFields } from '../profiles.js';
 import { setStatus } from '../standing.js';
 import { changeRecord } from './records.js';
+import { attachSilhouette } from './silhouette.js';
 
 const changeStatus =
   (status, action) =>
@@ -21,7 +22,9 @@ export function removePhoto(outer, staff, memberId, { photoId, reason }) {
   return changeRecord(outer, staff, memberId, 'photoRemoved', async (ctx, { profile }) => {
     const photo = profile.photos?.find(({ id }) => id === photoId);
     if (!photo) throw conflict('photoNotOnProfile', 'That photo is no longer on the profile.');
-    await updateProfile(ctx, memberId, { photos: profile.photos.filter((kept) => kept !== photo) });
+    const kept = profile.photos.filter((other) => other !== photo);
+    const photos = kept.length > 0 ? kept : await attachSilhouette(ctx, memberId);
+    await updateProfile(ctx, memberId, { photos });
     await releasePhotos(ctx, [photo], 'profile');
     await profileChanged(ctx, memberId);
     return { reason };
