@@ -102,3 +102,22 @@ test("signing out ends that device's tokens and socket, and no other's", async (
   assertRefused(await refresh(member.refreshToken), 401, 'signInNeeded');
   assert.equal((await otherDevice.get('/me')).status, 200);
 });
+
+test('no sign-in that was under way outlives a change of password, nor does a reset code', async () => {
+  const [member, staff] = [await world.member(), await world.employee('staff')];
+  const { code } = await staff.ok.post(`/staff/members/${member.id}/reset-code`);
+  const sessions = [];
+  async function keepSigningIn() {
+    for (let answer; (answer = await signIn(member.login)).status === 200;)
+      sessions.push(answer.body);
+  }
+  sessions.push((await signIn(member.login)).body);
+  await Promise.all([
+    ...Array.from({ length: 4 }, keepSigningIn),
+    member.ok.put('/me/password', { password: PASSWORD, newPassword: 'battery staple' }),
+  ]);
+  for (const { refreshToken } of sessions)
+    assertRefused(await refresh(refreshToken), 401, 'signInNeeded');
+  const reset = await guest.post('/auth/reset', { login: member.login, code, password: PASSWORD });
+  assert.deepEqual(reset.body.fields, { code: 'wrongResetCode' });
+});

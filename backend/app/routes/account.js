@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { passwordChangeSchema } from '#rules/account.js';
 import { listCentres } from '../models/centres.js';
-import { changePassword, exportData } from '../services/accountCare.js';
+import { changePassword } from '../services/accounts.js';
+import { exportData } from '../services/dataExport.js';
 import { endSessions } from '../services/sessions.js';
 import { self } from './schemas/members.js';
 

@@ -2,11 +2,19 @@ import { SIGN_UPS_AN_HOUR } from '#rules/limits.js';
 import { HOUR } from '#rules/time.js';
 import { invalid, Refusal } from '../errors.js';
 import { keyedHash } from '../keys.js';
-import { findUserByLogin, insertUser, isLoginBarred } from '../models/users.js';
+import { deleteResetCode } from '../models/resetCodes.js';
+import {
+  findUserByLogin,
+  insertUser,
+  isLoginBarred,
+  lockUser,
+  updateUser,
+} from '../models/users.js';
 import { spend } from './allowances.js';
 import { canonicalLogin } from './logins.js';
-import { hashSecret, isRightSecret } from './passwords.js';
-import { startSession } from './sessions.js';
+import { hashSecret, isRightSecret, withPassword } from './passwords.js';
+import { endSessions, startSession } from './sessions.js';
+import { inTransaction } from './transaction.js';
 
 const SIGN_UPS = {
   code: 'tooManySignUps',
@@ -39,17 +47,29 @@ export async function signUp(ctx, { login, password }, address) {
 export const addEmployee = (ctx, { login, password, role, staffName, vendorName }) =>
   openAccount(ctx, { login, password, role, staffName, vendorName, memberNo: null });
 
-export async function signIn(ctx, { login: typed, password }) {
+const wrongCredentials = () =>
+  new Refusal(401, 'wrongCredentials', 'The login or the password is wrong.');
+
+export async function signIn(outer, { login: typed, password }) {
   const login = canonicalLogin(typed) ?? typed;
-  const user = await findUserByLogin(ctx, login);
-  const isRight = await isRightSecret(ctx, {
-    login,
-    storedHash: user?.passwordHash,
-    secret: password,
+  const { id, passwordHash: storedHash } = (await findUserByLogin(outer, login)) ?? {};
+  if (!(await isRightSecret(outer, { login, storedHash, secret: password })))
+    throw wrongCredentials();
+  return inTransaction(outer, async (ctx) => {
+    // Read again, or a sign-in under way would outlive a change of password.
+    const user = await lockUser(ctx, id);
+    // A suspended member still reaches customer service; a disabled employee reaches nothing.
+    const isDisabled = user.role !== 'member' && user.status !== 'active';
+    if (user.passwordHash !== storedHash || isDisabled) throw wrongCredentials();
+    return startSession(ctx, user);
   });
-  // A suspended member still reaches customer service; a disabled employee reaches nothing.
-  if (!isRight || (user.role !== 'member' && user.status !== 'active')) {
-    throw new Refusal(401, 'wrongCredentials', 'The login or the password is wrong.');
-  }
-  return startSession(ctx, user);
+}
+
+export async function changePassword(outer, user, { password, newPassword }) {
+  const passwordHash = await hashSecret(newPassword);
+  await withPassword(outer, user.id, password, async (ctx) => {
+    await updateUser(ctx, user.id, { passwordHash });
+    await deleteResetCode(ctx, user.id);
+    await endSessions(ctx, user.id, user.sessionId);
+  });
 }

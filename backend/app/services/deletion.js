@@ -2,18 +2,15 @@ import { deleteNotificationsOf } from '../models/notifications.js';
 import { keepOnlyEvidence } from '../models/photos.js';
 import { deleteProfile } from '../models/profiles.js';
 import { deleteRelationsOf } from '../models/relations.js';
-import { barLogin, lockUser, updateUser } from '../models/users.js';
+import { barLogin, updateUser } from '../models/users.js';
 import { hashLogin } from './accounts.js';
 import { announce } from './announce.js';
-import { confirmPassword } from './passwords.js';
+import { withPassword } from './passwords.js';
 import { purgePhotos } from './photos.js';
 import { endSessions } from './sessions.js';
-import { inTransaction } from './transaction.js';
 
 export async function deleteAccount(outer, userId, password) {
-  await confirmPassword(outer, userId, password);
-  await inTransaction(outer, async (ctx) => {
-    const { login, status } = await lockUser(ctx, userId);
+  await withPassword(outer, userId, password, async (ctx, { login, status }) => {
     if (status === 'suspended') await barLogin(ctx, hashLogin(ctx, login));
     await announce(ctx, 'deleting', { userId });
     await deleteRelationsOf(ctx, userId);

@@ -9,8 +9,9 @@ function changeAndSignOut(outer, login, values) {
   return inTransaction(outer, async (ctx) => {
     const user = await findUserByLogin(ctx, canonicalLogin(login) ?? login);
     if (!user || user.role === 'member') throw notFound();
+    const changed = await updateUser(ctx, user.id, values);
     await endSessions(ctx, user.id);
-    return updateUser(ctx, user.id, values);
+    return changed;
   });
 }
 

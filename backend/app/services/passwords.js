@@ -3,8 +3,9 @@ import { hash, verify } from '@node-rs/argon2';
 import { WRONG_SECRETS_IN_15_MINUTES } from '#rules/limits.js';
 import { MINUTE } from '#rules/time.js';
 import { invalid } from '../errors.js';
-import { findUser } from '../models/users.js';
+import { findUser, lockUser } from '../models/users.js';
 import { spend } from './allowances.js';
+import { inTransaction } from './transaction.js';
 
 const GUESSES = {
   code: 'tooManyAttempts',
@@ -27,10 +28,17 @@ export async function isRightSecret(ctx, { login, storedHash, secret }) {
   return isRight;
 }
 
-/** Call it outside a transaction: a rollback would forget the wrong guess. */
-export async function confirmPassword(ctx, userId, password) {
-  const { login, passwordHash } = await findUser(ctx, userId);
-  if (!(await isRightSecret(ctx, { login, storedHash: passwordHash, secret: password }))) {
-    throw invalid({ password: 'wrongPassword' });
-  }
+/**
+ * Runs `work(ctx, user)` under the account's lock, if that is still its password. Call it outside a
+ * transaction: a rollback would forget the wrong guess.
+ */
+export async function withPassword(outer, userId, password, work) {
+  const wrong = () => invalid({ password: 'wrongPassword' });
+  const { login, passwordHash: storedHash } = await findUser(outer, userId);
+  if (!(await isRightSecret(outer, { login, storedHash, secret: password }))) throw wrong();
+  return inTransaction(outer, async (ctx) => {
+    const user = await lockUser(ctx, userId);
+    if (user.passwordHash !== storedHash) throw wrong();
+    return work(ctx, user);
+  });
 }
