@@ -143,6 +143,36 @@ test('reminders come a day and two hours before, once each', async () => {
   assert.deepEqual(reminders, [[], first, first, both, both]);
 });
 
+test('what fell due while no server ran is done at the next start, once, and nothing stale', async () => {
+  const [unanswered, distant, near, past] = await Promise.all(
+    Array.from({ length: 4 }, () => addPair(world)),
+  );
+  await unanswered.propose({ at: saturday('20:00') });
+  await distant.confirm({ at: saturday('18:30') });
+  await near.confirm({ at: saturday('17:00') });
+  await past.confirm({ at: saturday('14:00') });
+  await world.runDueJobs();
+
+  world.clock.set(saturday('15:30'));
+  for (let run = 0; run < 2; run++) {
+    await world.runDueJobs();
+    for (const side of ['mei', 'hao']) {
+      const news = async (pair) =>
+        (await inbox(pair[side])).filter((kind) => !/Claimed|Proposed|Confirmed/.test(kind));
+      assert.deepEqual(await Promise.all([unanswered, distant, near, past].map(news)), [
+        ['introductionEnded'],
+        ['introductionTomorrow'],
+        ['introductionSoon'],
+        [],
+      ]);
+    }
+    world.clock.advance(MINUTE);
+  }
+  assert.equal((await unanswered.staff.ok.get(unanswered.staffUrl)).endReason, 'lapsed');
+  assert.deepEqual(await inbox(unanswered.staff), ['matchmakerEnded']);
+  assert.equal((await requestOf(unanswered.mei)).state, 'open');
+});
+
 test('the calendar file needs no sign-in, names nobody, and goes with the meeting', async () => {
   const pair = await addPair(world);
   const { calendarUrl } = await pair.confirm();
