@@ -23,10 +23,11 @@ export async function runDueJobs(ctx) {
 }
 
 /** Returns a function that stops the schedule and waits for running jobs. */
-export function startJobs(ctx) {
+export function startJobs(ctx, moreJobs = []) {
+  const scheduled = [...jobs, ...moreJobs];
   const running = new Map();
   const tick = new Cron('*/20 * * * * *', () => {
-    for (const job of jobs.filter((candidate) => !running.has(candidate))) {
+    for (const job of scheduled.filter((candidate) => !running.has(candidate))) {
       const run = runIfDue(ctx, job)
         .catch((err) => ctx.log.error({ err, job: job.name }, 'job failed'))
         .finally(() => running.delete(job));

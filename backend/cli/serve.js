@@ -5,7 +5,8 @@ import { openDatabase } from '../app/database/index.js';
 import { SetupError } from '../app/errors.js';
 import { buildServer } from '../app/index.js';
 import { startJobs } from '../app/scheduler.js';
-import { describeSampleSignIns } from '../sample/signIns.js';
+import { renewSamplePositions, sampleJobs } from '../sample/nearby.js';
+import { describeSampleSignIns, hasSampleData } from '../sample/signIns.js';
 
 function listen(app, { host, port }) {
   return app.listen({ host, port }).catch(({ code }) => {
@@ -25,10 +26,13 @@ export async function serve(config) {
     const { loadSampleData } = await import('../sample/index.js');
     await loadSampleData(app.ctx, console.log);
   }
-  const signIns = await describeSampleSignIns(app.ctx);
+  const isSample = await hasSampleData(app.ctx);
+  // Before the jobs start, since one of them erases the positions that aged while nothing ran.
+  if (isSample) await renewSamplePositions(app.ctx);
+  const signIns = isSample ? describeSampleSignIns(app.ctx) : '';
 
   const address = await listen(app, config);
-  const stopJobs = startJobs(app.ctx);
+  const stopJobs = startJobs(app.ctx, isSample ? sampleJobs : []);
   closeWithGrace({ delay: 20 * SECOND, logger: app.log }, async ({ err }) => {
     if (err) app.log.fatal({ err }, 'stopping');
     // A connection that was busy when closing began would otherwise be kept alive.
