@@ -6,6 +6,7 @@ import { buildContext } from './context.js';
 import frames from './frames/index.js';
 import { handleErrors, refuseAddress } from './http/errorHandler.js';
 import { publishOpenApi } from './http/openApi.js';
+import { safeToRetry } from './http/retries.js';
 import { mountRoutes } from './http/router.js';
 import { addSecurityHeaders } from './http/securityHeaders.js';
 import { serveWebApp } from './http/webApp.js';
@@ -33,6 +34,6 @@ export async function buildServer({ config, database, clock, logStream }) {
   await publishOpenApi(app);
   await serveSocket(app, ctx, frames);
   await serveWebApp(app);
-  await mountRoutes(app, ctx, routes);
+  await mountRoutes(app, ctx, routes.map(safeToRetry));
   return app;
 }

@@ -363,6 +363,12 @@ CREATE TABLE "profiles" (
 	"notify_suggestions" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"answer" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "follows" (
 	"follower_id" uuid NOT NULL,
 	"target_id" uuid NOT NULL,
@@ -527,6 +533,7 @@ CREATE INDEX "profiles_by_height" ON "profiles" USING btree ("gender","height_cm
 CREATE INDEX "profiles_newly_verified" ON "profiles" USING btree ("verified_at","user_id") WHERE listed;--> statement-breakpoint
 CREATE INDEX "profiles_ranking" ON "profiles" USING btree ("gender","popularity" DESC NULLS FIRST,"verified_at","user_id") WHERE listed and show_in_ranking;--> statement-breakpoint
 CREATE INDEX "profiles_hidden" ON "profiles" USING btree ("user_id") WHERE not listed;--> statement-breakpoint
+CREATE INDEX "receipts_by_age" ON "receipts" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "follows_by_target" ON "follows" USING btree ("target_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "list_entries_by_owner" ON "list_entries" USING btree ("owner_id","kind","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "list_entries_by_target" ON "list_entries" USING btree ("target_id","kind","owner_id");--> statement-breakpoint

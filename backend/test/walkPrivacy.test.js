@@ -213,7 +213,7 @@ const KEPT_AT_FIRST = {
 };
 const NOT_ABOUT_A_MEMBER = [
   ...['allowances', 'barred_logins', 'centres', 'conversations'],
-  ...['events', 'job_runs', 'news', 'perks'],
+  ...['events', 'job_runs', 'news', 'perks', 'receipts'],
 ];
 
 test('deletion leaves only what the privacy notice says, for as long as it says', async () => {

@@ -10,10 +10,12 @@ const REFUSALS = {
  * Each fault happens `times` times (1 by default):
  *   { path, method?, status: 401 | 403 | 409, code? }   refuses requests whose path starts so
  *   { path, method?, timeout: true }                    never answers them
+ *   { path, method?, loseAnswer: true }                 carries them out, then cuts the connection
  *   { frame, action: 'drop' | 'repeat' | 'delay' | 'refuse', ms?, code? }   frames of that type, either way
  */
 export function injectFaults(app) {
   let faults = [];
+  const unanswered = new WeakSet();
 
   function take(matches) {
     const fault = faults.find((candidate) => candidate.times > 0 && matches(candidate));
@@ -27,7 +29,11 @@ export function injectFaults(app) {
         path && request.url.startsWith(path) && method === request.method,
     );
     if (fault?.timeout) reply.hijack();
+    else if (fault?.loseAnswer) unanswered.add(request);
     else if (fault) throw REFUSALS[fault.status](fault.code);
+  });
+  app.addHook('onSend', async (request) => {
+    if (unanswered.has(request)) request.socket.destroy();
   });
 
   app.websocketServer.on('connection', (socket) => {

@@ -46,9 +46,9 @@ export function serverForTests(env, { logStream } = {}) {
     }
 
     for (const method of METHODS) {
-      self[method] = async (url, payload) => {
+      self[method] = async (url, payload, more) => {
         const token = await accessToken();
-        const headers = token ? { authorization: `Bearer ${token}` } : {};
+        const headers = { ...more, ...(token && { authorization: `Bearer ${token}` }) };
         const response = await server.app.inject({ method, url, payload, headers });
         const body = /json/.test(response.headers['content-type'])
           ? response.json()

@@ -1,6 +1,7 @@
 import { create as createAxios, isAxiosError } from 'axios';
 import { z } from 'zod';
 import { SECOND } from '#rules/time.js';
+import { withRetryKeys } from './retryKeys';
 import { createSignal } from './signal';
 
 const STORAGE_KEY = 'session.v1';
@@ -121,7 +122,7 @@ export function createSession({ address, storage, timeout = CALL_TIME_LIMIT }) {
     /** { id, role }, or null. */
     account,
     reachable,
-    request,
+    request: withRetryKeys(request),
     refresh,
     accessToken: () => tokens?.accessToken,
     /** The server's time, whatever the phone's clock says. */

@@ -52,6 +52,19 @@ test('a second 401 returns to Sign-in, but a 403 or 409 does not', async () => {
   expect(session.account.get()).toBeNull();
 });
 
+test('a ticket sent again after a lost answer is one ticket, and sent once more on purpose is two', async () => {
+  const { session } = await signedIn();
+  const data = { subject: 'Help', body: 'My photo will not upload.' };
+  const send = () => session.request({ method: 'POST', url: '/tickets', data });
+  const ids = async () => (await session.request({ url: '/tickets' })).items.map(({ id }) => id);
+  await standIn.force({ path: '/tickets', loseAnswer: true });
+  await expect(send()).rejects.toMatchObject({ status: 0 });
+  const { id } = await send();
+  expect(await ids()).toEqual([id]);
+  await send();
+  expect(await ids()).toHaveLength(2);
+});
+
 test('an unanswered heartbeat replaces the socket', async () => {
   const { session } = await signedIn();
   const socket = createSocket({
