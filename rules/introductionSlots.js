@@ -1,7 +1,7 @@
 import { isWithinHours, startsOn } from './hours.js';
 import { DAYS_AHEAD, LAST_ANSWER_BEFORE, TIDYING_MINUTES } from './introduction.js';
 import { cellAt, isFreeAt } from './matchRequest.js';
-import { DAY, HOUR, later, MINUTE, shiftDate, taiwanDate } from './time.js';
+import { DAY, HOUR, later, MINUTE, shiftDate, taiwanDate, taiwanInstant } from './time.js';
 
 export const OFFER_DAYS = 28;
 const OFFERS = 12;
@@ -29,7 +29,8 @@ export function placeRefusal(centre, { at, minutes, room }, now) {
  * { centre, minutes, booked: [meeting], people: [{ id, availability }] }, the requester first.
  */
 export function freeSlotsOn({ centre, minutes, booked, people }, date, now) {
-  const thatDay = booked.filter(({ at }) => taiwanDate(at) === date);
+  const midnight = taiwanInstant(date);
+  const thatDay = booked.filter(({ at }) => at >= midnight && at - midnight < DAY);
   const theirs = thatDay.filter(({ memberId, partnerId }) =>
     people.some(({ id }) => id === memberId || id === partnerId),
   );

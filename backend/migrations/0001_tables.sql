@@ -182,6 +182,7 @@ CREATE TABLE "introductions" (
 	"end_reason" text,
 	"ended_by" uuid,
 	"mutual_at" timestamp (3) with time zone,
+	"seconds_waited" integer,
 	CONSTRAINT "introductions_schedule" UNIQUE("id","state","at","ends_at")
 );
 --> statement-breakpoint
@@ -389,6 +390,7 @@ CREATE TABLE "candidates" (
 	"traits" bigint NOT NULL,
 	"wants" bigint NOT NULL,
 	"shuffle" integer NOT NULL,
+	"known_active_at" timestamp (3) with time zone NOT NULL,
 	"birth_date" date NOT NULL,
 	"segment" smallint NOT NULL,
 	"height_cm" smallint NOT NULL,
@@ -495,7 +497,7 @@ CREATE INDEX "registrations_seats" ON "registrations" USING btree ("event_id","g
 CREATE INDEX "introduction_events_by_introduction" ON "introduction_events" USING btree ("introduction_id","position");--> statement-breakpoint
 CREATE INDEX "introduction_sides_by_user" ON "introduction_sides" USING btree ("user_id","at","introduction_id");--> statement-breakpoint
 CREATE INDEX "introduction_sides_named" ON "introduction_sides" USING btree ("at") WHERE nickname is not null;--> statement-breakpoint
-CREATE INDEX "introductions_by_request" ON "introductions" USING btree ("request_id","state","at");--> statement-breakpoint
+CREATE INDEX "introductions_by_request" ON "introductions" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "introductions_by_centre" ON "introductions" USING btree ("centre_id","at");--> statement-breakpoint
 CREATE INDEX "introductions_by_proposal" ON "introductions" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "introductions_live" ON "introductions" USING btree ("at") WHERE state in ('proposed', 'accepted');--> statement-breakpoint
@@ -526,7 +528,7 @@ CREATE INDEX "perks_by_creation" ON "perks" USING btree ("created_at","id");--> 
 CREATE INDEX "perks_by_vendor" ON "perks" USING btree ("vendor_key");--> statement-breakpoint
 CREATE INDEX "photos_by_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_to_purge" ON "photos" USING btree ("purge_at") WHERE purge_at is not null;--> statement-breakpoint
-CREATE INDEX "profiles_newest" ON "profiles" USING btree ("created_at","user_id") WHERE listed;--> statement-breakpoint
+CREATE INDEX "profiles_newest" ON "profiles" USING btree ("created_at","user_id","gender","height_cm","birth_date","city") WHERE listed;--> statement-breakpoint
 CREATE INDEX "profiles_by_traits" ON "profiles" USING btree ("gender","city","education","zodiac","height_cm","birth_date") WHERE listed;--> statement-breakpoint
 CREATE INDEX "profiles_by_age" ON "profiles" USING btree ("birth_date","gender","height_cm") WHERE listed;--> statement-breakpoint
 CREATE INDEX "profiles_by_height" ON "profiles" USING btree ("gender","height_cm","birth_date") WHERE listed;--> statement-breakpoint
@@ -537,7 +539,7 @@ CREATE INDEX "receipts_by_age" ON "receipts" USING btree ("at");--> statement-br
 CREATE INDEX "follows_by_target" ON "follows" USING btree ("target_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "list_entries_by_owner" ON "list_entries" USING btree ("owner_id","kind","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "list_entries_by_target" ON "list_entries" USING btree ("target_id","kind","owner_id");--> statement-breakpoint
-CREATE INDEX "candidates_by_segment" ON "candidates" USING btree ("segment","shuffle","birth_date","age_min","age_max","height_cm","height_min","height_max","must_haves","traits","wants","user_id");--> statement-breakpoint
+CREATE INDEX "candidates_by_segment" ON "candidates" USING btree ("segment","shuffle","birth_date","age_min","age_max","height_cm","height_min","height_max","must_haves","traits","wants","user_id","known_active_at");--> statement-breakpoint
 CREATE INDEX "passes_by_owner" ON "passes" USING btree ("owner_id","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "passes_by_target" ON "passes" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "ticket_messages_threads" ON "ticket_messages" USING btree ("ticket_id","position");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { advance, historyEntry, propose } from '#rules/introductionMachine.js';
 import { freeSlotsOn } from '#rules/introductionSlots.js';
 import { DAY, earlier, HOUR, later, MINUTE } from '#rules/time.js';
 import { insertEvents, insertIntroductions } from '../app/models/introductions/introductions.js';
+import { noteWaits } from '../app/models/introductions/outcomes.js';
 import { matchRequests } from '../app/models/tables/introductions.js';
 
 const ROWS_A_STATEMENT = 500;
@@ -118,6 +119,10 @@ export function openDiary(centres) {
       await inBatches(requests, (rows) => ctx.db.insert(matchRequests).values(rows));
       await inBatches(meetings, (rows) => insertIntroductions(ctx, rows));
       await inBatches(events, (rows) => insertEvents(ctx, rows));
+      await noteWaits(
+        ctx,
+        meetings.map(({ requestId }) => requestId),
+      );
     },
   };
 }

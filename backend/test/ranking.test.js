@@ -7,7 +7,7 @@ import { ageAt } from '#rules/age.js';
 import { mustHavesHold, scoreOf } from '#rules/score.js';
 import { DAY, earlier } from '#rules/time.js';
 import { zodiacOf } from '#rules/zodiac.js';
-import { insertCandidates } from '../app/models/ranking/encoding.js';
+import { insertCandidates, refreshCandidate } from '../app/models/ranking/encoding.js';
 import { findPerson } from '../app/models/ranking/people.js';
 import { rankCandidates } from '../app/models/ranking/rank.js';
 import { insertFollow, insertListEntry } from '../app/models/relations.js';
@@ -105,8 +105,10 @@ const ARRANGE = {
   friend: (ctx, me, other) =>
     Promise.all([insertFollow(ctx, me, other), insertFollow(ctx, other, me)]),
   passed: savePass,
-  dormant: (ctx, _, other) =>
-    updateUser(ctx, other, { lastActiveAt: earlier(ctx.clock.now(), 90 * DAY) }),
+  async dormant(ctx, _, other) {
+    await updateUser(ctx, other, { lastActiveAt: earlier(ctx.clock.now(), 90 * DAY) });
+    await refreshCandidate(ctx, other);
+  },
   suspended: (ctx, _, other) => setStatus(ctx, other, 'suspended'),
 };
 
@@ -165,6 +167,8 @@ test('filters and verifiedOnly narrow the ranking and change no score', async ()
     [eight.id, 8],
   ];
   assert.deepEqual(await rank(), all);
+  assert.deepEqual(await rank({ inOneQuery: true }), all);
+  assert.deepEqual(await rank({ inOneQuery: true, limit: 2 }), all.slice(0, 2));
   assert.deepEqual(await rank({ verifiedOnly: true }), all.slice(0, 2));
   assert.deepEqual(await rank({ filters: { cities: ['taipei'] } }), all.slice(1));
   assert.deepEqual(await rank({ filters: { heightMax: 172, ageMin: undefined } }), all.slice(2));

@@ -214,6 +214,17 @@ test('counts are rounded, and name the change that adds most', async () => {
   assert.deepEqual(backwards.body.fields, { ageMax: 'belowMinimum' });
 });
 
+test('someone is suggested until 90 days after their last visit', async () => {
+  const [stayed, left] = await men(2);
+  world.clock.advance(10 * DAY);
+  await stayed.ok.get('/me');
+  world.clock.advance(85 * DAY);
+  assert.deepEqual(idsOf(await listOf(await world.member())), [stayed.id]);
+  await left.ok.get('/me');
+  world.clock.advance(10 * DAY);
+  assert.deepEqual(idsOf(await listOf(await world.member())), [left.id]);
+});
+
 test('at noon, recently active members who have not looked are reminded once', async () => {
   const [waiting, looked, away] = await men(3);
   const optedOut = await man({ settings: { notifySuggestions: false } });

@@ -1,7 +1,8 @@
-import { and, desc, eq, gt, inArray, isNull } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { earlier, MINUTE } from '#rules/time.js';
 import { fetchPage } from './paging.js';
+import { prepared } from './prepared.js';
 import { users } from './tables/accounts.js';
 import { auditLog } from './tables/moderation.js';
 import { profiles } from './tables/profiles.js';
@@ -61,8 +62,12 @@ export const pageAudit = (ctx, { memberId: about, ...page }) =>
     page,
   );
 
-export const latestEntries = (ctx, { about, actions, limit }) =>
+const findLatest = prepared((ctx, about, actions, limit) =>
   selectEntries(ctx)
-    .where(and(eq(memberId, about), inArray(action, actions)))
+    .where(and(eq(memberId, about), sql`${action} = any(${actions}::text[])`))
     .orderBy(desc(at), desc(id))
-    .limit(limit);
+    .limit(limit),
+);
+
+export const latestEntries = (ctx, { about, actions, limit }) =>
+  findLatest(ctx, about, actions, limit);

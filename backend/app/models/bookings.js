@@ -2,6 +2,7 @@ import { and, count, desc, eq, gt, gte, lt } from 'drizzle-orm';
 import { DAY, later, taiwanDate, taiwanInstant } from '#rules/time.js';
 import { recordColumns } from './memberRecords.js';
 import { fetchPage } from './paging.js';
+import { preparedRow } from './prepared.js';
 import { first } from './sql.js';
 import { users } from './tables/accounts.js';
 import { bookingIsActive, bookings } from './tables/centres.js';
@@ -25,10 +26,13 @@ export const insertBooking = ({ db, clock }, values) =>
 export const updateBooking = ({ db }, bookingId, values) =>
   first(db.update(bookings).set(values).where(eq(id, bookingId)).returning());
 
-export const findBooking = (ctx, bookingId) => first(selectBookings(ctx).where(eq(id, bookingId)));
+export const findBooking = preparedRow((ctx, bookingId) =>
+  selectBookings(ctx).where(eq(id, bookingId)),
+);
 
-export const findActiveBooking = (ctx, memberId) =>
-  first(selectBookings(ctx).where(and(eq(userId, memberId), bookingIsActive)));
+export const findActiveBooking = preparedRow((ctx, memberId) =>
+  selectBookings(ctx).where(and(eq(userId, memberId), bookingIsActive)),
+);
 
 export const bookingsOf = (ctx, memberId) =>
   selectBookings(ctx).where(eq(userId, memberId)).orderBy(desc(createdAt), desc(id));

@@ -3,7 +3,7 @@
  *
  * profileChanged { userId }  anything in the profile, settings, criteria, badge or status
  * criteriaChanged, settingsChanged, badgeRevoked, suspended, reinstated { userId }
- * returned { userId }        first request in an hour; this one has no transaction
+ * returned { userId, at }    first request in an hour; this one has no transaction
  * deleting { userId }        before the profile goes
  * exporting { userId }       a listener returns its part of "Download my data"
  * blocked, unblocked { blockerId, blockedId }

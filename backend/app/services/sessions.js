@@ -67,8 +67,9 @@ function readAccessToken(ctx, accessToken) {
 export async function authenticate(ctx, accessToken) {
   const user = await findSessionUser(ctx, readAccessToken(ctx, accessToken).sid);
   if (ctx.clock.now() - user.lastActiveAt > HOUR) {
-    await updateUser(ctx, user.id, { lastActiveAt: ctx.clock.now() });
-    await announce(ctx, 'returned', { userId: user.id });
+    const at = ctx.clock.now();
+    await updateUser(ctx, user.id, { lastActiveAt: at });
+    await announce(ctx, 'returned', { userId: user.id, at });
   }
   return user;
 }

@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, gt, isNotNull, ne, not } from 'drizzle-orm';
 import { fetchPage } from '../paging.js';
+import { prepared } from '../prepared.js';
 import { first } from '../sql.js';
 import { users } from '../tables/accounts.js';
 import { events, registrations } from '../tables/events.js';
@@ -34,14 +35,17 @@ export const cancelRegistrationsFor = ({ db }, eventId) =>
 export const deleteRegistrationsOf = ({ db }, userId) =>
   db.delete(registrations).where(eq(registrations.userId, userId));
 
-/** The member's seats at events that have not started, in the order in which events are locked. */
-export const futureSeatsOf = ({ db, clock }, userId) =>
+const seatsAfter = prepared(({ db }, userId, now) =>
   db
     .select({ ...getTableColumns(registrations), event: events })
     .from(registrations)
     .innerJoin(events, eq(events.id, registrations.eventId))
-    .where(and(eq(registrations.userId, userId), holdsSeat, gt(events.startAt, clock.now())))
-    .orderBy(events.id);
+    .where(and(eq(registrations.userId, userId), holdsSeat, gt(events.startAt, now)))
+    .orderBy(events.id),
+);
+
+/** The member's seats at events that have not started, in the order in which events are locked. */
+export const futureSeatsOf = (ctx, userId) => seatsAfter(ctx, userId, ctx.clock.now());
 
 export const eventsRegisteredBy = (ctx, userId) =>
   selectForMember(ctx, userId).where(isNotNull(registrations.id)).orderBy(events.startAt);

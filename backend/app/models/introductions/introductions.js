@@ -105,23 +105,31 @@ export const onBoard = finder((centreId, from, until) =>
   ),
 );
 
-/** What stands in the way of a meeting of these members at this centre, without its sides. */
-export function bookedMeetings({ db }, { centreId, memberIds, from, until, exceptId }) {
+const findBooked = prepared(({ db }, centreId, oneId, otherId, from, until) => {
+  const { id, memberId, partnerId, room, at, minutes, endsAt, roomFreeAt } = introductions;
   const select = (which) =>
     db
-      .select()
+      .select({
+        id,
+        memberId,
+        partnerId,
+        centreId: introductions.centreId,
+        room,
+        at,
+        minutes,
+        endsAt,
+        roomFreeAt,
+      })
       .from(introductions)
-      .where(
-        and(
-          which,
-          startsWithin(from, until),
-          isIn(BOOKED_STATES),
-          exceptId && ne(introductions.id, exceptId),
-        ),
-      );
-  const [one, other] = memberIds.map((id) => select(involves(id)));
-  return select(eq(introductions.centreId, centreId)).union(one).union(other);
-}
+      .where(and(which, startsWithin(from, until), isIn(BOOKED_STATES)));
+  return select(eq(introductions.centreId, centreId))
+    .union(select(involves(oneId)))
+    .union(select(involves(otherId)));
+});
+
+/** What stands in the way of a meeting of these two members at this centre, without its sides. */
+export const bookedMeetings = async (ctx, { centreId, memberIds, from, until, exceptId }) =>
+  (await findBooked(ctx, centreId, ...memberIds, from, until)).filter(({ id }) => id !== exceptId);
 
 const awaitsMember = or(
   inArray(sides.state, LIVE_STATES),

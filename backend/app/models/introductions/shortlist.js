@@ -14,5 +14,6 @@ export const rankInvitable = (ctx, member, { limit, filters, withRequest, except
     limit,
     filters,
     verifiedOnly: true,
+    inOneQuery: true,
     where: and(notInArray(candidates.userId, except), withRequest ? hasRequest : undefined, isOpen),
   });

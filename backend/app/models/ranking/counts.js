@@ -1,4 +1,4 @@
-import { and, not, sql } from 'drizzle-orm';
+import { and, not, or, sql } from 'drizzle-orm';
 import { CITIES } from '#rules/vocabulary.js';
 import { candidates } from '../tables/suggestions.js';
 import { segmentOf, SHUFFLE_SIZE } from './encoding.js';
@@ -41,19 +41,20 @@ export async function countInSample(ctx, viewerId, { gender, criteria, person, c
   const wished = wishes(criteria, now);
   const all = Object.values(wished);
   const missesAtMostOne = sql`${howMany(all)} >= ${all.length - 1}`;
+  const gains = changes.map(({ criterion, criteria: changed }) =>
+    and(not(sql`(${wished[criterion]})`), wishes({ ...criteria, ...changed }, now)[criterion]),
+  );
   const counted = [
     and(...all),
     person
       ? and(...all, ...Object.values(candidateAccepts(person)), meetsTheirMustHaves(person))
       : sql`false`,
-    ...changes.map(({ criterion, criteria: changed }) =>
-      and(not(sql`(${wished[criterion]})`), wishes({ ...criteria, ...changed }, now)[criterion]),
-    ),
+    ...gains,
   ].map((condition) => sql`(count(*) filter (where ${condition}))::int`);
 
   const { rows } = await ctx.db.execute(sql`
     select array[${sql.join(counted, sql`, `)}] as counts
-    from (${readStretches(stretches, missesAtMostOne)}) as ${candidates}
+    from (${readStretches(stretches, and(missesAtMostOne, or(and(...all), ...gains)))}) as ${candidates}
     where ${isVisibleCandidate(viewerId)} and ${isRecentlyActive(now)}`);
   const [fitMe, fitBothWays, ...added] = rows[0].counts;
   return { fitMe, fitBothWays, added, scale: SHUFFLE_SIZE / to };

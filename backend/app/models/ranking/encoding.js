@@ -3,13 +3,16 @@
 //   wants    the same bits, for all that their criteria allow
 //   segment  gender, badge and city as one number, which leads the index
 //   shuffle  a fixed random place within the segment, so that any stretch of it is a fair sample
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import { MUST_HAVES } from '#rules/criteria.js';
+import { DAY, earlier } from '#rules/time.js';
 import { CITIES, EDUCATIONS, GENDERS, ZODIACS } from '#rules/vocabulary.js';
+import { prepared } from '../prepared.js';
 import { criteria, profiles } from '../tables/profiles.js';
 import { candidates } from '../tables/suggestions.js';
 
 export const SHUFFLE_SIZE = 2 ** 20;
+const ACTIVITY_RENEWED_AFTER = 30 * DAY;
 
 const TRAITS = [...EDUCATIONS, ...CITIES, ...ZODIACS, 'verified'];
 
@@ -36,6 +39,7 @@ const ENCODED = {
   wants: sql`${allowed(criteria.educations, EDUCATIONS)} | ${allowed(criteria.cities, CITIES)}
     | ${allowed(criteria.zodiacs, ZODIACS)}`,
   shuffle: sql`hashtext(${profiles.userId}::text) & ${SHUFFLE_SIZE - 1}`,
+  knownActiveAt: sql`(select last_active_at from users where users.id = ${profiles.userId})`,
   birthDate: profiles.birthDate,
   segment: sql`(${place(GENDERS, profiles.gender)} * 2 + ${verified}) * ${CITIES.length}
     + ${place(CITIES, profiles.city)}`,
@@ -55,10 +59,26 @@ export const insertCandidates = ({ db }, which) =>
       where ${profiles.listed} and ${which}`,
   );
 
-export const deleteCandidate = ({ db }, userId) =>
-  db.delete(candidates).where(eq(candidates.userId, userId));
+const insertCandidate = prepared((ctx, userId) =>
+  insertCandidates(ctx, eq(profiles.userId, userId)),
+);
+
+export const deleteCandidate = prepared(({ db }, userId) =>
+  db.delete(candidates).where(eq(candidates.userId, userId)),
+);
+
+export const renewActivity = ({ db }, userId, at) =>
+  db
+    .update(candidates)
+    .set({ knownActiveAt: at })
+    .where(
+      and(
+        eq(candidates.userId, userId),
+        lt(candidates.knownActiveAt, earlier(at, ACTIVITY_RENEWED_AFTER)),
+      ),
+    );
 
 export async function refreshCandidate(ctx, userId) {
   await deleteCandidate(ctx, userId);
-  await insertCandidates(ctx, eq(profiles.userId, userId));
+  await insertCandidate(ctx, userId);
 }

@@ -53,9 +53,11 @@ export function meetsTheirMustHaves(person) {
 export const isVisibleCandidate = (viewerId) =>
   sql`(${candidates.userId} <> ${viewerId} and ${unblockedBetween(viewerId, candidates.userId)})`;
 
-export const isRecentlyActive = (now) =>
-  sql`(select last_active_at from users where users.id = ${candidates.userId})
-    > ${earlier(now, DORMANT_DAYS * DAY).toISOString()}`;
+export function isRecentlyActive(now) {
+  const since = earlier(now, DORMANT_DAYS * DAY).toISOString();
+  return sql`(${candidates.knownActiveAt} > ${since}
+    or (select last_active_at from users where users.id = ${candidates.userId}) > ${since})`;
+}
 
 export const isAmong = (ids) => sql`${candidates.userId} = any(${sql.param(ids)}::uuid[])`;
 

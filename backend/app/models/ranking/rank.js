@@ -119,9 +119,8 @@ function scoringLess(search) {
     order by ${standing(search)} desc, ${search.unevenness}, ${candidates.shuffle} # ${search.start}`;
 }
 
-async function takeBest(ctx, search, source, places) {
-  // Eligibility is a subquery, not a join, so that rows keep their order and reading stops at the limit.
-  const { rows } = await ctx.db.execute(sql`
+// Eligibility is a subquery, not a join, so that rows keep their order and reading stops at the limit.
+const bestOf = (ctx, search, source, places) => sql`(
     select ${candidates.userId} as id, ${search.score} as score
     from (
       select * from (${source} offset 0) as ${candidates}
@@ -130,7 +129,14 @@ async function takeBest(ctx, search, source, places) {
     ) as ${candidates}
     order by ${standing(search)} desc, ${exposureOf(ctx, candidates.userId)}, ${search.unevenness},
       hashtext(${search.seed} || ${candidates.userId}::text)
-    limit ${places}`);
+    limit ${places})`;
+
+/** A source is read only if those before it leave places. */
+async function takeBest(ctx, search, sources, places) {
+  const tiers = sources.map((source) => bestOf(ctx, search, source, places));
+  const { rows } = await ctx.db.execute(
+    sql`select * from (${sql.join(tiers, sql` union all `)}) best limit ${places}`,
+  );
   return rows;
 }
 
@@ -141,18 +147,20 @@ async function takeBest(ctx, search, source, places) {
  *   filters   any of the criteria's fields, which candidates must meet and which change no score
  *   where     a further condition on `candidates.userId`
  *   demoted   ids that compete with the rotation's penalty
+ *   inOneQuery  whatever the limit, at the cost of planning every score, needed or not
  */
-export async function rankCandidates(ctx, member, { limit, ...options }) {
+export async function rankCandidates(ctx, member, { limit, inOneQuery, ...options }) {
   const search = planSearch(ctx, member, options);
   const sources = [
     ...HIGH_SCORES.map((score) => () => scoringExactly(search, score)),
     () => scoringLess(search),
   ];
   const best = [];
-  for (const nextSource of sources) {
-    if (best.length >= limit) break;
-    const source = nextSource();
-    if (source) best.push(...(await takeBest(ctx, search, source, limit - best.length)));
+  while (sources.length > 0 && best.length < limit) {
+    const tiers = sources
+      .splice(0, inOneQuery ? sources.length : 1)
+      .flatMap((next) => next() ?? []);
+    if (tiers.length > 0) best.push(...(await takeBest(ctx, search, tiers, limit - best.length)));
   }
   return best;
 }

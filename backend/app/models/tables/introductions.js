@@ -113,10 +113,12 @@ export const introductions = pgTable(
     endReason: text(),
     endedBy: uuid(),
     mutualAt: instant(),
+    // Since the request was made, on its earliest held meeting alone. Kept, so that outcomes need no join.
+    secondsWaited: integer(),
   },
   (table) => [
     unique('introductions_schedule').on(table.id, table.state, table.at, table.endsAt),
-    index('introductions_by_request').on(table.requestId, table.state, table.at),
+    index('introductions_by_request').on(table.requestId),
     index('introductions_by_centre').on(table.centreId, table.at),
     index('introductions_by_proposal').on(table.createdAt),
     index('introductions_live')

@@ -37,9 +37,10 @@ export const profiles = pgTable(
     ...settings,
   },
   (table) => [
-    // A broad search reads the newest first and stops early. A narrow one sorts its few matches.
+    // A broad search reads the newest first, refuses most in the index, and stops early. A narrow
+    // one sorts its few matches.
     index('profiles_newest')
-      .on(table.createdAt, table.userId)
+      .on(table.createdAt, table.userId, table.gender, table.heightCm, table.birthDate, table.city)
       .where(sql`listed`),
     index('profiles_by_traits')
       .on(table.gender, table.city, table.education, table.zodiac, table.heightCm, table.birthDate)

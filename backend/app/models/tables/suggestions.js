@@ -23,6 +23,8 @@ export const candidates = pgTable(
     traits: bigint({ mode: 'bigint' }).notNull(),
     wants: bigint({ mode: 'bigint' }).notNull(),
     shuffle: integer().notNull(),
+    // No later than their last activity, and renewed monthly. It spares most rows a look at `users`.
+    knownActiveAt: instant().notNull(),
     birthDate: day(),
     segment: smallint().notNull(),
     heightCm: smallint().notNull(),
@@ -47,6 +49,7 @@ export const candidates = pgTable(
       table.traits,
       table.wants,
       table.userId,
+      table.knownActiveAt,
     ),
   ],
 );

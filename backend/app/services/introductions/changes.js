@@ -12,6 +12,7 @@ import {
   proposalsOverdueAt,
   updateIntroduction,
 } from '../../models/introductions/introductions.js';
+import { noteWaits } from '../../models/introductions/outcomes.js';
 import { findRequest, updateRequest } from '../../models/introductions/requests.js';
 import { findVisibleMembers } from '../../models/members.js';
 import { lockPair } from '../../models/sql.js';
@@ -74,6 +75,8 @@ export async function apply(ctx, before, action) {
   if (isDeepStrictEqual(after, before)) return before;
   const write = (inner) => updateIntroduction(inner, before, after);
   await (mayClash(before, after) ? namingClashes(ctx, after, write) : write(ctx));
+  if ((before.state === 'held') !== (after.state === 'held'))
+    await noteWaits(ctx, [after.requestId]);
   await recordChange(ctx, before, after, action);
   return after;
 }
