@@ -2,25 +2,27 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
 import { api, unstored } from './api';
+import { dropWithdrawn, keepOutdated } from './cacheRules';
 
 // The version is in the key: a cache in an older shape is not read, and is fetched again.
 const cacheKey = (accountId) => `cache.v1:${accountId}`;
 
-const STORED_QUERIES = 60;
+// The whole is bounded by the number of endpoints, and a run of profiles cannot push Home out.
+const STORED_AN_ENDPOINT = 20;
 
 const firstPageOf = (data) =>
-  data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
-const recency = ({ endpointName, fulfilledTimeStamp }) =>
-  endpointName === 'me' ? Infinity : fulfilledTimeStamp;
+  data?.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+const isStorable = (query) => query.data !== undefined && !unstored.has(query.endpointName);
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
 
 // Only answers are stored, the most recent ones, and none from an endpoint in `unstored`.
 function recentAnswers({ queries, provided }) {
+  const counts = {};
+  const hasRoom = (name) => (counts[name] = (counts[name] ?? 0) + 1) <= STORED_AN_ENDPOINT;
   const kept = Object.entries(queries)
-    .filter(([, query]) => query.data && !unstored.has(query.endpointName))
-    .sort(([, a], [, b]) => recency(b) - recency(a))
-    .slice(0, STORED_QUERIES)
+    .sort(([, a], [, b]) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0))
+    .filter(([, query]) => isStorable(query) && hasRoom(query.endpointName))
     .map(([key, { error, ...query }]) => [
       key,
       { ...query, status: 'fulfilled', data: firstPageOf(query.data) },
@@ -55,7 +57,11 @@ export function createAccountStore(account) {
   const store = configureStore({
     reducer: isStored ? persistReducer(persisted, reducer) : reducer,
     middleware: (defaults) =>
-      defaults({ serializableCheck: false, immutableCheck: false }).concat(api.middleware),
+      defaults({ serializableCheck: false, immutableCheck: false }).concat(
+        isStored ? [keepOutdated] : [],
+        dropWithdrawn,
+        api.middleware,
+      ),
   });
 
   let persistor;

@@ -1,8 +1,9 @@
 import { defineEndpoints, pagedQuery, unstored } from './api';
+import { forgetBlocked } from './forgetMember';
 
 const providesTags = ['Conversations', 'Members', 'Relations'];
 // A report can block too.
-const reportTags = (_, error, { block }) => (block && !error ? ['Members', 'Relations'] : []);
+const afterReport = ({ block }, store) => block && forgetBlocked(null, store);
 
 unstored.add('messageSearch').add('chatContacts');
 
@@ -44,10 +45,10 @@ export const {
   }),
   reportConversation: build.mutation({
     query: ({ id, ...data }) => ({ method: 'POST', url: `/conversations/${id}/reports`, data }),
-    invalidatesTags: reportTags,
+    onQueryStarted: afterReport,
   }),
   reportContact: build.mutation({
     query: ({ id, ...data }) => ({ method: 'POST', url: `/chat/contacts/${id}/reports`, data }),
-    invalidatesTags: reportTags,
+    onQueryStarted: afterReport,
   }),
 }));

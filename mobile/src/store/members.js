@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { api, defineEndpoints, pagedQuery, unstored } from './api';
+import { dropFromLists } from './forgetMember';
 
 const providesTags = ['Members'];
 
@@ -22,6 +23,9 @@ export const {
   memberProfile: build.query({
     query: (id) => `/members/${id}`,
     providesTags: ['Members', 'Relations'],
+    // Nothing else tells this device that a member has left, or has blocked its owner.
+    onQueryStarted: (id, store) =>
+      store.queryFulfilled.catch(({ error }) => error?.status === 404 && dropFromLists(id, store)),
   }),
   matchingMembers: pagedQuery(build, {
     query: (filters) => ({ url: '/members', params: asParams(filters) }),
