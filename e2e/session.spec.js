@@ -15,6 +15,17 @@ test('a member signs in, and a reload keeps the screen', async ({ standIn, open 
   await expect(tab(page, 'Events')).toHaveAttribute('aria-selected', 'true');
 });
 
+test('an app whose download fails offers Retry, which works', async ({ standIn, open }) => {
+  const member = await standIn.member();
+  const page = await open(null);
+  await page.route(/memberApp/, (route) => route.abort(), { times: 1 });
+  await field(page, 'Phone number or e-mail').fill(member.login);
+  await field(page, 'Password').fill(member.password);
+  await button(page, 'Sign in').click();
+  await button(page, 'Retry').click();
+  await expect(tab(page, 'Home')).toBeVisible();
+});
+
 test('the language follows the device, and the switch is remembered', async ({ open }) => {
   const page = await open(null, '', { locale: 'zh-TW' });
   await expect(text(page, '歡迎回來')).toBeVisible();

@@ -1,4 +1,5 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { filesUnder, run, whenChanged } from './tasks.js';
 
@@ -12,12 +13,28 @@ const app = [
   'metro.config.js',
 ].map((part) => `mobile/${part}`);
 
-// Expo loads what lazy chunks share with the page. The app fetches it after sign-in instead.
-function postponeSharedCode() {
+const read = (file) => readFileSync(file, 'utf8');
+
+/**
+ * Expo loads what the members' app and the console share with the page, though Sign-in needs none of
+ * it. Put into both, it comes with whichever is used, and costs no request of its own.
+ */
+function foldSharedCode() {
   const [page] = filesUnder('web/index.html');
-  const script = /<script src="([^"]*__common-[^"]*)" defer><\/script>/;
-  const html = readFileSync(page, 'utf8');
-  writeFileSync(page, html.replace(script, '<meta name="shared-code" content="$1">'));
+  const named = (name) =>
+    filesUnder('web/_expo').find((file) => path.basename(file).startsWith(`${name}-`));
+  const [shared, main, ...parts] = ['__common', 'index', 'memberApp', 'consoleApp'].map(named);
+  // Scripts are cached for good, so their names must change whenever the shared code does.
+  const renamed = (file) => file.replace(/\.js$/, path.basename(shared).replace('__common', ''));
+  const relinked = (text) =>
+    [main, ...parts]
+      .map((file) => path.basename(file))
+      .reduce((result, name) => result.replaceAll(name, renamed(name)), text);
+
+  for (const part of parts) writeFileSync(renamed(part), `${read(shared)}\n${relinked(read(part))}`);
+  writeFileSync(renamed(main), relinked(read(main)));
+  writeFileSync(page, relinked(read(page)).replace(/<script[^>]*__common-[^>]*><\/script>/, ''));
+  [shared, main, ...parts].forEach((file) => rmSync(file));
 }
 
 await whenChanged({ sources: [...app, 'rules', 'package-lock.json'], stamp: 'web/.built' }, () => {
@@ -26,7 +43,7 @@ await whenChanged({ sources: [...app, 'rules', 'package-lock.json'], stamp: 'web
     cwd: 'mobile',
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
-  postponeSharedCode();
+  foldSharedCode();
   for (const file of filesUnder('web').filter((name) => /\.(js|css|ttf)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
   }

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import Failure from '../components/layout/failure';
 import { useSignal } from '../components/layout/hooks/useSignal';
@@ -10,38 +10,36 @@ import { createAccountStore } from '../store/accountStore';
 import { api } from '../store/api';
 import { useMeQuery } from '../store/me';
 import GuestApp from './guestApp';
-import { loadSharedCode } from './sharedCode';
+import { useAppCode } from './useAppCode';
 
-// On the web these download only for those who need them.
-const MemberApp = lazy(() => loadSharedCode().then(() => import('./memberApp')));
-const ConsoleApp = lazy(() => loadSharedCode().then(() => import('./consoleApp')));
+const NO_CONNECTION = { status: 0, code: 'offline' };
 
 function audienceOf({ user, profile, criteria }) {
   if (user.status !== 'active') return 'suspended';
   return profile && criteria ? 'member' : 'newcomer';
 }
 
-function SignedInApp() {
+function SignedInApp({ account }) {
   const query = useMeQuery();
+  const me = query.data;
+  // The code downloads while the account is fetched.
+  const { App, hasFailed, retry } = useAppCode((me?.user ?? account).role);
   useStayFresh(query);
   useEffect(stayConnected, []);
 
-  const me = query.data;
-  if (!me)
-    return (
-      <Splash>
-        {query.isError ? <Failure error={query.error} onRetry={query.refetch} /> : null}
-      </Splash>
+  if (me && App)
+    return me.user.role === 'member' ? (
+      <App key={audienceOf(me)} audience={audienceOf(me)} />
+    ) : (
+      <App user={me.user} />
     );
-  return (
-    <Suspense fallback={<Splash />}>
-      {me.user.role === 'member' ? (
-        <MemberApp key={audienceOf(me)} audience={audienceOf(me)} />
-      ) : (
-        <ConsoleApp user={me.user} />
-      )}
-    </Suspense>
-  );
+
+  const error = hasFailed ? NO_CONNECTION : !me && query.isError && query.error;
+  function retryBoth() {
+    if (hasFailed) retry();
+    query.refetch();
+  }
+  return <Splash>{error ? <Failure error={error} onRetry={retryBoth} /> : null}</Splash>;
 }
 
 function AccountStore({ account, children }) {
@@ -66,7 +64,7 @@ export default function Root() {
   const account = useSignal(session.account);
   return (
     <AccountStore key={account?.id} account={account}>
-      {account ? <SignedInApp /> : <GuestApp />}
+      {account ? <SignedInApp account={account} /> : <GuestApp />}
     </AccountStore>
   );
 }
