@@ -14,7 +14,7 @@ export const REPORT_MESSAGES = 30;
 export const CATCH_UP_CONVERSATIONS = 30;
 export const UNREAD_CEILING = 999;
 
-export const BOXES = ['chats', 'requests', 'archived'];
+export const BOXES = ['chats', 'requests', 'archived', 'unread'];
 export const MESSAGE_KINDS = ['text', 'photo', 'unsent'];
 export const REACTIONS = ['❤️', '👍', '😂', '😮', '😢', '🙏'];
 export const CAUTIONS = [
@@ -59,6 +59,7 @@ export const catchUpSchema = z.object({
 export const conversationSettingsSchema = z.object({
   muted: z.boolean().optional(),
   archived: z.boolean().optional(),
+  dismissed: z.literal(false).optional(),
 });
 
 export const reactionSchema = z.object({ emoji: z.enum(REACTIONS) });

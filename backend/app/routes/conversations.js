@@ -18,7 +18,7 @@ export default [
     method: 'GET',
     url: '/conversations',
     access: 'member',
-    summary: 'My chats, requests or archived chats',
+    summary: 'My chats, requests, archived chats, or those that count on the tab',
     query: pageQuery.extend({ box: z.enum(BOXES).default('chats') }),
     response: pageOf(conversation),
     handle: (ctx, { user, query }) => listConversations(ctx, user.id, query),
@@ -51,7 +51,7 @@ export default [
     method: 'PATCH',
     url: '/conversations/:id',
     access: 'member',
-    summary: 'Mute or archive a conversation, or undo either',
+    summary: 'Mute or archive a conversation, undo either, or take back a dismissal',
     params: idParams,
     body: conversationSettingsSchema,
     handle: (ctx, { user, params, body }) =>

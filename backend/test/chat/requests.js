@@ -90,6 +90,38 @@ test('dismissal is silent, and later messages stay out of sight', async () => {
   assert.deepEqual(names(await mei.box()), ['阿豪']);
 });
 
+test('a dismissal can be taken back, unless the sender has left', async () => {
+  const { url, mei, hao } = await strangers();
+  await hao.say('你好');
+  await mei.ok.post(`${url}/dismiss`);
+  await mei.ok.patch(url, { muted: false });
+  assert.deepEqual(await mei.box('requests'), []);
+  await mei.ok.patch(url, { dismissed: false });
+  assert.deepEqual(names(await mei.box('requests')), ['阿豪']);
+
+  await hao.ok.delete('/me', { password: hao.password });
+  await mei.ok.patch(url, { dismissed: false });
+  assert.deepEqual(await mei.box('requests'), []);
+});
+
+test('a request is listed with its caution and who follows whom, for its recipient alone', async () => {
+  const { mei, hao } = await strangers();
+  await hao.ok.put(`/follows/${mei.id}`);
+  for (const text of ['你好', '跟著老師投資虛擬貨幣，保證獲利', '吃飯了嗎']) await hao.say(text);
+  const facts = ([{ caution, following, followsMe }]) => [caution, following, followsMe];
+  assert.deepEqual(facts(await mei.box('requests')), ['investment', false, true]);
+  assert.deepEqual(facts(await hao.box()), [null, true, false]);
+});
+
+test('the unread box holds what the tab counts, newest first', async () => {
+  const mei = await sideOf(await world.member());
+  await writeTo(mei, { nickname: 'Alan', verified: true });
+  await mei.ok.post(`${(await writeTo(mei, { nickname: 'Ben' })).url}/accept`);
+  await mei.ok.post(`${(await writeTo(mei, { nickname: 'Cody' })).url}/dismiss`);
+  await mei.ok.patch((await writeTo(mei, { nickname: 'Dan' })).url, { muted: true });
+  assert.deepEqual([names(await mei.box('unread')), await mei.badge()], [['Ben', 'Alan'], 2]);
+});
+
 test('new chats with strangers stop at 20 a day, or 50 when verified, until midnight in Taiwan', async () => {
   const sender = await world.member();
   const others = await Promise.all(Array.from({ length: 51 }, () => world.member()));

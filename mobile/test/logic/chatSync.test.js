@@ -130,6 +130,49 @@ test('only a new message in a chat that is neither open nor muted is announced',
   expect(announced).toEqual(['closed', 'unmuted']);
 });
 
+test('what came while the app was closed or offline is announced once', async () => {
+  const { mei, hao, meis, haos } = await chatting();
+  const jies = await deviceOf(await standIn.member({ nickname: '阿杰', gender: 'male' }));
+  const announced = [];
+  const listen = () =>
+    meis.chat.arrival.subscribe(({ member, hasOthers }) =>
+      announced.push([member.nickname, hasOthers]),
+    );
+  async function send(device, text) {
+    device.say(mei, text);
+    await device.settled();
+  }
+  async function reconnect() {
+    const looked = new Promise((resolve) => {
+      meis.beforeAnswer = (url) => url === '/conversations' && resolve();
+    });
+    meis.goOnline();
+    await looked;
+    await meis.settled();
+  }
+
+  meis.goOffline();
+  await send(haos, 'one');
+  await send(haos, 'two');
+  await meis.restart();
+  listen();
+  await reconnect();
+  await eventually(() => expect(announced).toEqual([['阿豪', false]]));
+
+  // Still unread, but no longer news.
+  meis.goOffline();
+  await meis.restart();
+  listen();
+  await reconnect();
+
+  meis.goOffline();
+  await send(haos, 'three');
+  await send(jies, 'hello');
+  await reconnect();
+  await eventually(() => expect(announced.slice(1)).toEqual([['阿杰', true]]));
+  expect(meis.texts(hao)).toContain('three');
+});
+
 test('a message that is unsent leaves the draft that quoted it', async () => {
   const { mei, hao, meis, haos } = await chatting();
   const { draft } = meis.chat.threadWith(hao.id);

@@ -4,7 +4,7 @@ import { UNREAD_CEILING } from '#rules/chat.js';
 import { memberColumns } from '../members.js';
 import { fetchPage, sortedFirst } from '../paging.js';
 import { prepared, preparedRow } from '../prepared.js';
-import { areFriends, hasFavourite, isFollowing } from '../relations.js';
+import { hasFavourite, isFollowing } from '../relations.js';
 import { among } from '../sql.js';
 import { conversations, messages, seats } from '../tables/chat.js';
 import { profiles } from '../tables/profiles.js';
@@ -17,21 +17,23 @@ const isArchived = sql`(${seats.archivedSeq} is not null and (${seats.muted} or 
 const isChat = and(not(isIncoming), or(gt(conversations.lastSeq, 0), conversations.introduced));
 const isFavouriteOf = (memberId) => hasFavourite(memberId, seats.peerId);
 
-const BOXES = {
-  chats: { holds: and(isChat, not(isArchived)), pinned: isFavouriteOf },
-  archived: { holds: and(isChat, isArchived), pinned: isFavouriteOf },
-  requests: {
-    holds: and(isIncoming, not(seats.dismissed)),
-    pinned: () => eq(profiles.verification, 'verified'),
-  },
-};
-
 const unreadAt = (seat) => sql`select 1 from messages waiting
   where waiting.conversation_id = ${seat.conversationId} and waiting.seq > ${seat.readSeq}
     and waiting.sender_id = ${seat.peerId} and waiting.kind <> 'unsent'`;
 
 const countOf = (rows) =>
   sql`(select count(*)::int from (${rows} limit ${sql.raw(String(UNREAD_CEILING))}) counted)`;
+
+const isInChats = and(isChat, not(isArchived));
+const isInRequests = and(isIncoming, not(seats.dismissed));
+const hasNews = and(not(seats.muted), sql`(${unreadAt(seats)} limit 1) = 1`);
+
+const BOXES = {
+  chats: { holds: isInChats, pinned: isFavouriteOf },
+  archived: { holds: and(isChat, isArchived), pinned: isFavouriteOf },
+  requests: { holds: isInRequests, pinned: () => eq(profiles.verification, 'verified') },
+  unread: { holds: and(hasNews, or(isInChats, isInRequests)), pinned: () => sql`false` },
+};
 
 const summaryColumns = {
   ...getTableColumns(conversations),
@@ -44,7 +46,12 @@ const summaryColumns = {
   unread: countOf(unreadAt(seats)),
   archived: isArchived,
   favourite: isFavouriteOf(seats.memberId),
-  friend: areFriends(seats.memberId, seats.peerId),
+  following: isFollowing(seats.memberId, seats.peerId),
+  followsMe: isFollowing(seats.peerId, seats.memberId),
+  // A request holds only a few messages, all of them the stranger's.
+  caution: sql`case when ${isIncoming} then (select cautioned.caution from messages cautioned
+    where cautioned.conversation_id = ${seats.conversationId} and cautioned.caution is not null
+    order by cautioned.seq limit 1) end`,
   member: memberColumns(),
   lastMessage: getTableColumns(messages),
 };
@@ -89,7 +96,7 @@ export const countUnreadChats = preparedRow((ctx, memberId) => {
     .$with('behind')
     .as(
       selectSeats(ctx, { conversationId, readSeq, inChats, inRequests, ...openingColumns }).where(
-        and(eq(seats.memberId, memberId), not(seats.muted), sql`(${unreadAt(seats)} limit 1) = 1`),
+        and(eq(seats.memberId, memberId), hasNews),
       ),
     );
   const openIn = (box) => sql`where ${box} and ${isOpen(memberId, behind)}`;

@@ -120,9 +120,12 @@ export const dismissRequest = (outer, userId, id) =>
 export const saveConversationSettings = (outer, userId, id, settings) =>
   changeConversation(outer, userId, id, async (ctx) => {
     // Both are written, so that muting cannot revive an archiving that a message has already undone.
-    const { muted, archived, lastSeq } = {
+    const { muted, archived, lastSeq, member } = {
       ...(await requireConversation(ctx, userId, id)),
       ...settings,
     };
-    await changeOwnSeat(ctx, userId, id, { muted, archivedSeq: archived ? lastSeq : null });
+    const archivedSeq = archived ? lastSeq : null;
+    // The request of someone who has left stays gone.
+    const dismissed = member ? settings.dismissed : undefined;
+    await changeOwnSeat(ctx, userId, id, { muted, archivedSeq, dismissed });
   });

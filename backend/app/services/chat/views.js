@@ -41,6 +41,7 @@ function presentConversation(ctx, row, viewerId) {
   return {
     ...row,
     request,
+    friend: row.following && row.followsMe,
     memberId: row.peerId,
     member: row.member && presentMember(ctx, row.member),
     lastMessage: row.lastMessage && presentMessage(ctx, row.lastMessage, viewerId, row),

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { session, socket } from '../../services/backend';
@@ -14,6 +13,7 @@ import { api } from '../../store/api';
 import { useMe } from '../../store/me';
 import Splash from '../layout/splash';
 import { ChatContext } from './hooks/useChat';
+import { describeArrival } from './utils/words';
 
 const createDeviceChat = () =>
   createChat({
@@ -27,7 +27,6 @@ const createDeviceChat = () =>
 
 /** Runs the chat client for as long as a member is signed in. */
 export default function ChatProvider({ children }) {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
   const notifies = useMe()?.profile.notifyMessages;
   const [chat] = useState(createDeviceChat);
@@ -48,14 +47,8 @@ export default function ChatProvider({ children }) {
 
   useEffect(() => {
     if (!notifies) return;
-    // It names the sender and never quotes them: anyone may be looking at a lock screen.
-    return chat.arrival.subscribe(({ member: { id, nickname }, isRequest }) =>
-      showLocalNotification({
-        text: t(isRequest ? 'chat.newRequest' : 'chat.newMessage', { nickname }),
-        target: ['Conversation', { memberId: id }],
-      }),
-    );
-  }, [chat, notifies, t]);
+    return chat.arrival.subscribe((arrival) => showLocalNotification(describeArrival(arrival)));
+  }, [chat, notifies]);
 
   return isStarted ? <ChatContext value={chat}>{children}</ChatContext> : <Splash />;
 }

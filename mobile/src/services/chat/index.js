@@ -1,5 +1,5 @@
 import { messageText, QUOTE_LENGTH } from '#rules/chat.js';
-import { createSignal } from '../signal';
+import { createArrivals } from './arrivals';
 import { createOutbox } from './outbox';
 import { createPacedCounter } from './pacedCounter';
 import { createScreens } from './screens';
@@ -31,7 +31,6 @@ export function createChat({
   timing = TIMING,
 }) {
   const accountId = session.account.get().id;
-  const arrival = createSignal(null);
   const listChanges = createPacedCounter(timing.listsEvery);
   let stops = null;
   let typedAt = -Infinity;
@@ -49,6 +48,7 @@ export function createChat({
   });
   const sync = createSync({ ...shared, threads });
   const screens = createScreens({ ...shared, threads, sync });
+  const arrivals = createArrivals({ ...shared, shelf: shelves.arrivals, threads });
 
   function onStored({ clientId, seq, kind }, memberId) {
     if (clientId) outbox.remove(clientId);
@@ -69,19 +69,17 @@ export function createChat({
   }
 
   async function receiveNew({ message, muted }) {
-    const { conversationId, seq, senderId } = message;
-    const known = threads.ofConversation(conversationId);
-    const isRepeat = known?.holds(seq);
-    if (senderId !== accountId) known?.showTyping(false);
+    if (message.senderId === accountId) return sync.receive(message);
+    threads.ofConversation(message.conversationId)?.showTyping(false);
     await sync.receive(message);
-    const thread = threads.withMember(senderId);
-    if (isRepeat || muted || senderId === accountId || thread.isWatched() || !isRunning()) return;
-    const { member, conversation } = thread.view.get();
-    if (member) arrival.set({ member, isRequest: conversation?.request === 'incoming' });
+    arrivals.receive(message, muted);
   }
 
   function resume() {
-    if (socket.live.get()) sync.catchUp(threads.heldIds());
+    if (socket.live.get()) {
+      sync.catchUp(threads.heldIds());
+      arrivals.lookForMissed();
+    }
     screens.lookUpMissing();
     outbox.resume();
   }
@@ -141,8 +139,8 @@ export function createChat({
   return {
     accountId,
     outbox,
-    /** Set to { member, isRequest } for each message that deserves a notification. */
-    arrival,
+    /** Set to { member, isRequest, hasOthers } whenever messages deserve a notification. */
+    arrival: arrivals.signal,
     /** Counts up whenever the lists and the badge should be fetched again. */
     listChanges,
     threadWith: threads.withMember,
@@ -150,7 +148,7 @@ export function createChat({
 
     async start() {
       stops = [];
-      await outbox.restore().then(threads.restore).catch(onError);
+      await outbox.restore().then(threads.restore).then(arrivals.restore).catch(onError);
       if (!isRunning()) return;
       listen();
       resume();

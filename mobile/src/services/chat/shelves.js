@@ -23,6 +23,7 @@ const SHAPES = {
     failure: z.looseObject({ code: z.string() }).optional(),
   }),
   draft: z.object({ memberId: z.string(), text: z.string(), replyTo: quote.nullable() }),
+  arrivals: z.object({ toldUntil: z.number() }),
   thread: z.object({
     conversation: z.looseObject({
       id: z.string(),
@@ -90,6 +91,7 @@ export function createShelves({ storage, accountId, isRunning, onError }) {
     outbox: shelf('outbox'),
     drafts: shelf('draft'),
     threads: shelf('thread'),
+    arrivals: shelf('arrivals'),
     written: async () => writing,
   };
 }

@@ -116,7 +116,6 @@ export function createThread(memberId, { accountId, session, socket, timing, clo
     publish,
     showTyping,
     isWatched: () => screen.isFocused && hooks.isAppActive(),
-    holds: (seq) => Boolean(history.at(seq)),
     cursor: () => cursor,
 
     showOlder: () => slide(history.showOlder),

@@ -12,3 +12,14 @@ export function whyNotSent(failure) {
   if (failure.code === 'notFound') return i18n.t('chat.cannotReceive');
   return failure.fields?.photoUrl ? i18n.t('chat.uploadExpired') : describeFailure(failure);
 }
+
+/** A notification names the sender and never quotes them: anyone may be looking at a lock screen. */
+export function describeArrival({ member: { id, nickname }, isRequest, hasOthers }) {
+  const kind = isRequest ? 'request' : 'message';
+  return {
+    text: i18n.t(`chat.arrival.${kind}.${hasOthers ? 'fromSeveral' : 'fromOne'}`, { nickname }),
+    target: hasOthers
+      ? ['Tabs', { screen: 'Chats', params: { pane: isRequest ? 'requests' : 'chats' } }]
+      : ['Conversation', { memberId: id }],
+  };
+}
