@@ -4,12 +4,12 @@ import { id } from '#rules/fields.js';
 import {
   acceptRequest,
   dismissRequest,
-  lookUpConversation,
   saveConversationSettings,
   startConversation,
 } from '../services/chat/conversations.js';
+import { lookUpChat } from '../services/chat/history.js';
 import { countUnread, listConversations, listFriends } from '../services/chat/lists.js';
-import { conversation } from './schemas/chat.js';
+import { caughtUp, conversation } from './schemas/chat.js';
 import { idParams, pageOf, pageQuery } from './schemas/common.js';
 import { publicMember } from './schemas/members.js';
 
@@ -42,10 +42,11 @@ export default [
     response: z.object({
       member: publicMember,
       conversationId: z.string().nullable(),
+      opening: caughtUp.nullable(),
       newChatsLeft: z.int(),
       newChatsLimit: z.int(),
     }),
-    handle: (ctx, { user, params }) => lookUpConversation(ctx, user, params.id),
+    handle: (ctx, { user, params }) => lookUpChat(ctx, user, params.id),
   },
   {
     method: 'PATCH',

@@ -4,7 +4,7 @@ import { id } from '#rules/fields.js';
 import { react, unsend } from '../services/chat/edits.js';
 import { catchUp, pageHistory } from '../services/chat/history.js';
 import { searchMessages } from '../services/chat/lists.js';
-import { conversation, message } from './schemas/chat.js';
+import { caughtUp, message } from './schemas/chat.js';
 import { idParams, pageOf, pageQuery } from './schemas/common.js';
 import { publicMember } from './schemas/members.js';
 
@@ -23,7 +23,7 @@ export default [
     summary: 'Open conversations, or get what changed in them since the revisions I hold',
     body: catchUpSchema,
     response: z.object({
-      items: z.array(z.object({ conversation, messages: z.array(message), replace: z.boolean() })),
+      items: z.array(caughtUp),
       gone: z.array(z.string()),
     }),
     handle: (ctx, { user, body }) => catchUp(ctx, user.id, body.conversations),

@@ -21,7 +21,8 @@ async function writeTo(recipient, fields) {
 test('an empty conversation is the same for both, and the other cannot tell that it exists', async () => {
   const { id, mei, hao } = await strangers();
   assert.deepEqual([await hao.box(), await mei.box(), await mei.box('requests')], [[], [], []]);
-  assert.equal((await mei.ok.get(`/members/${hao.id}/conversation`)).conversationId, null);
+  const { conversationId, opening } = await mei.ok.get(`/members/${hao.id}/conversation`);
+  assert.deepEqual([conversationId, opening], [null, null]);
   assert.equal((await mei.ok.post('/conversations', { memberId: hao.id })).id, id);
   assert.equal((await mei.ok.get(`/members/${hao.id}/conversation`)).newChatsLeft, 19);
   assertRefused(await mei.post('/conversations', { memberId: mei.id }), 409, 'yourself');

@@ -298,3 +298,30 @@ test('under drops, delays, repeats, restarts and reconnects, three devices end w
   // Each run races real sockets, so a smaller case need not fail the same way.
   await fc.assert(runs.afterEach(stopAll), { seed: 165, numRuns: 10, endOnFailure: true });
 });
+
+test('a chat that the device does not hold shows after one request', async () => {
+  const { mei, hao, haos, meis } = await pair();
+  haos.say(mei, '早安');
+  await meis.sees(hao, ['早安']);
+  const fresh = await deviceOf(mei);
+  fresh.fateOf = (url) => (url === '/chat/catch-up' ? 'drop' : 'pass');
+  fresh.look(hao);
+  await fresh.sees(hao, ['早安']);
+});
+
+test('a chat with nothing written opens offline, until its member is gone', async () => {
+  const { mei, hao, meis } = await pair({ friends: false });
+  const reopenOffline = () => Promise.resolve(meis.goOffline()).then(meis.restart);
+  const leave = meis.look(hao);
+  await eventually(() => expect(meis.view(hao).isLoaded).toBe(true));
+  leave();
+  await reopenOffline();
+  expect(meis.view(hao)).toMatchObject({ isLoaded: true, member: { nickname: '阿豪' } });
+
+  await standIn.api(hao, 'PUT', `/blocks/${mei.id}`);
+  meis.goOnline();
+  meis.look(hao);
+  await eventually(() => expect(meis.view(hao).isGone).toBe(true));
+  await reopenOffline();
+  expect(meis.view(hao).member).toBeNull();
+});

@@ -46,3 +46,9 @@ export const conversation = z.object({
   muted: z.boolean(),
   archived: z.boolean(),
 });
+
+export const caughtUp = z.object({
+  conversation,
+  messages: z.array(message),
+  replace: z.boolean(),
+});

@@ -1,7 +1,7 @@
 import { invalid } from '../../errors.js';
 import { findChanges, findRange } from '../../models/chat/messages.js';
 import { readCursor, writeCursor } from '../../models/paging.js';
-import { requireConversation } from './conversations.js';
+import { lookUpConversation, requireConversation } from './conversations.js';
 import { conversationsById, presentMessage } from './views.js';
 
 const OPENING_PAGE = 50;
@@ -62,4 +62,12 @@ export async function catchUp(ctx, userId, known) {
     })),
     gone: ids.filter((id) => !byId.has(id)),
   };
+}
+
+/** The conversation with a member, if any, with its opening page, so that a screen needs one request. */
+export async function lookUpChat(ctx, user, memberId) {
+  const found = await lookUpConversation(ctx, user, memberId);
+  const opened =
+    found.conversationId && (await catchUp(ctx, user.id, [{ id: found.conversationId }]));
+  return { ...found, opening: opened?.items[0] ?? null };
 }

@@ -18,11 +18,10 @@ import SubmitButton from '../layout/submitButton';
 import AvailabilityGrid from '../people/availabilityGrid';
 
 /** A closed request's answers start the next one. */
-function RequestForm({ latest }) {
+function RequestForm({ latest, centres }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { profile } = useMe();
-  const { data: centres } = useCentresQuery();
   const [saveRequest] = useSaveMatchRequestMutation();
   const { centreId = profile.verifiedCentreId, notes = '', availability = [] } = latest ?? {};
   const form = useSchemaForm(matchRequestSchema, { centreId, notes, availability });
@@ -80,7 +79,8 @@ function RequestForm({ latest }) {
 export default function RequestScreen() {
   const { t } = useTranslation();
   const query = useMatchRequestQuery();
-  if (query.data !== undefined) return <RequestForm latest={query.data} />;
+  const { data: centres } = useCentresQuery();
+  if (query.data !== undefined) return <RequestForm latest={query.data} centres={centres} />;
   return (
     <Screen title={t('introductions.title')}>
       <QueryView query={query}>{() => null}</QueryView>

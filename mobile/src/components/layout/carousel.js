@@ -13,7 +13,10 @@ export default function Carousel({ style, children }) {
   return (
     <View style={[styles.frame, style]}>
       <Pages ref={pages} onPage={setIndex}>
-        {children}
+        {/* Distant pages wait, so that a list of cards does not download every photo of each. */}
+        {children.map((page, position) =>
+          Math.abs(position - index) <= 1 ? page : <View key={page.key} />,
+        )}
       </Pages>
       {index > 0 && (
         <IconButton

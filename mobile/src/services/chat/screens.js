@@ -4,14 +4,21 @@ export function createScreens({ session, threads, sync, isRunning }) {
 
   async function lookUp(thread) {
     try {
-      const { member, conversationId, newChatsLeft, newChatsLimit } = await session.request({
+      const { member, opening, newChatsLeft, newChatsLimit } = await session.request({
         url: `/members/${thread.memberId}/conversation`,
       });
       if (!isRunning() || thread.conversation()) return;
-      thread.publish({ member, isGone: false, failure: null });
-      if (conversationId) return await sync.catchUp([conversationId]);
+      if (opening) {
+        thread.receiveCatchUp(opening);
+        // For whatever was sent while that was on its way, and before the socket was up.
+        return await sync.catchUp([opening.conversation.id]);
+      }
       const newChats = { left: newChatsLeft, limit: newChatsLimit };
-      thread.setScreen({ isOpening: false }, { newChats, isLoaded: true });
+      thread.setScreen(
+        { isOpening: false },
+        { member, newChats, isLoaded: true, isGone: false, failure: null },
+      );
+      threads.keepUnstarted(thread);
     } catch (failure) {
       if (failure.status === 404) threads.hide(thread);
       else thread.publish({ failure });

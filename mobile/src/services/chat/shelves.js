@@ -24,6 +24,7 @@ const SHAPES = {
   }),
   draft: z.object({ memberId: z.string(), text: z.string(), replyTo: quote.nullable() }),
   arrivals: z.object({ toldUntil: z.number() }),
+  unstarted: z.object({ member: member.unwrap() }),
   thread: z.object({
     conversation: z.looseObject({
       id: z.string(),
@@ -92,6 +93,7 @@ export function createShelves({ storage, accountId, isRunning, onError }) {
     drafts: shelf('draft'),
     threads: shelf('thread'),
     arrivals: shelf('arrivals'),
+    unstarted: shelf('unstarted'),
     written: async () => writing,
   };
 }

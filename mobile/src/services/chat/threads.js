@@ -6,16 +6,31 @@ export function createThreads({ shelves, isAppActive, onStored, ...shared }) {
   const byMember = new Map();
   // In order of use, the oldest first.
   const held = new Map();
+  // Members whose chat was opened and not written in, in the same order.
+  const unstarted = new Set();
+
+  const dropUnstarted = (memberId) =>
+    unstarted.delete(memberId) && shelves.unstarted.remove(memberId);
+
+  function keepUnstarted({ memberId, view }) {
+    const { member } = view.get();
+    unstarted.delete(memberId);
+    unstarted.add(memberId);
+    shelves.unstarted.put(memberId, () => ({ member }));
+    [...unstarted].slice(0, -CATCH_UP_CONVERSATIONS).forEach(dropUnstarted);
+  }
 
   function release(thread, changes) {
     const id = thread.conversation()?.id;
     if (held.delete(id)) shelves.threads.remove(id);
+    dropUnstarted(thread.memberId);
     thread.clear(changes);
   }
 
   function onChanged(thread) {
     const { id } = thread.conversation();
     const saved = thread.save();
+    dropUnstarted(thread.memberId);
     held.delete(id);
     held.set(id, thread);
     shelves.threads.put(id, () => saved);
@@ -34,6 +49,7 @@ export function createThreads({ shelves, isAppActive, onStored, ...shared }) {
 
   return {
     withMember,
+    keepUnstarted,
     ofConversation: (id) => held.get(id),
     heldIds: () => [...held.keys()],
     all: () => [...byMember.values()],
@@ -45,7 +61,13 @@ export function createThreads({ shelves, isAppActive, onStored, ...shared }) {
     },
 
     async restore() {
-      const [saved, drafts] = await Promise.all([shelves.threads.all(), shelves.drafts.all()]);
+      const [saved, drafts, opened] = await Promise.all(
+        [shelves.threads, shelves.drafts, shelves.unstarted].map((shelf) => shelf.all()),
+      );
+      for (const { member } of opened) {
+        unstarted.add(member.id);
+        withMember(member.id).publish({ member, isLoaded: true });
+      }
       const usedAt = ({ conversation, messages }) =>
         messages.at(-1)?.sentAt ?? conversation.activeAt;
       saved.sort((a, b) => Date.parse(usedAt(a)) - Date.parse(usedAt(b)));
