@@ -5,6 +5,8 @@ export const violates = (error, constraint) => driverError(error).constraint ===
 
 export const isBadValue = (error) => /^22...$/.test(driverError(error).code);
 
+export const isDeadlock = (error) => driverError(error).code === '40P01';
+
 export function isDatabaseDown(error) {
   const { code, message } = driverError(error);
   return (

@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'drizzle-orm';
 import { taiwanInstant } from '#rules/time.js';
+import { lockCentre } from '../../app/models/centres.js';
+import { lockUser } from '../../app/models/users.js';
+import { inTransaction } from '../../app/services/transaction.js';
+import { until } from '../support/cluster.js';
 import { serverForTests } from '../support/world.js';
 
 const world = serverForTests();
@@ -36,4 +41,20 @@ test('no booking slips into a day while it is being closed', async () => {
   assert.ok(responses.every(({ status }) => [201, 409].includes(status)));
   const { items } = await staff.ok.get('/staff/bookings?date=2027-03-03');
   assert.deepEqual([...new Set(items.map(({ state }) => state))], ['cancelled']);
+});
+
+test('when a booking deadlocks with another change, both are made', async () => {
+  const member = await world.member();
+  const waitingOnMe = sql`select 1 from pg_locks
+    where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+  let booking;
+  await inTransaction(world.ctx, async (ctx) => {
+    await lockCentre(ctx, 'tainan');
+    if (!booking) {
+      booking = book(member);
+      await until(async () => (await ctx.db.execute(waitingOnMe)).rows.length > 0, 'the booking');
+    }
+    await lockUser(ctx, member.id);
+  });
+  assert.deepEqual(outcomes([await booking]), ['requested']);
 });
