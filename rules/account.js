@@ -5,11 +5,11 @@ import { isStorable } from './text.js';
 export const PASSWORD_LENGTH = { min: 8, max: 128 };
 
 // The server works out the one stored spelling; phone metadata is too heavy for the app.
-export const typedLogin = text({ min: 1, max: 254 });
+const typedLogin = text({ min: 1, max: 254 });
 
 const passwordLength = (password) => [...password].length;
 
-export const typedPassword = z
+const typedPassword = z
   .string()
   .min(1, 'required')
   .refine(isStorable, 'unreadable')

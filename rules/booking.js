@@ -5,7 +5,7 @@ import { MINUTE, shiftDate, taiwanDate } from './time.js';
 import { CENTRE_IDS, GENDERS } from './vocabulary.js';
 
 export const BOOKING_STATES = ['requested', 'confirmed', 'completed', 'noShow', 'cancelled'];
-export const ACTIVE_STATES = ['requested', 'confirmed'];
+const ACTIVE_STATES = ['requested', 'confirmed'];
 export const BOOKING_VIEWS = ['day', 'unconfirmed', 'overdue'];
 export const DOCUMENTS = ['idCard', 'householdTranscript'];
 export const BOOKING_DAYS = 60;

@@ -3,7 +3,6 @@ import { clockTime, plainDate, text, wholeNumber } from './fields.js';
 import { SLOT_MINUTES } from './hours.js';
 
 export const ADDRESS_LENGTH = { max: 200 };
-export const WEEK = [1, 2, 3, 4, 5, 6, 0];
 
 const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 const holdsASlot = ({ open, close }) => minutesOf(close) - minutesOf(open) >= SLOT_MINUTES;

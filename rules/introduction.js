@@ -28,7 +28,6 @@ export const TIME_TO_ANSWER = 72 * HOUR;
 export const LAST_ANSWER_BEFORE = 2 * HOUR;
 export const LAPSE_WARNING = 24 * HOUR;
 export const DAYS_AHEAD = 180;
-export const REPORTABLE_DAYS = 90;
 
 export const NOTE_LENGTH = { max: 500 };
 export const REASON_LENGTH = { max: 500 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { setOf, text } from './fields.js';
-import { taiwanDate, taiwanTime, weekdayOf } from './time.js';
+import { taiwanDate, taiwanTime, WEEK, weekdayOf } from './time.js';
 import { CENTRE_IDS } from './vocabulary.js';
 
 export const REQUEST_STATES = ['open', 'arranging', 'closed'];
@@ -26,13 +26,10 @@ export const QUEUE_TASKS = [
 export const QUEUE_COUNT_CAP = 200;
 
 export const PERIODS = ['morning', 'afternoon', 'evening'];
-export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 /** A cell of the weekly grid, such as `6-afternoon` for Saturday from 12:00 to 18:00. */
 export const cellOf = (weekday, period) => `${weekday}-${period}`;
-export const CELLS = WEEK_FROM_MONDAY.flatMap((weekday) =>
-  PERIODS.map((period) => cellOf(weekday, period)),
-);
+export const CELLS = WEEK.flatMap((weekday) => PERIODS.map((period) => cellOf(weekday, period)));
 
 export function cellAt(instant) {
   const time = taiwanTime(instant);

@@ -21,5 +21,8 @@ export const taiwanInstant = (date, time = '00:00') => new Date(`${date}T${time}
 
 export const shiftDate = (date, days) => taiwanDate(later(taiwanInstant(date), days * DAY));
 
+/** Weekdays in the order that calendars show them, from Monday. */
+export const WEEK = [1, 2, 3, 4, 5, 6, 0];
+
 /** 0 is Sunday. */
 export const weekdayOf = (date) => new Date(`${date}T00:00:00Z`).getUTCDay();

@@ -20,6 +20,10 @@ export const conflict = (code, message, details) => new Refusal(409, code, messa
 export const tooLarge = (code, message, details) => new Refusal(413, code, message, { details });
 export const tooMany = (code, message, details) => new Refusal(429, code, message, { details });
 
+export function refuseSelf(userId, otherId) {
+  if (userId === otherId) throw conflict('yourself', 'That is your own profile.');
+}
+
 export function found(value) {
   if (!value) throw notFound();
   return value;

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { WEEK } from '#rules/time.js';
 import { CENTRE_IDS } from '#rules/vocabulary.js';
 import { prepared, preparedRow } from './prepared.js';
 import { first } from './sql.js';
@@ -17,7 +18,7 @@ const AT_FIRST = [
   { id: 'taipei', city: 'taipei', hours: tuesdayToSaturday },
   { id: 'hsinchu', city: 'hsinchuCity', hours: shortWeekends },
   { id: 'taichung', city: 'taichung', hours: shortWeekends },
-  { id: 'tainan', city: 'tainan', hours: open([1, 2, 3, 4, 5, 6, 0], '14:00', '21:00') },
+  { id: 'tainan', city: 'tainan', hours: open(WEEK, '14:00', '21:00') },
   { id: 'kaohsiung', city: 'kaohsiung', hours: tuesdayToSaturday },
 ];
 

@@ -47,3 +47,15 @@ export async function fetchPage(
     nextCursor: rows.length > limit ? writeCursor(keyOf(rows[limit - 1])) : null,
   };
 }
+
+/** Every item of a list, from `readPage({ cursor, limit })`. */
+export async function everyItem(readPage) {
+  const all = [];
+  let cursor;
+  do {
+    const { items, nextCursor } = await readPage({ cursor, limit: 2000 });
+    all.push(...items);
+    cursor = nextCursor;
+  } while (cursor);
+  return all;
+}

@@ -3,12 +3,13 @@ import { chatReportSchema, contactReportSchema } from '#rules/chat.js';
 import { pageContacts } from '../models/chat/contacts.js';
 import { reportContact, reportConversation } from '../services/chat/reports.js';
 import { idParams, pageOf, pageQuery } from './schemas/common.js';
+import { filedReport } from './schemas/reports.js';
 
 const filing = {
   method: 'POST',
   access: 'member',
   params: idParams,
-  response: z.object({ id: z.string(), state: z.string() }),
+  response: filedReport,
   status: 201,
 };
 

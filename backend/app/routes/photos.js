@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id } from '#rules/fields.js';
+import { readUpload } from '../http/upload.js';
 import { describeOwnPhoto, PHOTO_SIZES, readPhoto, receivePhoto } from '../services/photos.js';
 
 const upload = z.object({ id: z.string(), url: z.string(), width: z.int(), height: z.int() });
@@ -12,7 +13,7 @@ export default [
     summary: 'Upload a JPEG or PNG as the multipart field `file`',
     response: upload,
     status: 201,
-    handle: (ctx, request) => receivePhoto(ctx, request.user.id, request),
+    handle: (ctx, request) => receivePhoto(ctx, request.user.id, () => readUpload(request)),
   },
   {
     method: 'GET',

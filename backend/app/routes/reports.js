@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { reportSchema } from '#rules/report.js';
 import { fileReport } from '../services/reports.js';
 import { idParams } from './schemas/common.js';
+import { filedReport } from './schemas/reports.js';
 
 export default [
   {
@@ -11,7 +11,7 @@ export default [
     summary: "Report a member's profile",
     params: idParams,
     body: reportSchema,
-    response: z.object({ id: z.string(), state: z.string() }),
+    response: filedReport,
     status: 201,
     handle: (ctx, { user, params, body }) =>
       fileReport(ctx, { ...body, reporterId: user.id, targetId: params.id, source: 'profile' }),

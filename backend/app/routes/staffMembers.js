@@ -8,7 +8,8 @@ import {
   removePhoto,
   suspendMember,
 } from '../services/moderation/measures.js';
-import { listAudit, readRecord, searchMembers } from '../services/moderation/records.js';
+import { listAudit, readRecord } from '../services/moderation/records.js';
+import { searchMembers } from '../services/moderation/search.js';
 import { idParams, pageOf, pageQuery } from './schemas/common.js';
 import { auditEntry, record, recordRow } from './schemas/records.js';
 

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { PHOTO_BYTES, UPLOADS_A_DAY } from '#rules/limits.js';
+import { UPLOADS_A_DAY } from '#rules/limits.js';
 import { DAY, later } from '#rules/time.js';
-import { found, invalid, notFound, tooLarge } from '../errors.js';
+import { found, invalid, notFound } from '../errors.js';
 import {
   addHolder,
   deleteDuePhotos,
@@ -45,20 +44,10 @@ export async function storePhoto(ctx, ownerId, bytes) {
   return { ...photo, url: photoUrl(ctx, photo) };
 }
 
-export async function receivePhoto(ctx, ownerId, request) {
+/** The allowance comes first, so that a refused upload is never read. */
+export async function receivePhoto(ctx, ownerId, readBytes) {
   await spend(ctx, UPLOADS, ownerId);
-  const unreadable = () => Promise.reject(invalid({ file: 'required' }));
-  const part =
-    (await request.file({ throwFileSizeLimit: false }).catch(unreadable)) ?? (await unreadable());
-  // An oversize file is refused at the limit, without waiting for its end.
-  const bytes = part.file.truncated
-    ? null
-    : await Promise.race([part.toBuffer(), once(part.file, 'limit')]).catch(unreadable);
-  if (part.file.truncated) {
-    const limit = PHOTO_BYTES / 1024 ** 2;
-    throw tooLarge('photoTooLarge', `A photo is at most ${limit} MB.`, { limit });
-  }
-  return storePhoto(ctx, ownerId, bytes);
+  return storePhoto(ctx, ownerId, await readBytes());
 }
 
 export async function describeOwnPhoto(ctx, ownerId, id) {

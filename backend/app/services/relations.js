@@ -1,4 +1,4 @@
-import { conflict, notFound } from '../errors.js';
+import { notFound, refuseSelf } from '../errors.js';
 import {
   deleteFollow,
   deleteListEntry,
@@ -15,7 +15,7 @@ import { notifyEach } from './notifications.js';
 import { inTransaction } from './transaction.js';
 
 function between(outer, userId, targetId, change) {
-  if (userId === targetId) throw conflict('yourself', 'That is your own profile.');
+  refuseSelf(userId, targetId);
   return inTransaction(outer, async (ctx) => {
     await lockPair(ctx, userId, targetId);
     await change(ctx);
@@ -54,15 +54,8 @@ export function makeFriends(outer, one, other, options) {
   });
 }
 
-async function dropFollow(ctx, followerId, targetId) {
-  const { following, followsMe } = await findRelation(ctx, followerId, targetId);
-  await deleteFollow(ctx, followerId, targetId);
-  if (following && followsMe)
-    await announce(ctx, 'unfriended', { memberIds: [followerId, targetId] });
-}
-
 export const unfollow = (outer, userId, targetId) =>
-  between(outer, userId, targetId, (ctx) => dropFollow(ctx, userId, targetId));
+  between(outer, userId, targetId, (ctx) => deleteFollow(ctx, userId, targetId));
 
 export function favourite(outer, ownerId, targetId) {
   return between(outer, ownerId, targetId, async (ctx) => {
@@ -84,8 +77,8 @@ export function block(outer, blockerId, blockedId) {
     if (target.status === 'deleted') return;
     if (!(await insertListEntry(ctx, { ownerId: blockerId, kind: 'block', targetId: blockedId })))
       return;
-    await dropFollow(ctx, blockerId, blockedId);
-    await dropFollow(ctx, blockedId, blockerId);
+    await deleteFollow(ctx, blockerId, blockedId);
+    await deleteFollow(ctx, blockedId, blockerId);
     await deleteListEntry(ctx, { ownerId: blockerId, kind: 'favourite', targetId: blockedId });
     await announce(ctx, 'blocked', { blockerId, blockedId });
     await publishChange(ctx, [blockerId], ['Members']);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY } from '#rules/time.js';
-import { conflict, notFound } from '../errors.js';
+import { notFound, refuseSelf } from '../errors.js';
 import { addHolder } from '../models/photos.js';
 import { findProfile } from '../models/profiles.js';
 import { insertReport } from '../models/reports.js';
@@ -24,7 +24,7 @@ export function fileReport(
   outer,
   { reporterId, targetId, source, reason, details = '', messages = [], nickname },
 ) {
-  if (reporterId === targetId) throw conflict('yourself', 'That is your own profile.');
+  refuseSelf(reporterId, targetId);
   return inTransaction(outer, async (ctx) => {
     if ((await findUser(ctx, targetId))?.role !== 'member') throw notFound();
     await spend(ctx, REPORTS, reporterId);

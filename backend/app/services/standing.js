@@ -31,6 +31,6 @@ export function setStatus(outer, userId, status) {
   return inTransaction(outer, async (ctx) => {
     await updateUser(ctx, userId, { status });
     await profileChanged(ctx, userId);
-    await announce(ctx, status === 'suspended' ? 'suspended' : 'reinstated', { userId });
+    if (status === 'suspended') await announce(ctx, 'suspended', { userId });
   });
 }

@@ -1,22 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, SECOND } from '#rules/time.js';
+import { DAY } from '#rules/time.js';
 import { seats } from '../../app/models/tables/chat.js';
 import { announce } from '../../app/services/announce.js';
 import { setStatus } from '../../app/services/standing.js';
-import { chatting, sideOf, texts, types } from '../support/chat.js';
+import { chatting, texts, types } from '../support/chat.js';
+import { leave, names, writeTo } from '../support/chatPeople.js';
 import { world } from '../support/sharedWorld.js';
-
-const names = (items) => items.map(({ member }) => member?.nickname ?? null);
-const leave = (member) => member.ok.delete('/me', { password: member.password });
-
-async function writeTo(recipient, fields) {
-  const sender = await world.member(fields);
-  const { id } = await sender.ok.post('/conversations', { memberId: recipient.id });
-  world.clock.advance(SECOND);
-  await (await sideOf(sender, id)).say('你好');
-  return { ...sender, url: `/conversations/${id}` };
-}
 
 test('to the other member, a block and a suspension look the same: no event, then a refusal', async () => {
   const sights = [];

@@ -4,19 +4,9 @@ import { HOUR, SECOND } from '#rules/time.js';
 import { openConversation } from '../../app/services/chat/conversations.js';
 import { setVerification } from '../../app/services/standing.js';
 import { befriend, chatting, sideOf } from '../support/chat.js';
+import { names, strangers, writeTo } from '../support/chatPeople.js';
 import { world } from '../support/sharedWorld.js';
 import { assertRefused } from '../support/world.js';
-
-const strangers = () => chatting(world, { friends: false });
-const names = (items) => items.map(({ member }) => member?.nickname ?? null);
-
-async function writeTo(recipient, fields) {
-  const sender = await world.member(fields);
-  const { id } = await sender.ok.post('/conversations', { memberId: recipient.id });
-  world.clock.advance(SECOND);
-  await (await sideOf(sender, id)).say('你好');
-  return { ...sender, url: `/conversations/${id}` };
-}
 
 test('an empty conversation is the same for both, and the other cannot tell that it exists', async () => {
   const { id, mei, hao } = await strangers();

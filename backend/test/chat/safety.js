@@ -1,23 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, SECOND } from '#rules/time.js';
+import { DAY } from '#rules/time.js';
 import { reports } from '../../app/models/tables/moderation.js';
-import { befriend, chatting, sideOf, texts } from '../support/chat.js';
+import { befriend, chatting, texts } from '../support/chat.js';
+import { leave, strangers, writeTo } from '../support/chatPeople.js';
 import { PROFILE } from '../support/people.js';
 import { world } from '../support/sharedWorld.js';
 import { assertRefused } from '../support/world.js';
 
-const strangers = () => chatting(world, { friends: false });
-const leave = (member) => member.ok.delete('/me', { password: member.password });
 const filed = () => world.ctx.db.select().from(reports);
-
-async function writeTo(recipient, fields) {
-  const sender = await world.member(fields);
-  const { id } = await sender.ok.post('/conversations', { memberId: recipient.id });
-  world.clock.advance(SECOND);
-  await (await sideOf(sender, id)).say('你好');
-  return { ...sender, url: `/conversations/${id}` };
-}
 
 test('only the recipient sees a caution, and friends may move to LINE', async () => {
   const { mei, hao } = await strangers();

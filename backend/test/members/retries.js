@@ -5,11 +5,11 @@ import { reports } from '../../app/models/tables/moderation.js';
 import { perkQuestions } from '../../app/models/tables/perks.js';
 import { receipts } from '../../app/models/tables/receipts.js';
 import { ticketMessages, tickets } from '../../app/models/tables/tickets.js';
+import { rowsOf } from '../support/browsing.js';
 import { PERK, TICKET } from '../support/community.js';
 import { world } from '../support/sharedWorld.js';
 
 const KEY = { 'idempotency-key': 'one' };
-const rowsOf = (table) => world.ctx.db.select().from(table);
 
 test('a creation repeated with its key, even at once, happens once and gets the same answer', async () => {
   const [mei, hao] = [await world.member(), await world.member()];

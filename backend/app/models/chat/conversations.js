@@ -5,7 +5,7 @@ import { conversations, seats } from '../tables/chat.js';
 import { profiles } from '../tables/profiles.js';
 import { visibleTo } from '../visibility.js';
 
-export const seatOf = (conversationId, memberId) =>
+const seatOf = (conversationId, memberId) =>
   and(eq(seats.conversationId, conversationId), eq(seats.memberId, memberId));
 
 const peerNickname = (peerId) => sql`(select nickname from profiles where user_id = ${peerId})`;

@@ -17,9 +17,10 @@ import {
   sql,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { BOOKED_STATES, LIVE_STATES, REPORTABLE_DAYS } from '#rules/introduction.js';
+import { CONTACT_MEMORY } from '#rules/chat.js';
+import { BOOKED_STATES, LIVE_STATES } from '#rules/introduction.js';
 import { endOf, roomFreeAfter } from '#rules/introductionSlots.js';
-import { DAY, earlier } from '#rules/time.js';
+import { earlier } from '#rules/time.js';
 import { fetchPage } from '../paging.js';
 import { prepared } from '../prepared.js';
 import { among, first, lockName } from '../sql.js';
@@ -193,7 +194,7 @@ export const historyOf = prepared(({ db }, introductionId) =>
     .orderBy(asc(events.position)),
 );
 
-const reportableSince = (clock) => earlier(clock.now(), REPORTABLE_DAYS * DAY);
+const reportableSince = (clock) => earlier(clock.now(), CONTACT_MEMORY);
 
 /**
  * Everyone the member met lately, hidden or not, as { memberId, nickname, at }. A meeting counts

@@ -1,7 +1,6 @@
 import { findOwnList, OWN_LISTS } from '../../models/browsing/ownLists.js';
+import { everyItem } from '../../models/paging.js';
 import { presentMember } from '../members.js';
-
-const EXPORT_PAGE_ROWS = 2000;
 
 const nicknameOnly = ({ id, nickname, at }) => ({ id, nickname, at });
 
@@ -17,14 +16,9 @@ export async function listOwn(ctx, userId, list, paging) {
 
 export async function exportOwnLists(ctx, userId) {
   const lists = {};
-  for (const list of OWN_LISTS) {
-    lists[list] = [];
-    let cursor;
-    do {
-      const page = await findOwnList(ctx, userId, list, { cursor, limit: EXPORT_PAGE_ROWS });
-      lists[list].push(...page.items.map(nicknameOnly));
-      cursor = page.nextCursor;
-    } while (cursor);
-  }
+  for (const list of OWN_LISTS)
+    lists[list] = (await everyItem((page) => findOwnList(ctx, userId, list, page))).map(
+      nicknameOnly,
+    );
   return lists;
 }

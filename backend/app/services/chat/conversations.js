@@ -1,6 +1,6 @@
 import { NEW_CHATS_A_DAY } from '#rules/chat.js';
 import { SECOND, shiftDate, taiwanDate, taiwanInstant } from '#rules/time.js';
-import { conflict, found, tooMany } from '../../errors.js';
+import { conflict, found, refuseSelf, tooMany } from '../../errors.js';
 import { countUse, countUsed } from '../../models/allowances.js';
 import {
   findOpenSeat,
@@ -53,7 +53,7 @@ export async function lookUpConversation(ctx, user, memberId) {
 }
 
 export function startConversation(outer, user, memberId) {
-  if (user.id === memberId) throw conflict('yourself', 'That is your own profile.');
+  refuseSelf(user.id, memberId);
   return inTransaction(outer, async (ctx) => {
     await lockPair(ctx, user.id, memberId);
     await requireVisibleMember(ctx, user.id, memberId);

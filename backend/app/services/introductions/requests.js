@@ -22,7 +22,7 @@ export async function requestChanged(ctx, { userId }) {
   await refreshDesk(ctx);
 }
 
-export const candidateIds = async (ctx, requestId, kind) =>
+const candidateIds = async (ctx, requestId, kind) =>
   (await candidatesOf(ctx, requestId))
     .filter((row) => row.kind === kind)
     .map((row) => row.memberId);
@@ -60,7 +60,7 @@ export async function requireLiveRequest(ctx, id) {
   return request;
 }
 
-export async function requireOwnRequest(ctx, userId, id) {
+async function requireOwnRequest(ctx, userId, id) {
   const request = await findRequest(ctx, id);
   if (request?.userId !== userId) throw notFound();
   return request;

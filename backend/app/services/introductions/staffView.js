@@ -7,8 +7,7 @@ export async function clientsById(ctx, ids) {
   return new Map(rows.map((row) => [row.id, { ...row, ...presentMember(ctx, row) }]));
 }
 
-export const ownerOf = ({ ownerId, ownerName }) =>
-  ownerId ? { id: ownerId, name: ownerName } : null;
+const ownerOf = ({ ownerId, ownerName }) => (ownerId ? { id: ownerId, name: ownerName } : null);
 
 export const withOwner = (request) => ({ ...request, owner: ownerOf(request) });
 

@@ -1,20 +1,13 @@
 // The staff view of a member. Every way to it writes the audit log.
-import { maskLogin, readMemberNo } from '#rules/moderation.js';
-import { searchForm } from '#rules/text.js';
+import { maskLogin } from '#rules/moderation.js';
 import { found, notFound } from '../../errors.js';
 import { audit, auditReading, latestEntries, pageAudit } from '../../models/audit.js';
 import { bookingsOf } from '../../models/bookings.js';
-import {
-  findByNumberOrLogin,
-  findRecordRow,
-  pageByNickname,
-  pageNewest,
-} from '../../models/memberRecords.js';
+import { findRecordRow } from '../../models/memberRecords.js';
 import { findProfile } from '../../models/profiles.js';
 import { countReportsAbout } from '../../models/reports.js';
 import { lockUser } from '../../models/users.js';
 import { publishChange } from '../../realtime/publish.js';
-import { canonicalLogin } from '../logins.js';
 import { notify } from '../notifications.js';
 import { photoUrl } from '../photoAddresses.js';
 import { describeSelf } from '../profiles.js';
@@ -42,22 +35,6 @@ const presentEntry = ({ staffName, staffLogin, ...entry }) => ({
   ...entry,
   staffName: staffName ?? staffLogin,
 });
-
-async function findMembers(ctx, { q, ...page }) {
-  if (!q) return pageNewest(ctx, page);
-  const keys = { memberNo: readMemberNo(q), login: canonicalLogin(q) };
-  const exact = keys.memberNo || keys.login ? await findByNumberOrLogin(ctx, keys) : [];
-  if (exact.length > 0) return { items: exact, nextCursor: null };
-  return pageByNickname(ctx, searchForm(q), page);
-}
-
-// The words are not logged: they can be a phone number, which must go when its account does.
-export async function searchMembers(ctx, staff, query) {
-  const { items, nextCursor } = await findMembers(ctx, query);
-  const memberId = query.q && items.length === 1 ? items[0].id : undefined;
-  await auditReading(ctx, staff, 'membersSearched', { memberId });
-  return { items: items.map((row) => presentRecordRow(ctx, row)), nextCursor };
-}
 
 async function describeRecord(ctx, memberId) {
   const { user, profile } = await describeSelf(ctx, memberId);

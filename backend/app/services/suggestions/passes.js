@@ -1,5 +1,5 @@
-import { PAGE_ROWS } from '#rules/limits.js';
-import { conflict } from '../../errors.js';
+import { refuseSelf } from '../../errors.js';
+import { everyItem } from '../../models/paging.js';
 import { deletePass, pagePasses, savePass } from '../../models/suggestions/passes.js';
 import { publishChange } from '../../realtime/publish.js';
 import { presentMember, requireVisibleMember } from '../members.js';
@@ -7,7 +7,7 @@ import { inTransaction } from '../transaction.js';
 import { markSeen } from './cards.js';
 
 export function pass(outer, userId, targetId) {
-  if (userId === targetId) throw conflict('yourself', 'That is your own profile.');
+  refuseSelf(userId, targetId);
   return inTransaction(outer, async (ctx) => {
     await requireVisibleMember(ctx, userId, targetId);
     await markSeen(ctx, userId, [targetId]);
@@ -25,12 +25,6 @@ export const listPasses = (ctx, userId, page) =>
   pagePasses(ctx, userId, page, (row) => ({ member: presentMember(ctx, row), at: row.passedAt }));
 
 export async function exportPasses(ctx, userId) {
-  const exported = [];
-  let cursor;
-  do {
-    const { items, nextCursor } = await listPasses(ctx, userId, { cursor, limit: PAGE_ROWS });
-    exported.push(...items.map(({ member, at }) => ({ nickname: member.nickname, at })));
-    cursor = nextCursor;
-  } while (cursor);
-  return exported;
+  const passes = await everyItem((page) => listPasses(ctx, userId, page));
+  return passes.map(({ member, at }) => ({ nickname: member.nickname, at }));
 }

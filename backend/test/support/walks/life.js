@@ -32,7 +32,7 @@ export const PERK = {
 };
 export const NEWS = { title: '«editor.news»', body: '«editor.article»' };
 
-export const uploadOf = async (actor) => (await actor.upload()).body;
+const uploadOf = async (actor) => (await actor.upload()).body;
 
 async function addCast(world) {
   const member = (name, fields) =>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { lastBookableDate } from '#rules/booking.js';
-import { WEEK } from '#rules/centre.js';
-import { taiwanDate } from '#rules/time.js';
+import { taiwanDate, WEEK } from '#rules/time.js';
 import { now } from '../../services/backend';
 import { formatDay } from '../../services/format';
 import Row from '../layout/row';

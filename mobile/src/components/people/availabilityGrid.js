@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MEETING_MINUTES } from '#rules/introduction.js';
 import { openCells } from '#rules/introductionSlots.js';
-import { cellOf, CELLS, PERIODS, WEEK_FROM_MONDAY } from '#rules/matchRequest.js';
+import { cellOf, CELLS, PERIODS } from '#rules/matchRequest.js';
+import { WEEK } from '#rules/time.js';
 import { colors, radii, touchSize } from '../../theme';
 import Field from '../layout/field';
 import Icon from '../layout/icon';
@@ -54,9 +55,7 @@ export default function AvailabilityGrid({ value, onChange, centre, ...field }) 
   const { t } = useTranslation();
   const open = centre ? openCells(centre, MEETING_MINUTES.usual) : new Set(CELLS);
   const matters = (cell) => value.includes(cell) || (Boolean(onChange) && open.has(cell));
-  const periods = PERIODS.filter((period) =>
-    WEEK_FROM_MONDAY.some((day) => matters(cellOf(day, period))),
-  );
+  const periods = PERIODS.filter((period) => WEEK.some((day) => matters(cellOf(day, period))));
   const toggle = (cell) =>
     onChange(value.includes(cell) ? value.filter((other) => other !== cell) : [...value, cell]);
 
@@ -77,7 +76,7 @@ export default function AvailabilityGrid({ value, onChange, centre, ...field }) 
             </Text>
           ))}
         </Row>
-        {WEEK_FROM_MONDAY.map((day) => (
+        {WEEK.map((day) => (
           <Row key={day} gap="xs">
             <Text variant="small" color="body" style={styles.day}>
               {t(`weekday.${day}`)}

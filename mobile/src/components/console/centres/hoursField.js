@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { WEEK } from '#rules/centre.js';
+import { WEEK } from '#rules/time.js';
 import CheckRow from '../../layout/checkRow';
 import DateField from '../../layout/dateField';
 import Field from '../../layout/field';
