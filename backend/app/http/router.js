@@ -63,6 +63,8 @@ export async function mountRoutes(app, ctx, routes) {
     encodings: ['gzip'],
     globalDecompression: false,
     zlibOptions: { level: 1 },
+    // A page takes less time to compress than to hand to another thread.
+    syncThreshold: 64 * 1024,
   });
   const limitRequests = requestLimiter(app, ctx);
 

@@ -53,15 +53,22 @@ export async function findSessionUser(ctx, sessionId) {
   return user;
 }
 
-function readAccessToken(ctx, accessToken) {
-  const clockTimestamp = ctx.clock.now().getTime();
-  try {
-    return createVerifier({ key: ctx.keys.accessToken, algorithms: ['HS256'], clockTimestamp })(
-      accessToken,
+const verifiers = new WeakMap();
+
+// A verifier is costly to make, and would keep the time it was made at, so expiry is checked here.
+function readAccessToken({ keys, clock }, accessToken) {
+  if (!verifiers.has(keys))
+    verifiers.set(
+      keys,
+      createVerifier({ key: keys.accessToken, algorithms: ['HS256'], ignoreExpiration: true }),
     );
+  try {
+    const claims = verifiers.get(keys)(accessToken);
+    if (clock.now() <= claims.exp * SECOND) return claims;
   } catch {
-    throw signInNeeded();
+    // Refused below, like one that has expired.
   }
+  throw signInNeeded();
 }
 
 export async function authenticate(ctx, accessToken) {

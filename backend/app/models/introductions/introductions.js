@@ -86,10 +86,6 @@ export const liveOfRequest = finder((requestId) =>
   and(isLive, eq(introductions.requestId, requestId)),
 );
 
-export const liveAtCentreFrom = finder((centreId, from) =>
-  and(isLive, eq(introductions.centreId, centreId), gte(introductions.at, from)),
-);
-
 export const proposalsOverdueAt = finder((now) =>
   and(isIn(['proposed']), lte(introductions.lapsesAt, now)),
 );
@@ -105,6 +101,15 @@ export const onBoard = finder((centreId, from, until) =>
     or(isIn(BOOKED_STATES), eq(introductions.endReason, 'noShow')),
   ),
 );
+
+/** Only where and when each is, and whether that was found not to fit. */
+export function upcomingAtCentre({ db, clock }, centreId) {
+  const { id, room, at, minutes, displacedAt } = introductions;
+  return db
+    .select({ id, room, at, minutes, displacedAt })
+    .from(introductions)
+    .where(and(isLive, eq(introductions.centreId, centreId), gte(at, clock.now())));
+}
 
 const findBooked = prepared(({ db }, centreId, oneId, otherId, from, until) => {
   const { id, memberId, partnerId, room, at, minutes, endsAt, roomFreeAt } = introductions;

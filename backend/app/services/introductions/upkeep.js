@@ -7,10 +7,11 @@ import { deleteNotesAbout } from '../../models/introductions/files.js';
 import {
   acceptedWithin,
   eraseWordsOf,
+  findIntroductions,
   introductionsOf,
-  liveAtCentreFrom,
   liveBetween,
   liveOfMember,
+  upcomingAtCentre,
 } from '../../models/introductions/introductions.js';
 import { eraseRequestsOf, liveRequestOf, requestsOf } from '../../models/introductions/requests.js';
 import { notifyEach } from '../notifications.js';
@@ -63,10 +64,12 @@ export async function forgetMember(ctx, userId) {
 export function recheckMeetings(outer, centreId) {
   return inDiary(outer, async (ctx) => {
     const centre = await findCentre(ctx, centreId);
-    for (const meeting of await liveAtCentreFrom(ctx, centreId, ctx.clock.now())) {
-      const fits = !placeRefusal(centre, meeting, ctx.clock.now());
-      await apply(ctx, meeting, { type: 'checkPlace', fits });
-    }
+    const fits = (meeting) => !placeRefusal(centre, meeting, ctx.clock.now());
+    const changedIds = (await upcomingAtCentre(ctx, centreId))
+      .filter((meeting) => fits(meeting) === Boolean(meeting.displacedAt))
+      .map(({ id }) => id);
+    for (const meeting of await findIntroductions(ctx, changedIds))
+      await apply(ctx, meeting, { type: 'checkPlace', fits: fits(meeting) });
     await refreshDesk(ctx);
   });
 }
