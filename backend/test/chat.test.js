@@ -1,3 +1,4 @@
+import './chat/busyMembers.js';
 import './chat/edits.js';
 import './chat/hiding.js';
 import './chat/history.js';

@@ -153,3 +153,22 @@ test('the day board, the file and the funnel follow arrivals, no-shows and meeti
     0,
   );
 });
+
+test('the wait for a first meeting runs to the earliest, in whatever order they are marked held', async () => {
+  const { staff, confirm, ...pair } = await addPair(world);
+  const { id: earlier } = await confirm();
+  const other = await addMan();
+  const laterAt = taiwanInstant('2027-03-09', '14:00');
+  const proposal = pair.proposal({ partnerId: other.id, at: laterAt });
+  const { id: later } = await staff.ok.post('/staff/introductions', proposal);
+  for (const member of [pair.mei, other])
+    await member.ok.post(`/introductions/${later}/answer`, { answer: 'accept', version: 1 });
+  world.clock.set(laterAt);
+
+  const waits = [];
+  for (const id of [later, earlier]) {
+    await staff.ok.post(`/staff/introductions/${id}/held`);
+    waits.push((await staff.ok.get('/staff/introduction-outcomes')).total.daysToFirstMeeting);
+  }
+  assert.deepEqual(waits, [8.2, 5.2]);
+});
