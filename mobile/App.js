@@ -10,7 +10,9 @@ import DialogHost from './src/components/layout/dialogHost';
 import { KeyboardProvider } from './src/components/layout/keyboard';
 import Splash from './src/components/layout/splash';
 import Root from './src/navigation/root';
+import './src/services/appearance';
 import { session } from './src/services/backend';
+import { deleteTemporaryFiles } from './src/services/cachedFiles';
 import { reportCrash } from './src/services/crashReports';
 import { restoreLanguage } from './src/services/language';
 import { colors, monoFont } from './src/theme';
@@ -20,6 +22,7 @@ export default function App() {
   const [isRestored, setRestored] = useState(false);
 
   useEffect(() => {
+    deleteTemporaryFiles().catch(reportCrash);
     Promise.all([session.restore(), restoreLanguage()])
       .catch(reportCrash)
       .finally(() => setRestored(true));

@@ -1,4 +1,4 @@
-const { withEntitlementsPlist } = require('expo/config-plugins');
+const { withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
 const firebaseFiles = require('./firebaseFiles');
 
 const identifier = process.env.APP_IDENTIFIER ?? 'tw.verifiedsingles.app';
@@ -37,8 +37,17 @@ const withoutRemotePush = (config) =>
     return mod;
   });
 
+// Past its default of 6 MB, Android's AsyncStorage refuses every write, the outbox's included.
+const withRoomForChats = (config) =>
+  withGradleProperties(config, (mod) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    mod.modResults = mod.modResults.filter((line) => line.key !== key);
+    mod.modResults.push({ type: 'property', key, value: '64' });
+    return mod;
+  });
+
 // Each of these plugins asks for more by default than the app uses.
-const plugins = [
+const trimmedPlugins = [
   [
     'expo-image-picker',
     {
@@ -57,7 +66,15 @@ const plugins = [
     },
   ],
   ['expo-secure-store', { faceIDPermission: false }],
+];
+
+const plugins = [
+  withoutRemotePush,
+  withRoomForChats,
+  ...trimmedPlugins,
   ['expo-localization', { supportedLocales: ['en', 'zh-Hant'] }],
+  // Android draws only the icon's outline, which for the app's own icon is a blank square.
+  ['expo-notifications', { icon: './assets/notification.png', color: VIOLET }],
   ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 160, backgroundColor: VIOLET }],
 ];
 
@@ -84,7 +101,8 @@ module.exports = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { favicon: './assets/icon.png', output: 'single' },
-  experiments: { baseUrl: '/app' },
+  // Only the web build sets this: with a base URL, Android's release build cannot find its fonts.
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   extra: { crashReports: Boolean(firebaseFiles) },
-  plugins: [withoutRemotePush, ...plugins, ...(firebaseFiles ? firebasePlugins : [])],
+  plugins: [...plugins, ...(firebaseFiles ? firebasePlugins : [])],
 };

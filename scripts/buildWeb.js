@@ -41,7 +41,7 @@ await whenChanged({ sources: [...app, 'rules', 'package-lock.json'], stamp: 'web
   console.log('Building the web app (about a minute)…');
   run('npx expo export --platform web --output-dir ../web', {
     cwd: 'mobile',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', WEB_BASE_URL: '/app' },
   });
   foldSharedCode();
   for (const file of filesUnder('web').filter((name) => /\.(js|css|ttf)$/.test(name))) {

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { latestLink } from '../services/links';
 import { colors, phoneWidth } from '../theme';
 
 const Stack = createNativeStackNavigator();
@@ -39,6 +40,7 @@ export default function ScreenStack({ screens, layout, wide, whenReady }) {
   const initialRouteName = screens.find(({ first }) => first).name;
   const [linking] = useState(() => ({
     prefixes: ['verifiedsingles://'],
+    getInitialURL: latestLink,
     config: { path: 'app', initialRouteName, screens: pathsOf(screens) },
   }));
 

@@ -11,6 +11,7 @@ export const offline = createSignal(false);
 /** Keeps the socket up and `offline` true to life, until the returned function is called. */
 export function stayConnected() {
   let hasNetwork = true;
+  let networkType;
   // NetInfo can be wrong after a resume, so a live socket overrules it.
   const update = () => offline.set(!socket.live.get() && !(hasNetwork && session.reachable.get()));
 
@@ -21,9 +22,12 @@ export function stayConnected() {
   const stops = [
     socket.live.subscribe(update),
     session.reachable.subscribe(update),
-    NetInfo.addEventListener(({ isConnected }) => {
-      if (hasNetwork === (isConnected !== false)) return;
-      hasNetwork = !hasNetwork;
+    NetInfo.addEventListener(({ isConnected, type }) => {
+      // Leaving Wi-Fi for mobile data kills the socket without closing it.
+      const hasMoved = networkType === 'wifi' && type === 'cellular';
+      networkType = type;
+      if (hasNetwork === (isConnected !== false) && !hasMoved) return;
+      hasNetwork = isConnected !== false;
       socket.reconnect();
       update();
     }),

@@ -1,18 +1,19 @@
 // Dates as people in Taiwan read them, whatever the phone's zone. Each takes an instant or a plain date.
-import { tz } from '@date-fns/tz/tz';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { zhTW } from 'date-fns/locale/zh-TW';
-import { shiftDate, TAIWAN_ZONE, taiwanDate, taiwanTime } from '#rules/time.js';
+import { shiftDate, taiwanDate, taiwanTime } from '#rules/time.js';
 import { now } from './backend';
 import { i18n } from './language';
 
 const isThisYear = (when) => taiwanDate(when).slice(0, 4) === taiwanDate(now()).slice(0, 4);
 
-/** `pattern` names a key under `formats`. */
+// date-fns works in the phone's zone, and its zone support needs more of Intl than Hermes has.
+const sameDayHere = (when) => new Date(`${taiwanDate(when)}T12:00:00`);
+
+/** `pattern` names a key under `formats`, which holds dates and no times. */
 export const formatAs = (when, pattern) =>
-  format(new Date(when), i18n.t(`formats.${pattern}`), {
-    in: tz(TAIWAN_ZONE),
+  format(sameDayHere(when), i18n.t(`formats.${pattern}`), {
     locale: i18n.language === 'en' ? enUS : zhTW,
   });
 

@@ -1,10 +1,15 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { createSharedFile } from './cachedFiles';
 
 /** Hands a text file to the share sheet, from where it can be saved or opened. */
 export async function saveFile({ name, mimeType, text }) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = createSharedFile(name);
   file.write(text);
-  await shareAsync(file.uri, { mimeType });
+  try {
+    await shareAsync(file.uri, { mimeType });
+  } finally {
+    // Android returns while the chosen app may still be reading it.
+    if (Platform.OS === 'ios') file.delete();
+  }
 }

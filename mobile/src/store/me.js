@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SECOND } from '#rules/time.js';
 import { session } from '../services/backend';
+import { eraseCachedFiles } from '../services/cachedFiles';
+import { forgetLink } from '../services/links';
 import { queuedPhotos } from '../services/queuedPhotos';
 import { api, defineEndpoints } from './api';
 
@@ -30,10 +32,11 @@ export const useMe = () => useMeQuery(undefined, { refetchOnMountOrArgChange: fa
 
 /** Leaves, and erases all that this device stored under the account's id. */
 export async function forgetAccount(id) {
+  forgetLink();
   await session.leave();
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(id));
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
-  await queuedPhotos.drop(id);
+  await Promise.all([queuedPhotos.drop(id), eraseCachedFiles()]);
 }
 
 export async function signOut() {

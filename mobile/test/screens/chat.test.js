@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { appForTests, press, type } from '../support/app';
+import { sendMessage } from '../support/chatFrames';
 
 const { standIn, openApp } = appForTests();
 
@@ -12,20 +11,7 @@ async function strangers() {
   const hao = await standIn.member({ nickname: '阿豪', gender: 'male' });
   const { id } = await standIn.api(hao, 'POST', '/conversations', { memberId: mei.id });
 
-  async function haoSays(text) {
-    const { accessToken } = await standIn.newSession(hao);
-    const socket = new WebSocket(`${standIn.address.replace('http', 'ws')}/ws`);
-    await once(socket, 'open');
-    for (const frame of [
-      { type: 'auth', accessToken },
-      { type: 'message.send', conversationId: id, clientId: randomUUID(), text },
-    ]) {
-      socket.send(JSON.stringify(frame));
-      await once(socket, 'message');
-    }
-    socket.close();
-  }
-
+  const haoSays = (text) => sendMessage(standIn, hao, id, { text });
   const history = async () =>
     (await standIn.api(hao, 'GET', `/conversations/${id}/messages`)).items;
   return { mei, hao, haoSays, history };
@@ -45,10 +31,9 @@ test('a request is announced, read with its caution, answered and found again', 
     data: { target: ['Conversation', { memberId: hao.id }] },
   };
   await waitFor(() =>
-    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-      content,
-      trigger: null,
-    }),
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ content }),
+    ),
   );
 
   await press(/保證獲利/);

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { appForTests, press } from '../support/app';
 
 const { standIn, openApp } = appForTests();
@@ -24,10 +25,14 @@ test('a member reads the reasons, asks the matchmaker, passes, and restores', as
 test('the criteria editor saves a range, a region and a must-have', async () => {
   const mei = await standIn.member();
   await openApp(mei, 'me/criteria');
-  fireEvent(await screen.findByRole('slider', { name: 'Youngest' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-    preventDefault() {},
-  });
+  fireEvent(
+    await screen.findByRole(Platform.OS === 'ios' ? 'adjustable' : 'slider', { name: 'Youngest' }),
+    'accessibilityAction',
+    {
+      nativeEvent: { actionName: 'increment' },
+      preventDefault() {},
+    },
+  );
   await press('East', 'checkbox');
   fireEvent.press(screen.getAllByRole('checkbox', { name: 'Must-have' })[0]);
   expect(await screen.findAllByText('Under 10')).toHaveLength(2);

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { setItemAsync } from 'expo-secure-store';
-import { Linking } from 'react-native';
+import { getLinkingURL } from 'expo-linking';
+import { secureStorage } from '../../src/services/secureStorage';
+import { phoneFaults } from './phoneFaults';
 import { standInForTests } from './standIn';
 
 configure({ asyncUtilTimeout: 60_000 });
@@ -35,8 +36,8 @@ export function appForTests() {
 
   async function openApp(account, path) {
     if (account)
-      await setItemAsync('session.v1', JSON.stringify(await standIn.newSession(account)));
-    Linking.getInitialURL.mockResolvedValue(path ? `verifiedsingles://app/${path}` : null);
+      await secureStorage.setItem('session.v1', JSON.stringify(await standIn.newSession(account)));
+    getLinkingURL.mockReturnValue(path ? `verifiedsingles://app/${path}` : null);
     const App = require('../../App').default;
     return render(<App />);
   }
@@ -45,7 +46,10 @@ export function appForTests() {
 }
 
 // The handler's result is dropped: one that awaits a dialog's answer would never settle.
-export const press = async (name, role = 'button') =>
-  void fireEvent.press(await screen.findByRole(role, { name }));
+export async function press(name, role = 'button') {
+  const target = await screen.findByRole(role, { name });
+  expect(phoneFaults(screen.toJSON())).toEqual([]);
+  fireEvent.press(target);
+}
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -9,7 +9,7 @@ import { createSocket } from '../../src/services/socket';
 const QUICK = { ...TIMING, ack: 300, firstRetry: 10, longestRetry: 50, giveUpCheck: 20 };
 const QUICK_SOCKET = { quiet: 20 * SECOND, answer: 10 * SECOND, firstRetry: 10, longestRetry: 50 };
 const DELAY = 30;
-const PIXEL = Buffer.from(
+export const PIXEL = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
   'base64',
 );

@@ -1,3 +1,4 @@
+require('./hermes');
 require('./webSocket');
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -15,6 +16,11 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+}));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
@@ -30,15 +36,19 @@ jest.mock('expo-font', () => ({
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
     getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, value) => void items.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
 
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
-  getPermissionsAsync: async () => ({ granted: true }),
+  AndroidImportance: { HIGH: 'high' },
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: () => null,

@@ -3,7 +3,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { DAY } from '#rules/time.js';
 import { formatDate } from '../../services/format';
 import Button from './button';
 import Field from './field';
@@ -58,6 +59,8 @@ export default function DateField({
       value: start,
       mode,
       is24Hour: true,
+      // Android's calendar pages by the month, and a birth date is decades away.
+      startOnYearSelection: mode === 'date' && Date.now() - start > 365 * DAY,
       ...bounds,
       onValueChange: (_, picked) => choose(picked),
     });
@@ -84,6 +87,7 @@ export default function DateField({
             mode={mode}
             display="spinner"
             themeVariant="light"
+            style={styles.wheels}
             locale={i18n.language}
             {...bounds}
             onValueChange={(_, picked) => setDraft(picked)}
@@ -93,3 +97,7 @@ export default function DateField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  wheels: { alignSelf: 'center' },
+});

@@ -86,6 +86,7 @@ export default function DialogHost() {
     <>
       {dialog && (
         <Overlay
+          isOnTop
           label={(dialog.question ?? dialog.menu).title}
           centered={Boolean(dialog.question)}
           onClose={() => close()}

@@ -4,3 +4,4 @@ export {
   KeyboardProvider,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
+export { default as ShrinkingScrollView } from './shrinkingScrollView';

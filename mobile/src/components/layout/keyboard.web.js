@@ -4,4 +4,5 @@ export {
   View as KeyboardAvoidingView,
   ScrollView as KeyboardAwareScrollView,
   View as KeyboardStickyView,
+  ScrollView as ShrinkingScrollView,
 } from 'react-native';

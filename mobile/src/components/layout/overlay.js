@@ -1,17 +1,22 @@
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, phoneWidth, radii, space } from '../../theme';
 import { useFocusReturn } from './focus';
 import { useIsWide } from './hooks/useIsWide';
+import InPlaceModal from './inPlaceModal';
 import { KeyboardAvoidingView } from './keyboard';
 
-/** A panel over the dimmed screen: at the foot on a phone, in the middle when `centered` or wide. */
-export default function Overlay({ label, centered, onClose, above, children }) {
+/**
+ * A panel over the dimmed screen: at the foot on a phone, in the middle when `centered` or wide.
+ * `isOnTop` says that its parent already covers the window.
+ */
+export default function Overlay({ label, centered, isOnTop, onClose, above, children }) {
   const insets = useSafeAreaInsets();
   const isFloating = useIsWide() || centered;
   useFocusReturn();
+  const Layer = isOnTop && Platform.OS === 'ios' ? InPlaceModal : Modal;
   return (
-    <Modal
+    <Layer
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -20,7 +25,11 @@ export default function Overlay({ label, centered, onClose, above, children }) {
     >
       {/* With any tabIndex, even -1, a browser's Modal would put the focus here. */}
       <Pressable aria-hidden tabIndex={null} style={styles.scrim} onPress={onClose} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={isFloating ? 0 : -insets.bottom}
+        style={styles.fill}
+      >
         <View
           style={[
             styles.fill,
@@ -37,7 +46,7 @@ export default function Overlay({ label, centered, onClose, above, children }) {
         </View>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, shadow, touchSize } from '../../theme';
 
 const KNOB = 26;
@@ -12,6 +12,9 @@ const STEP_OF = {
   increment: 1,
 };
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+// VoiceOver can adjust it only under the older name.
+const SLIDER_ROLE =
+  Platform.OS === 'ios' ? { accessibilityRole: 'adjustable' } : { role: 'slider' };
 
 const within = (low, high, value) => Math.min(high, Math.max(low, value));
 
@@ -73,7 +76,7 @@ export default function RangeSlider({ min, max, value, labels, onChange }) {
           key={labels[knob]}
           accessible
           focusable
-          role="slider"
+          {...SLIDER_ROLE}
           aria-label={labels[knob]}
           aria-valuemin={min}
           aria-valuemax={max}

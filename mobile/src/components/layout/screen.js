@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
 import { IsDetailPane } from './detailPane';
 import IconButton from './iconButton';
-import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import OfflineBanner from './offlineBanner';
 import Row from './row';
 import Stack from './stack';
@@ -16,6 +16,7 @@ import Text from './text';
 /**
  * Every screen's frame. `title` is text or an element, and `actions` sit to its right. With `scroll`
  * the children are padded, spaced and kept above the keyboard; `pinned` and `footer` do not scroll.
+ * With `shrinks`, children that do their own scrolling end where the keyboard begins.
  */
 export default function Screen({
   title,
@@ -24,6 +25,7 @@ export default function Screen({
   pinned,
   footer,
   scroll,
+  shrinks,
   ground = 'page',
   children,
 }) {
@@ -37,9 +39,14 @@ export default function Screen({
   const isDetailPane = useContext(IsDetailPane);
   const isFirst = isTab || isDetailPane || navigation.getState().routes[0].key === route.key;
   const goBack = onBack ?? (isFirst ? null : () => navigation.goBack());
+  // Only a view that starts at the top of the window knows, without asking, where the keyboard meets it.
+  const Frame = shrinks ? KeyboardAvoidingView : View;
 
   return (
-    <View style={[styles.fill, { backgroundColor: colors[ground] }]}>
+    <Frame
+      style={[styles.fill, { backgroundColor: colors[ground] }]}
+      {...(shrinks && { behavior: 'padding', keyboardVerticalOffset: -bottom })}
+    >
       <View style={[styles.top, { paddingTop: insets.top }]}>
         {Boolean(title || goBack || actions) && (
           <Row
@@ -93,7 +100,7 @@ export default function Screen({
           </Stack>
         </KeyboardStickyView>
       )}
-    </View>
+    </Frame>
   );
 }
 

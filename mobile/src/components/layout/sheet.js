@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import DialogHost from './dialogHost';
 import IconButton from './iconButton';
+import { ShrinkingScrollView } from './keyboard';
 import Overlay from './overlay';
 import Row from './row';
 import Stack from './stack';
@@ -17,9 +18,12 @@ export default function Sheet({ title, onClose, footer, children }) {
         <Text variant="subheading">{title}</Text>
         <IconButton icon="close" label={t('common.close')} color="muted" onPress={onClose} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ShrinkingScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
-      </ScrollView>
+      </ShrinkingScrollView>
       {footer && (
         <Stack gap="sm" style={styles.footer}>
           {footer}

@@ -36,7 +36,7 @@ export default function MemberScreen({ navigation, route }) {
     >
       <QueryView query={query}>
         {(member) => (
-          <ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled">
             <PhotoCarousel member={member} />
             <Stack padding="lg">
               <MemberDetails member={{ distanceKm: distanceInNearby, ...member }}>

@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PHOTO_COUNT } from '#rules/profile.js';
 import { showMenu } from '../../services/dialogs';
-import { pickPhotos, uploadPhoto } from '../../services/photos';
+import { pickPhotos, recoverPhotos, uploadPhoto } from '../../services/photos';
 import { describeFailure } from '../../services/wording';
 import { colors, radii, space } from '../../theme';
 import Field from '../layout/field';
@@ -20,23 +20,26 @@ export default function PhotoGrid({ value, onChange, error, onUploading }) {
   const [failure, setFailure] = useState(null);
   const isUploading = waiting.length > 0;
 
-  async function add() {
+  async function upload(picked) {
+    if (picked.length === 0) return;
+    const photos = [...value];
     setFailure(null);
+    onUploading(true);
     try {
-      const picked = await pickPhotos(PHOTO_COUNT.max - value.length);
-      const photos = [...value];
-      onUploading(true);
       for (const [index, photo] of picked.entries()) {
         setWaiting(picked.slice(index));
         photos.push((await uploadPhoto(photo)).url);
         onChange([...photos]);
       }
-    } catch (thrown) {
-      setFailure(thrown);
+    } finally {
+      setWaiting([]);
+      onUploading(false);
     }
-    setWaiting([]);
-    onUploading(false);
   }
+
+  const add = (choose) => choose(PHOTO_COUNT.max - value.length, 'profile').then(upload).catch(setFailure);
+  const recover = useEffectEvent(() => add(recoverPhotos));
+  useEffect(() => void recover(), []);
 
   function arrange(url, index) {
     const others = value.filter((other) => other !== url);
@@ -99,7 +102,7 @@ export default function PhotoGrid({ value, onChange, error, onUploading }) {
           </View>
         ))}
         {!isUploading && value.length < PHOTO_COUNT.max && (
-          <Touchable style={styles.cell} onPress={add}>
+          <Touchable style={styles.cell} onPress={() => add(pickPhotos)}>
             <View style={[styles.tile, styles.empty]}>
               <Icon name="add" size={28} color="primaryStrong" />
               <Text variant="caption" color="primaryStrong" bold center>

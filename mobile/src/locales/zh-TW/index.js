@@ -14,6 +14,7 @@ import members from './members.json';
 import news from './news.json';
 import people from './people.json';
 import perks from './perks.json';
+import phone from './phone.json';
 import publishing from './publishing.json';
 import settings from './settings.json';
 import suggestions from './suggestions.json';
@@ -38,6 +39,7 @@ export default [
   news,
   people,
   perks,
+  phone,
   publishing,
   settings,
   suggestions,

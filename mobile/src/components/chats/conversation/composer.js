@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { MESSAGE_LENGTH } from '#rules/chat.js';
 import { lengthOf } from '#rules/text.js';
 import { toastFailure } from '../../../services/dialogs';
@@ -16,6 +16,8 @@ import { composerKeys } from '../utils/gestures';
 import Quote from './quote';
 
 const PHOTOS_AT_ONCE = 5;
+const LINE = 22;
+const PADDING = (touchSize - LINE) / 2;
 const COUNTER_FROM = 0.9 * MESSAGE_LENGTH.max;
 
 /** The only part of the screen that watches the draft, so a keystroke redraws nothing else. */
@@ -27,6 +29,8 @@ export default function Composer({ thread, member }) {
   const { text, replyTo } = useSignal(thread.draft);
   const [refused, setRefused] = useState(null);
   const length = lengthOf(text);
+  // iOS would keep the height of the message just sent.
+  const oneLine = { maxHeight: LINE * useWindowDimensions().fontScale + 2 * PADDING };
   const refusal = refused?.text === text && describeFieldError(refused.code);
 
   useEffect(() => {
@@ -88,7 +92,7 @@ export default function Composer({ thread, member }) {
           placeholderTextColor={colors.muted}
           value={text}
           onChangeText={(typed) => chat.type(memberId, typed)}
-          style={styles.input}
+          style={[styles.input, Platform.OS === 'ios' && !text && oneLine]}
           {...composerKeys(send)}
         />
         <IconButton
@@ -119,11 +123,11 @@ const styles = StyleSheet.create({
     minHeight: touchSize,
     maxHeight: 132,
     paddingHorizontal: space.lg,
-    paddingTop: 11,
-    paddingBottom: 11,
+    paddingTop: PADDING,
+    paddingBottom: PADDING,
     borderRadius: touchSize / 2,
     fontSize: type.body.fontSize,
-    lineHeight: 22,
+    lineHeight: LINE,
     color: colors.strong,
     backgroundColor: colors.fill,
     // A phone's input grows with its text unasked.

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../theme';
 import EmptyState from '../../layout/emptyState';
 import Failure from '../../layout/failure';
-import { KeyboardAvoidingView } from '../../layout/keyboard';
 import Loading from '../../layout/loading';
 import Screen from '../../layout/screen';
 import StaleNotice from '../../layout/staleNotice';
@@ -46,18 +45,15 @@ function Conversation({ memberId, seq, navigation }) {
 
   return (
     <Screen
+      shrinks
       ground="card"
       title={<ConversationTitle view={view} />}
       actions={<ConversationMenu view={view} onReport={setReport} onBlocked={leave} />}
     >
-      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
-        {isLoaded && <StaleNotice query={{ isError: failure, error: failure, refetch: retry }} />}
-        <View style={styles.page}>{body()}</View>
-        <Standing view={view} onReport={setReport} onDismissed={leave} />
-        {Boolean(member || !(conversation || isGone)) && (
-          <Composer thread={thread} member={member} />
-        )}
-      </KeyboardAvoidingView>
+      {isLoaded && <StaleNotice query={{ isError: failure, error: failure, refetch: retry }} />}
+      <View style={styles.page}>{body()}</View>
+      <Standing view={view} onReport={setReport} onDismissed={leave} />
+      {Boolean(member || !(conversation || isGone)) && <Composer thread={thread} member={member} />}
       {report && conversation && (
         <EvidenceSheet view={view} {...report} onClose={() => setReport(null)} onBlocked={leave} />
       )}
@@ -72,6 +68,5 @@ export default function ConversationScreen({ route: { params }, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   page: { flex: 1, backgroundColor: colors.page },
 });

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +15,14 @@ export default function PhotoViewer({ url, onClose }) {
   const { top } = useSafeAreaInsets();
   const label = t('chat.kind.photo');
   return (
-    <Modal statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
       <View style={styles.stage}>
         <Zoomable tapZoom={TAP_ZOOM}>
           <Photo

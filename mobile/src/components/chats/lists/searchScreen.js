@@ -58,7 +58,7 @@ export default function SearchScreen({ route, navigation }) {
   const settled = useDebounced(typed).trim();
   const { data: q, error } = searchText.safeParse(settled);
   return (
-    <Screen title={t(conversationId ? 'chat.searchThis' : 'chat.searchAll')} ground="card">
+    <Screen shrinks title={t(conversationId ? 'chat.searchThis' : 'chat.searchAll')} ground="card">
       <Stack padding="md">
         <TextField
           autoFocus

@@ -3,7 +3,11 @@ import { space } from '../../../theme';
 
 /** A scrolling column of cards, no wider than is easy to read. */
 export default function Pane({ children }) {
-  return <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>;
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({

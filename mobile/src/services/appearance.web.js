@@ -1,0 +1,1 @@
+// A page is light unless it says otherwise.

@@ -1,0 +1,4 @@
+// A page has no files, and the browser's cache is not its to empty.
+export function deleteFile() {}
+export async function deleteTemporaryFiles() {}
+export async function eraseCachedFiles() {}
