@@ -46,6 +46,8 @@ const zones = [
   { target: [here('backend/app'), here('backend/cli')], from: here('backend/test') },
 ];
 
+const appCode = ['mobile/src/**/*.js', 'mobile/{App,index}.js'];
+
 const onPhonesToo = [
   'AbortController',
   'Blob',
@@ -89,13 +91,23 @@ export default defineConfig([
     },
   },
   {
-    ignores: ['mobile/src/**', 'mobile/App.js', 'rules/*.js'],
+    ignores: [...appCode, 'rules/*.js'],
     languageOptions: { globals: globals.node },
   },
   { files: ['mobile/**/*.js'], extends: [reactRules, expoRules] },
   {
-    files: ['mobile/src/**', 'mobile/App.js'].map((pattern) => [pattern, '**/*.js']),
+    files: appCode,
     languageOptions: { globals: Object.fromEntries(onPhonesToo.map((name) => [name, 'readonly'])) },
+  },
+  {
+    // The ways round no-undef by which a browser's API could still reach a phone.
+    files: [...appCode, 'rules/*.js'],
+    ignores: ['**/*.web.js'],
+    rules: {
+      'no-undef': ['error', { typeof: true }],
+      'no-restricted-globals': ['error', 'globalThis'],
+      'no-restricted-imports': ['error', { patterns: ['react-dom', 'react-native-web', '*.web', '*.web.js'] }],
+    },
   },
   {
     files: ['**/*.web.js', 'e2e/**/*.js', 'bench/app/**/*.js'],

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { ESLint } from 'eslint';
 import { emptyInstall } from '../../backend/test/support/installs.js';
 import { filesUnder, root } from '../../scripts/tasks.js';
 
@@ -18,6 +19,16 @@ const expo = (args, cwd) =>
   execFileSync(path.join(root, 'node_modules/.bin/expo'), args, { cwd, env, stdio: 'pipe' });
 const scratch = async () => (await emptyInstall({ embedded: true })).DATA_DIR;
 
+test("ESLint refuses a browser's API outside a .web.js file", async () => {
+  const eslint = new ESLint({ cwd: root });
+  const code = `import 'react-dom';
+    export default [localStorage, typeof window, globalThis.document];`;
+  const refusals = async (filePath) => (await eslint.lintText(code, { filePath }))[0].errorCount;
+  for (const file of ['mobile/index.js', 'mobile/src/env.js', 'rules/time.js'])
+    assert.equal(await refusals(file), 4, file);
+  assert.equal(await refusals('mobile/src/env.web.js'), 0);
+});
+
 test('the iOS and Android bundles export, with the server that was set', async () => {
   const output = await scratch();
   const bytecode = process.arch === 'x64' ? [] : ['--no-bytecode'];
@@ -28,6 +39,7 @@ test('the iOS and Android bundles export, with the server that was set', async (
   for (const platform of ['ios', 'android']) {
     const [bundle] = filesUnder(path.join(output, '_expo/static/js', platform));
     assert.ok(readFileSync(bundle).includes(SERVER), platform);
+    assert.ok(!readFileSync(bundle).includes('/app/assets'), `${platform} has the web's base URL`);
   }
 });
 
@@ -58,11 +70,11 @@ test('prebuild asks only for the permissions in use, in both languages', async (
   assert.match(manifest, /android:scheme="verifiedsingles"/);
   assert.match(read('android/app/build.gradle'), /applicationId 'tw\.verifiedsingles\.app'/);
   assert.doesNotMatch(read('android/app/build.gradle'), /google-services|crashlytics/);
-  assert.ok(
-    readdirSync(path.join(project, 'android/app/src/main/res/drawable-hdpi')).includes(
-      'splashscreen_logo.png',
-    ),
-  );
+  assert.deepEqual(readdirSync(path.join(project, 'android/app/src/main/res/drawable-hdpi')), [
+    'notification_icon.png',
+    'splashscreen_logo.png',
+  ]);
+  assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=64$/m);
 
   // The development client adds the local network, and removes it from release builds.
   const usages = /NS(\w+)UsageDescription/g;

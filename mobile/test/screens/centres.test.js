@@ -46,7 +46,7 @@ test('staff find a member, and remove a reported photo', async () => {
   await standIn.api(reporter, 'POST', `/members/${member.id}/reports`, { reason: 'inappropriate' });
   await openApp(staff, 'console/members');
   await type('Find a member', '小晴');
-  await waitFor(() => expect(screen.queryByText('阿豪')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('阿豪')).not.toBeOnTheScreen());
   await press(/小晴/);
   await press('Reports (1)');
   await press(/Inappropriate content/);

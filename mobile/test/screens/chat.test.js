@@ -45,7 +45,7 @@ test('a request is announced, read with its caution, answered and found again', 
   expect(screen.getByText('Sending')).toBeOnTheScreen();
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
   expect((await history())[0]).toMatchObject({ text: '好啊', replyTo: { seq: 1 } });
-  await waitFor(() => expect(screen.queryByText('Accept')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Accept')).not.toBeOnTheScreen());
 
   await press('Search this chat');
   await type('Search', '咖啡');

@@ -15,7 +15,7 @@ test('a member reads the reasons, asks the matchmaker, passes, and restores', as
   await press('Ask my matchmaker');
   await screen.findByText('Matchmaker asked');
   await press('Pass');
-  await waitFor(() => expect(screen.queryByText('11/12')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('11/12')).not.toBeOnTheScreen());
   await press('Passed members');
   await press('Restore');
   await screen.findByText('You have not passed on anyone');
