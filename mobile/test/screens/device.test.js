@@ -3,7 +3,8 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { BackHandler, Modal, Platform, ScrollView, TextInput } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput } from 'react-native';
+import { OPEN_CRITERIA } from '#rules/criteria.js';
 import ShrinkingScrollView from '../../src/components/layout/shrinkingScrollView';
 import { asFormFile } from '../../src/services/formFile';
 import { appForTests, press, type } from '../support/app';
@@ -28,6 +29,10 @@ jest.mock('../../src/services/formFile', () => ({
 const { standIn, openApp } = appForTests();
 
 const isAndroid = Platform.OS === 'android';
+
+/** By Android's button, or else the header's. */
+const goBack = async () =>
+  isAndroid ? act(() => void DeviceEventEmitter.emit('hardwareBackPress')) : press('Back');
 
 function cachedPhoto(folder) {
   const file = new File(Paths.cache, folder, 'photo.png');
@@ -104,14 +109,24 @@ test.each([
   },
 );
 
-test('going back from a changed form asks first, by the header or by Android’s button', async () => {
-  const listeners = jest.spyOn(BackHandler, 'addEventListener');
+test('going back from a changed form asks first', async () => {
   await openApp(await standIn.member(), 'support/new');
   await type('Subject', 'Half written');
-  if (isAndroid) act(() => void listeners.mock.calls.findLast(([, goBack]) => goBack()));
-  else await press('Back');
+  await goBack();
   await press('Keep editing');
   expect(screen.getByDisplayValue('Half written')).toBeOnTheScreen();
+});
+
+test('going back in the wizard returns to the step before', async () => {
+  const account = await standIn.account();
+  await AsyncStorage.setItem(
+    `wizard.v1:${account.id}`,
+    JSON.stringify({ step: 1, profile: {}, criteria: OPEN_CRITERIA }),
+  );
+  await openApp(account);
+  await screen.findByRole('button', { name: /Add photo/ });
+  await goBack();
+  expect(await screen.findByLabelText('Nickname')).toBeOnTheScreen();
 });
 
 test('iOS never stacks or swaps Modals, from a menu to a sheet to a question', async () => {
@@ -120,7 +135,7 @@ test('iOS never stacks or swaps Modals, from a menu to a sheet to a question', a
   await openApp(await standIn.employee('staff'), `console/match-files/${member.id}`);
   await press('More actions');
   expect(modals()).toBe(isAndroid ? 1 : 0);
-  await press('Add a note');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Add a note' }).at(-1));
   await type('Note', '喜歡爬山');
   act(() => void screen.UNSAFE_getByType(Modal).props.onRequestClose());
   await screen.findByRole('button', { name: 'Discard' });
