@@ -48,6 +48,7 @@ async function migrated(client, { version, afterClose }) {
   await migrate(db, version).catch((error) => close().then(() => Promise.reject(error)));
   return {
     db,
+    chatDb: db,
     embedded: true,
     listen: (channel, { onMessage }) => client.listen(channel, onMessage),
     close,

@@ -2,7 +2,8 @@ import path from 'node:path';
 
 /**
  * Opens and migrates the configured database. Either kind gives
- * `{ db, listen(channel, { onMessage, onGap }), close(), embedded }`, where `db` is a Drizzle handle.
+ * `{ db, chatDb, listen(channel, { onMessage, onGap }), close(), embedded }`. Both are Drizzle handles;
+ * `chatDb` has a connection to itself, so that messages never queue behind requests.
  */
 export async function openDatabase(config, version) {
   if (config.databaseUrl) {

@@ -4,6 +4,7 @@ import { MINUTE } from '#rules/time.js';
 import { SetupError } from '../errors.js';
 import { migrate } from './migrations.js';
 
+const CONNECTIONS = 10;
 const RECONNECT_DELAY = 500;
 // A new connection must sign in, and read the catalogue and plan its statements again.
 const IDLE_CONNECTION_LIFE = 10 * MINUTE;
@@ -90,13 +91,16 @@ export async function openPostgres(connectionString, version) {
     options: PLANNING.map((setting) => `-c ${setting}`).join(' '),
   };
   await migrateAlone(settings, version);
-  const pool = new pg.Pool({ ...settings, idleTimeoutMillis: IDLE_CONNECTION_LIFE })
-    .on('error', ignore)
-    .on('connect', (client) => client.on('error', ignore));
+  const [pool, chatPool] = [CONNECTIONS, 1].map((max) =>
+    new pg.Pool({ ...settings, max, idleTimeoutMillis: IDLE_CONNECTION_LIFE })
+      .on('error', ignore)
+      .on('connect', (client) => client.on('error', ignore)),
+  );
   return {
     db: pooledHandle(pool),
+    chatDb: pooledHandle(chatPool),
     embedded: false,
     listen: (channel, handlers) => listen(settings, channel, handlers),
-    close: () => pool.end(),
+    close: () => Promise.all([pool.end(), chatPool.end()]),
   };
 }

@@ -1,8 +1,7 @@
-import { and, count, eq, inArray, isNull, lt, or } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import { DAY, earlier } from '#rules/time.js';
 import { fetchPage } from './paging.js';
 import { prepared, preparedRow } from './prepared.js';
-import { among } from './sql.js';
 import { users } from './tables/accounts.js';
 import { notifications } from './tables/notifications.js';
 import { profiles } from './tables/profiles.js';
@@ -35,20 +34,20 @@ const isShown = and(
   or(eq(users.status, 'active'), inArray(kind, SHOWN_WHILE_SUSPENDED)),
 );
 
-const findShown = prepared((ctx, ids) => select(ctx, columns).where(and(among(id, ids), isShown)));
+// Named after the table, the new rows take its place in `isShown`.
+const insertShown = prepared(({ db }, notices, at) => {
+  const added = db.$with('notifications', {}).as(sql`
+    insert into ${notifications} (user_id, kind, params, about_member_id, once_key, created_at)
+    select "userId", kind, coalesce(params, '{}'), "aboutMemberId", "onceKey", ${at}::text::timestamptz
+    from json_to_recordset(${notices}::text::json)
+      as notice("userId" uuid, kind text, params jsonb, "aboutMemberId" uuid, "onceKey" text)
+    on conflict do nothing returning *`);
+  return select({ db: db.with(added) }, columns).where(isShown);
+});
 
 /** Gives the new ones that their readers may see. */
-export async function insertNotifications(ctx, rows) {
-  const added = await ctx.db
-    .insert(notifications)
-    .values(rows)
-    .onConflictDoNothing()
-    .returning({ id });
-  return findShown(
-    ctx,
-    added.map((row) => row.id),
-  );
-}
+export const insertNotifications = (ctx, notices) =>
+  insertShown(ctx, JSON.stringify(notices), ctx.clock.now().toISOString());
 
 export const pageNotifications = (ctx, readerId, page) =>
   fetchPage(

@@ -8,12 +8,8 @@ const BATCH = 500;
  * twice. `params` hold ids and times; never a message's text or another member's name.
  */
 export async function notifyEach(ctx, notices) {
-  const createdAt = ctx.clock.now();
   for (let start = 0; start < notices.length; start += BATCH) {
-    const rows = notices
-      .slice(start, start + BATCH)
-      .map((notice) => ({ params: {}, ...notice, createdAt }));
-    const shown = await insertNotifications(ctx, rows);
+    const shown = await insertNotifications(ctx, notices.slice(start, start + BATCH));
     await publishEach(
       ctx,
       shown.map(({ userId, position, ...notification }) => ({

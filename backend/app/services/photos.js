@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { UPLOADS_A_DAY } from '#rules/limits.js';
 import { DAY, later } from '#rules/time.js';
 import { found, invalid, notFound } from '../errors.js';
@@ -26,6 +27,7 @@ const UPLOADS = {
 };
 const UNATTACHED_LIFE = 90 * DAY;
 const PURGE_BATCH = 200;
+const BETWEEN_UPLOADS = 10;
 
 /** Where a photo is kept, within the data folder. */
 export const photoPath = (id, size) => `photos/${id.slice(0, 2)}/${id}-${size}.jpg`;
@@ -44,9 +46,19 @@ export async function storePhoto(ctx, ownerId, bytes) {
   return { ...photo, url: photoUrl(ctx, photo) };
 }
 
+let nextTurn = Promise.resolve();
+
+// Reading many uploads in one turn of the event loop would hold up chat.
+function takeTurn() {
+  const turn = nextTurn;
+  nextTurn = turn.then(() => sleep(BETWEEN_UPLOADS));
+  return turn;
+}
+
 /** The allowance comes first, so that a refused upload is never read. */
 export async function receivePhoto(ctx, ownerId, readBytes) {
   await spend(ctx, UPLOADS, ownerId);
+  await takeTurn();
   return storePhoto(ctx, ownerId, await readBytes());
 }
 

@@ -11,6 +11,7 @@ const MOST_WAITING = 20_000;
  * in the order that they came. Gives `store(draft)`, which resolves to that draft's outcome.
  */
 export function createBatcher(ctx) {
+  const writer = { ...ctx, db: ctx.database.chatDb };
   let waiting = [];
   let writing = false;
 
@@ -28,7 +29,7 @@ export function createBatcher(ctx) {
   async function write(batch) {
     try {
       const drafts = Array.from(batch.values(), (entry) => entry.draft);
-      const outcomes = await storeMessages(ctx, drafts, ctx.hub.id);
+      const outcomes = await storeMessages(writer, drafts, ctx.hub.id);
       // Deferred, so that the next batch is on its way before this one is delivered.
       setImmediate(() => outcomes.forEach((each) => batch.get(each.conversationId).resolve(each)));
     } catch (error) {
