@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput, View } from 'react-native';
 import { OPEN_CRITERIA } from '#rules/criteria.js';
+import ListCell from '../../src/components/layout/listCell';
 import ShrinkingScrollView from '../../src/components/layout/shrinkingScrollView';
 import { asFormFile } from '../../src/services/formFile';
 import { appForTests, press, type } from '../support/app';
@@ -142,6 +144,25 @@ test('iOS never stacks or swaps Modals, from a menu to a sheet to a question', a
   expect(modals()).toBe(isAndroid ? 2 : 1);
   await press('Discard');
   await waitFor(() => expect(modals()).toBe(0));
+});
+
+test('a row that reports its size after its list has shrunk does not close the app', () => {
+  const list = (data) => (
+    <FlashList
+      data={data}
+      CellRendererComponent={ListCell}
+      renderItem={({ item }) => <View testID={item} />}
+    />
+  );
+  render(list(['first', 'second']));
+  const cell = screen.UNSAFE_getAllByType(ListCell).at(-1);
+  const reports = [cell, cell.children[0]].map(({ props }) => props.onLayout);
+  screen.rerender(list(['first']));
+  const [unguarded, guarded] = reports.map(
+    (report) => () => report({ nativeEvent: { layout: {} } }),
+  );
+  expect(unguarded).toThrow();
+  expect(guarded).not.toThrow();
 });
 
 test('a sheet that the keyboard shortens scrolls to its focused field', () => {

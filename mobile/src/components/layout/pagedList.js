@@ -6,6 +6,7 @@ import { space } from '../../theme';
 import EmptyState from './emptyState';
 import Failure from './failure';
 import { useStayFresh } from './hooks/useStayFresh';
+import ListCell from './listCell';
 import Loading from './loading';
 import StaleNotice, { hasAnswer } from './staleNotice';
 
@@ -55,6 +56,7 @@ export default function PagedList({
       ListFooterComponent={query.isFetchingNextPage ? <Loading /> : null}
       ItemSeparatorComponent={cards ? Gap : undefined}
       contentContainerStyle={cards ? styles.cards : undefined}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}

@@ -6,6 +6,7 @@ import { now } from '../../../services/backend';
 import { colors, shadow, space, touchSize } from '../../../theme';
 import Button from '../../layout/button';
 import IconButton from '../../layout/iconButton';
+import ListCell from '../../layout/listCell';
 import { useChat } from '../hooks/useChat';
 import { useListPosition } from '../hooks/useListPosition';
 import { useMessageMenu } from '../hooks/useMessageMenu';
@@ -68,6 +69,7 @@ export default function MessageList({ thread, view, queued, onReport }) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={FROM_THE_END}
         ListHeaderComponent={
           <Edge

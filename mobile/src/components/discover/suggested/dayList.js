@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
+import ListCell from '../../layout/listCell';
 import DayProgress from './dayProgress';
 import EndCard from './endCard';
 import { useSeenCards } from './hooks/useSeenCards';
@@ -26,6 +27,7 @@ export default function DayList({ list, fetchedAt }) {
         keyExtractor={({ member }) => member.id}
         renderItem={renderCard}
         drawDistance={DRAWN_AHEAD}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         ListFooterComponent={<EndCard list={list} />}
         contentContainerStyle={styles.list}
