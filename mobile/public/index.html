@@ -19,6 +19,12 @@
       #root {
         display: flex;
       }
+      /* A screen behind another keeps its layout. With none, its list would measure every row as empty, mount them all and lose its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

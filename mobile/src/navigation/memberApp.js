@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import features from './features';
 import { pathsOf, screensFor } from './screenStack';
 import SignedInStack from './signedInStack';
@@ -6,7 +7,7 @@ import Tabs, { tabScreens } from './tabs';
 const tabs = { name: 'Tabs', path: { screens: pathsOf(tabScreens) }, component: Tabs, first: true };
 
 /** `audience` is newcomer, member or suspended. A feature's `Provider` wraps a full member's screens. */
-export default function MemberApp({ audience }) {
+function MemberApp({ audience }) {
   const screens = screensFor(features, audience).filter(({ tab }) => !tab);
   if (audience !== 'member') return <SignedInStack features={features} screens={screens} />;
   return features.reduce(
@@ -14,3 +15,5 @@ export default function MemberApp({ audience }) {
     <SignedInStack features={features} screens={[tabs, ...screens]} />,
   );
 }
+
+export default memo(MemberApp);

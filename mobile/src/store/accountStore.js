@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
-import { api, unstored } from './api';
+import { api, firstPageOf, unstored } from './api';
 import { dropWithdrawn, keepOutdated } from './cacheRules';
 
 // The version is in the key: a cache in an older shape is not read, and is fetched again.
@@ -10,8 +10,6 @@ const cacheKey = (accountId) => `cache.v1:${accountId}`;
 // The whole is bounded by the number of endpoints, and a run of profiles cannot push Home out.
 const STORED_AN_ENDPOINT = 20;
 
-const firstPageOf = (data) =>
-  data?.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 const isStorable = (query) => query.data !== undefined && !unstored.has(query.endpointName);
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));

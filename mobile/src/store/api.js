@@ -37,6 +37,9 @@ export const pagedQuery = (build, { query, ...options }) =>
     ...options,
   });
 
+export const firstPageOf = (data) =>
+  data?.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+
 export const itemsOf = (query) => query.currentData?.pages.flatMap((page) => page.items) ?? [];
 
 /** Names of endpoints whose arguments or answers must not be written to the device. */

@@ -27,8 +27,14 @@ export const {
   saveSettings: build.mutation(savesMe('PATCH', '/me/settings')),
 }));
 
+// Nearly every screen reads it, and none should be drawn again just because it is being fetched.
+const ANSWER_ONLY = {
+  refetchOnMountOrArgChange: false,
+  selectFromResult: ({ data }) => ({ data }),
+};
+
 /** { user, profile, criteria }. It is loaded before any signed-in screen shows. */
-export const useMe = () => useMeQuery(undefined, { refetchOnMountOrArgChange: false }).data;
+export const useMe = () => useMeQuery(undefined, ANSWER_ONLY).data;
 
 /** Leaves, and erases all that this device stored under the account's id. */
 export async function forgetAccount(id) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, shadow } from '../../theme';
@@ -7,7 +8,7 @@ import Text from '../layout/text';
 import MemberName from '../people/memberName';
 import MemberLink from './memberLink';
 
-export default function MemberTile({ member, style }) {
+function MemberTile({ member, style }) {
   const { t } = useTranslation();
   return (
     <MemberLink member={member} style={[styles.tile, style]}>
@@ -21,6 +22,8 @@ export default function MemberTile({ member, style }) {
     </MemberLink>
   );
 }
+
+export default memo(MemberTile);
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radii.card, backgroundColor: colors.card, ...shadow },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNewThisWeekInfiniteQuery } from '../../store/members';
@@ -9,8 +10,22 @@ import HomeSection from './homeSection';
 import MemberLink from './memberLink';
 import Shelf from './shelf';
 
-export default function NewThisWeekSection() {
+const NewMember = memo(function NewMember({ member }) {
   const { t } = useTranslation();
+  return (
+    <MemberLink member={member} style={styles.member}>
+      <Portrait member={member} size={72} ring="primary" style={styles.portrait} />
+      <Text variant="small" bold numberOfLines={1} style={styles.line}>
+        {member.nickname}
+      </Text>
+      <Text variant="caption" color="muted" numberOfLines={1} style={styles.line}>
+        {t(`city.${member.city}`)}
+      </Text>
+    </MemberLink>
+  );
+});
+
+export default function NewThisWeekSection() {
   const navigation = useNavigation();
   return (
     <HomeSection
@@ -21,15 +36,7 @@ export default function NewThisWeekSection() {
       {(members) => (
         <Shelf>
           {members.map((member) => (
-            <MemberLink key={member.id} member={member} style={styles.member}>
-              <Portrait member={member} size={72} ring="primary" style={styles.portrait} />
-              <Text variant="small" bold numberOfLines={1} style={styles.line}>
-                {member.nickname}
-              </Text>
-              <Text variant="caption" color="muted" numberOfLines={1} style={styles.line}>
-                {t(`city.${member.city}`)}
-              </Text>
-            </MemberLink>
+            <NewMember key={member.id} member={member} />
           ))}
         </Shelf>
       )}

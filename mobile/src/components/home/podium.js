@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme';
 import Card from '../layout/card';
@@ -27,7 +28,7 @@ function Place({ member, rank }) {
   );
 }
 
-export default function Podium({ members }) {
+function Podium({ members }) {
   return (
     <Card>
       <Row gap="xs" align="flex-end">
@@ -38,6 +39,8 @@ export default function Podium({ members }) {
     </Card>
   );
 }
+
+export default memo(Podium);
 
 const styles = StyleSheet.create({
   place: { flex: 1, alignItems: 'center', gap: 2 },

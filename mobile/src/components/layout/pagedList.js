@@ -5,6 +5,7 @@ import { itemsOf } from '../../store/api';
 import { space } from '../../theme';
 import EmptyState from './emptyState';
 import Failure from './failure';
+import { useFirstPageOnLeaving } from './hooks/useFirstPageOnLeaving';
 import { useStayFresh } from './hooks/useStayFresh';
 import ListCell from './listCell';
 import Loading from './loading';
@@ -23,6 +24,7 @@ export default function PagedList({
   ...list
 }) {
   useStayFresh(query);
+  useFirstPageOnLeaving(query);
   const [isPulled, setPulled] = useState(false);
   const isAnswered = hasAnswer(query);
   const { currentData } = query;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../layout/listRow';
 import Text from '../layout/text';
@@ -6,7 +7,7 @@ import MemberName from './memberName';
 import Portrait from './portrait';
 
 /** Opens the profile unless given another `onPress`. `detail` replaces the line of facts. */
-export default function MemberRow({ member, detail, children, ...row }) {
+function MemberRow({ member, detail, children, ...row }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const facts = [
@@ -29,3 +30,5 @@ export default function MemberRow({ member, detail, children, ...row }) {
     </ListRow>
   );
 }
+
+export default memo(MemberRow);

@@ -1,3 +1,4 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { createSignal } from '../signal';
 import { createHistory } from './history';
 
@@ -168,7 +169,9 @@ export function createThread(memberId, { accountId, session, socket, timing, clo
       else messages.forEach(history.store);
       cursor = fresh.revision;
       const loaded = { isLoaded: true, isGone: false, failure: null, newChats: null };
-      publish({ conversation: merged, member: fresh.member, ...loaded });
+      // Every row is given the member, so an equal copy would draw them all again.
+      const member = copyWithStructuralSharing(view.get().member, fresh.member);
+      publish({ conversation: merged, member, ...loaded });
       screen.isOpening = false;
       if (soughtInCache) thread.seek(...soughtInCache);
     },
