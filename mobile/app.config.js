@@ -101,7 +101,7 @@ module.exports = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { favicon: './assets/icon.png', output: 'single' },
-  // Only the web build sets this: with a base URL, Android's release build cannot find its fonts.
+  // Only the web build sets this. On phones it moves the assets, and has cost Android apps their icons.
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   extra: { crashReports: Boolean(firebaseFiles) },
   plugins: [...plugins, ...(firebaseFiles ? firebasePlugins : [])],
