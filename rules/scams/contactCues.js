@@ -4,6 +4,8 @@ export default {
     '(帳戶|戶頭|存摺|提款卡|金融卡|銀行帳號)(先|可以|能不能|能|可不可以|)借(我|給我|用)|借(我|用|一下|)(你的|你)(銀行|)(帳戶|戶頭|提款卡|金融卡|存摺)|租(用|借|)(你的|)帳戶',
     '(use|borrow|rent) your (bank account|bank card|debit card|atm card)',
     '(不用|沒用|閒置|多)的(帳戶|戶頭|存摺)|走帳|人頭帳戶',
+    '好友輔助|輔助(認證|驗證)|手持(證件|身分證|身份證)|(螢幕|畫面|屏幕)(分享|共享)|(分享|共享)(你的|)(螢幕|屏幕)|(辦|借)(幾張|一張|個|)(預付卡|門號)|用line登入|遠端(桌面|操作|控制)',
+    '(share|sharing) your screen|anydesk|teamviewer|your (online |internet |)bank* (login*|password*)|your (online|internet) banking',
   ],
   secret: [
     '(驗證|認證|安全|簡訊|確認|授權|動態|檢查|登入)(密|)碼|otp|cvv|cvc|(六|6|四|4)(位數|個數字|碼)|(末|後|背面)(三|3)碼|助記詞|私鑰|簡訊(裡|上|)(的|)(數字|號碼|代碼)',
@@ -15,6 +17,8 @@ export default {
     '簿子|卡片|短信|使用者代號|(那|三|四|六|幾)(個|組|串|位)(數字|號碼|數)|到期日|圖形鎖|自然人憑證|戶口名簿|駕照|網銀|憑證',
     'your id|of your (id|card|licen*)|driver s licen*|username|routing number|security question*|maiden name|recovery|2fa',
     'passcode',
+    'apple id|icloud|有數字|卡片資料|銀行卡|信箱密碼',
+    'your card|banking login',
   ],
   askFor: [
     '給我|傳我|發我|告訴我|跟我(說|講)|(傳|發|寄|拍|貼|報)(給|過來|來|一下|一張|張)|(唸|念|讀)(給|一下|出)|截圖|提供|是(多少|什麼|幾號)|幫我(收|接)|借我|(需要|要)你的|回傳|輸入|填',
@@ -22,6 +26,7 @@ export default {
     '多少|自拍|拍(一下|給|張)|寄來|傳過來|交給我|轉傳|給一下|報一下',
     'read (them|it)|copy of|type (it|in)|what does it say|selfie',
     'paste|reply with',
+    'can i (have|get)|fill in',
   ],
 
   offPlatformPitch: [
@@ -30,13 +35,17 @@ export default {
     '(add|message|text|contact|find|reach|dm|msg|ping|hit) me (up |)(on|at|via|in) (line|whatsapp|telegram|wechat|signal|kakao*)',
     '(my|your|ur) (line|whatsapp|telegram|wechat) (id|is|number|account|handle)|(add|what s|whats|what is|give me|send me) (my|your|ur) (line|whatsapp|telegram|wechat)',
     '(move|switch|chat|talk|continue|go|this|over|there) (to|on|over to|via) (line app|whatsapp|telegram|wechat)|(move|switch|chat|talk|continue|this|over) (to|on|over to|via) line|(have|use|got|on) (line app|whatsapp|telegram|wechat)|you (have|use) line',
-    'ㄌㄞ|(要|去|到|用|在|有沒有|有)(賴|line)(嗎|上|聊|啊|吧)|(你|我)的(賴|line)|加(一下|個|)好友',
+    '(要|去|到|用|在|有沒有|有)(賴|line)(嗎|上|聊|啊|吧)|(你|我)的(賴|line)|加(一下|個|)好友',
     '賴我|有(微信|whatsapp|telegram|tg)|line上|加我好友|(掃|scan)(我的|一下|這個|my|the|)qr',
+    '換個(地方|軟體|平台|app)聊|l1ne|vx|薇信|威信|用(紙|)飛機聊|綠色(的|)(那個|軟體|app)|(下載|裝|換)(這個|一個|別的|)(聊天|通訊)軟體|到別(的地方|處)聊',
+    'get off (this|the) (app|site)|somewhere more private|(email|e mail|text|whatsapp) me instead|google chat|hangouts',
   ],
   messenger: [
     'line|微信|wechat|whatsapp|telegram|tg|skype|kakao*',
     'ig|instagram|qq|viber|signal|id',
     '(加|用|的|我|換|去|到|個)賴|賴(上|聊|給|我|你|號)',
+    '聯絡方式|留(個|一下|)(手機|電話)|你搜尋|私人信箱',
+    'your (phone |)number|e mail|email',
   ],
   leaveHere: [
     '(不常|很少|不太|比較少|沒在|不會)(上|用|開|看)|(這裡|這邊|這個app|這軟體|這個軟體)(不|很|太|聊)|比較方便|方便(聊|聯)|(改|換|轉|移)(到|去|用)|(快|要|即將)(到期|過期|刪|關)|刪(掉|除|帳號)|搜尋|掃|qr|私下|繼續聊|加我|加好友',
@@ -46,5 +55,11 @@ export default {
     '不習慣|不玩|隱私|有嗎|你有',
     'me on|take this',
     '給你|下線',
+    '收不到|找得到我',
+    'subscription|hardly ever',
+  ],
+  // Not the messenger. "I'd" would otherwise be read as "ID".
+  lookalike: [
+    '(in|the|a|long|finish|bottom|blue|red|green|brown|orange|mrt|bus|pickup|of) line|line (of|up|dancing)|i d',
   ],
 };

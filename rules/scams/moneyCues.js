@@ -4,6 +4,8 @@ export default {
     '解除(分期|扣款|自動扣款|重複扣款|設定|凍結|警示)|(安全|監管|指定|公證|監控)(帳戶|帳號)|金流(認證|驗證|服務)|解凍(金|費)|無卡存款',
     'safe account|secure account|western union|moneygram|wire (me|the money|the funds|it to)|unfreeze',
     '交付監管|(protected|holding|government) account',
+    '無卡(取款|提款|存)|保障協議|(誠信|賣家)(認證|簽署)|(去|到|來)你家(收|拿|取)(現金|錢|款)|你匯(了沒|了嗎|好了|過去了)|錢先放(在|)我|多匯了|面交(現金|款項)',
+    '(bitcoin|crypto|btc) (machine|atm)|overpaid you|(have|did) you (sent|send|wire|wired|transfer*) the (money|funds|payment)|if the (teller|bank|cashier) asks|(take|get|draw) the cash out',
   ],
   bankMachine: [
     'atm|提款機|櫃員機|網銀|網路銀行|網上銀行|臨櫃|行員|銀行(問|的人問|櫃檯)',
@@ -12,16 +14,18 @@ export default {
     'bank|officer|machine',
     '手機銀行|行動銀行|存款機|轉帳(畫面|頁面|功能)',
     'mobile bank*',
+    '超商的機器|line pay|街口',
   ],
   steps: [
     '操作|(照|按|依|聽)(照|著|)(我|指示|客服|步驟|專員)|指示|步驟|輸入|英文(介面|模式)|(不要|別)掛|取消(訂單|扣款|分期|設定|會員)|就說|(不要|別)(說|講|告訴)|教你|怎麼按',
     'follow (my|the|these)|instruction*|steps|enter|press|type in|stay on the|walk you through|tell them|just say|(don t|dont|do not) (tell|mention)',
     '用途|(別|不要)提|照我|按(鍵|下)|畫面|打給我|帶你(弄|做|用)|代碼|約定(帳|轉)|設定|更正|取消',
     'button*|call me|what to (do|say)|cancel|say it s|say it is',
-    '我說的|一步(一|)步|跟著(我|做|按|點)|專員|客服|幫你解|分(兩|三|幾|批|開)|不要超過|關切|明細|收據|水單|備註|不要寫|親戚|帶著卡',
+    '我說的|一步(一|)步|跟著(我|做|按|點)|專員|客服|幫你解|分(兩|三|幾|批|開)|不要超過|關切|明細|水單|備註|不要寫|親戚|帶著卡',
     'what i (say|tell)|exactly|step by step|split|receipt|reference|never mention|agent|support',
     '選擇|按(照|著)',
     'key in|choose|select',
+    'guide you|over the phone|say (the|it|that)',
   ],
   sendMoney: [
     '匯款|轉帳|(匯|轉|打|存)(錢|款|一筆|點錢)|匯(到|入|進|給|過來|過去)|轉(入|進|給我|到這|到我|到以下|到下)|先匯|(錢|存款|款項)(先|都|全部|)(轉|匯|移|領出)|匯(個|)(1|2|3|4|5|6|7|8|9|一萬|兩|三|五|十|幾)|轉(一|兩|三|五|十|幾)(萬|千)',
@@ -32,6 +36,8 @@ export default {
     'forward|transfer*|payment|pay in',
     '(先|錢)轉到|去匯|這筆錢|卡號',
     'key in',
+    '(轉|匯)到|退(到|回)',
+    'send the (difference|rest|balance)',
   ],
   account: [
     '(這個|以下|下面|下列|我的|我給你的|我朋友的|他的|我|朋友|公司|另一個|海外|私人)(的|)(銀行|)(帳戶|帳號|戶頭|錢包地址)|錢包地址|銀行代碼|帳號(是|如下)',
@@ -52,6 +58,8 @@ export default {
   depositPitch: [
     '(見面|約會|誠意|出場|贖身|身分|身份|安全)(保證|驗證|認證|)(金|押金)|(見面|出場|贖身)費',
     '誠意金|(送|給|買給)我(一點|一些|點|幾張|)(遊戲點|點數|點卡)',
+    '財力證明|(健康|風險|保密|人身)保證金|(休假|請假|外出)(申請|)費|(做|完成)(一|兩|三|幾|)單(數據|任務)|買(個|我的|)(鐘|全場)|解鎖(我的|)(聯絡|約會|私密)',
+    '(leave|vacation) (papers|form|permit|request fee)|travel allowance|dating (safety|security|verification)',
   ],
   points: [
     '點數|點卡|遊戲(點|幣|卡)|(禮品|禮物|儲值|蘋果|充值)卡|gash|mycard|my card點|itunes|貝殼幣|(apple|google|steam|razer|amazon) (store |play |gift |gold |)(卡|card*|點)|google play',
@@ -59,6 +67,7 @@ export default {
     'app store(卡|)|遊戲(幣|點|儲值)|禮券|禮物卡|蘋果(卡|點)|line point*|星城幣|虛寶|抖幣|打賞|儲值|vip',
     '(apple|steam|itunes|amazon|razer|xbox|sephora) (card*|gift*|wallet)',
     '鑽石|課金|約會卡|會員卡',
+    '(千|百|00)(元|塊|)的卡|刷(幾個|個|點|)禮物|抖內|斗內',
   ],
   buyForMe: [
     '(幫|替|給)我(去|)(超商|便利商店|)(買|儲|刷)|先(去|幫我|)(超商|便利商店|)買|(去|到)(超商|便利商店|全家|小七|711|7 11)(幫我|)買|序號|卡號|拍(給我|照給我|照傳|下來)|刮開|買(個|張|)(1|2|3|5|一|兩|三|五|幾)',
@@ -76,6 +85,8 @@ export default {
     'drive over|together|in person',
     '見我|想見',
     'be with you',
+    '外出|下播|樓下|主管|安排|飛機',
+    'board|before i can|book',
   ],
   deposit: [
     '保證金|押金|(先|要|得)(繳|交|匯)(一筆|個|點|)(訂金|定金|車資|費用|錢)|先付(一筆|訂金|定金)|當誠意|(會|就|再|全額)退|車馬費|(認證|驗證|會員|入會|介紹|請假)費|機票錢|簽證費',
@@ -85,10 +96,13 @@ export default {
     '(高鐵|車|油|機票|住宿)(錢|資|費)|先押|行規|介紹金|紅包|會費',
     '(dating|meeting) (id|pass|permit)',
     '(plane|flight|train|bus) (ticket|fare)',
+    '鐘點|(重新|再)付一次|出機票|(幫我|先)(出|付|買|訂)(機票|車票)',
+    'small (fee|charge)|get verified|gas money',
   ],
   parcelPitch: [
     '(清關|通關|報關|放行)(費|手續費|稅|金)|(被|卡在|扣在)海關|海關(扣|攔|查扣|說要|要求)',
     '(customs|clearance) (fee*|charge*|duty|duties|tax*|fine*)|(held|stuck|seized|detained|stopped) (up |)(at|by|in) (the |)(airport |)customs',
+    '(用|借)你的地址(收|寄)|告你走私|(箱子|包裹|行李)(裡|裡面|內)(有|放了|藏了|還有|裝了)(現金|美金|錢|黃金)',
   ],
   parcel: [
     '包裹|海關|快遞|物流|貨運|行李|箱子|保險箱|金條|寄(了|給你|一|的|來|過去)|(禮物|珠寶|名牌包|鑽戒)|外交(官|人員)|貨物|貨櫃',
@@ -97,6 +111,8 @@ export default {
     'mailed|sent you|posted|carrier|dhl|fedex|ups|airport|suitcase|present',
     '寄過去|貨運行|裝箱|運到|運來|託運|家當|申報|郵包|郵件|貨品|手錶|項鍊|戒指|黃金|入境',
     'deliver*|trunk|ship|shipped|container|goods|crate|briefcase|import',
+    '運輸公司|保全公司|金子|給你驚喜|被攔|寄到',
+    'sealed|security company|surprise|sending (you|my)',
   ],
   fee: [
     '關稅|稅金|罰(金|款)|(手續|保險|保管|倉儲|處理|滯留|證明|過境)費|保證金|(補|先|幫我|代|需要|要|得|須)(繳|墊|支付)|(先|幫我|需要|代)付|才(能|可以|會)(領|放行|拿|送|收|取)|代收',
@@ -105,21 +121,27 @@ export default {
     'handling|payment|settle|held|holding|stuck|seized|clear|clearance',
     '罰鍰|繳納|查扣|扣下|文件費|(要|收)的錢|費用|規費|稅|解鎖|退回|沒收|銷毀',
     'paid|unpaid|on hold|confiscat*|charge|certificate|permit|outstanding',
+    '你(幫我|先|替我)收|才肯放|照他們說的付|要付',
+    'needs money|they want|local fee*|found (cash|money)',
   ],
   loanPitch: [
     '借我(一點|點|一些|些|一筆|)錢|(借我|跟你借|向你借)(個|)(一|兩|二|三|四|五|六|八|十|幾|1|2|3|5|8|10|20|30|50)(萬|千|000)|(跟|向)你借(點|一點|些|一些|一筆|)錢|(幫我|借我|讓我|給我|需要|急需)(先|)(週轉|周轉|應急|救急)|急(需|用|著用)(一筆|用|)(錢|現金)',
     '(lend|loan) me (some |a little |the |a bit of |)(money|cash|nt|usd|1|2|3|4|5|6|7|8|9)|borrow (some |a little |)(money|cash)|need (some |)(money|cash) (urgently|fast|now|today|for)',
     '(borrow|lend me|loan me|spot me) (nt|usd|a few hundred|a few thousand|1|2|3|4|5|6|7|8|9)',
+    '(給我|轉我|匯我)(個|)(一|兩|二|三|四|五|六|八|十|幾)萬|能挪多少|(用|借)你的(名字|名義)(幫我|去|來|)(貸|借|辦)',
+    'lend me (something|anything) for|advance me|anything you can (send|spare)|i m good for it',
   ],
   borrow: [
     '借我|(跟|向)你借|先借|借(點|一點|個|一下)|(幫|替)我(先|)(墊|付|繳|還|出|湊)|先(幫我|)墊|你(可以|能|能不能)(先|幫忙|先幫忙)(出|付|墊)|支援我|資助|(幫幫|救救|能幫|可以幫|願意幫)我|幫我(一下|這|一次|度過|渡過)|(匯|轉)(給|點給)我|只(能|有)(靠|找|拜託|求|)你|(還差|還缺|湊不|不夠)',
-    'lend|loan|borrow|spot me|(can|could|will|would|please) (you |)(please |)(help|cover|send|spare|pay)|help me|need your help|only (one|person)|short (of|by|on)|i m short|i need',
+    'lend|loan|borrow|spot me|(can|could|will|would|please) (you |)(please |)(help|cover|send|spare|pay)|help me|need your help|only (one|person)|short (of|by|on)|i m short|i need (1|2|3|4|5|6|7|8|9|nt|usd|about|another|money|cash|help|you to)',
     '先(幫我|調|挪|給我|拿)|調(個|一點|頭寸)|贊助|幫(個|這個|我個)忙|幫我(嗎|好|想辦法)|還少|差(一點|了|一|兩|三|五|八|十|幾)|缺|手頭|開(這個|)口|不好意思(跟|麻煩)|想辦法|救|借',
     'hate to ask|ashamed|embarrass*|(no one|nobody) else|turn to|(send|spare) (me |)(some|any)*|to cover|chip in|support me|favour|favor|tide me|can t afford|cannot afford',
     '週轉|周轉|應急|救急|拉我一把|啟齒|(擋|頂|撐|墊)一下|跟你(拿|調|要)|你(有沒有|那(邊|裡|兒|)有|手上有|身上有)|先給我|給我(一點|一些|點)|匯給我|轉給我|信貸|幫我(辦|貸|刷|還|付|繳)|擔保人|保人|度過|渡過|難關|幫我|接濟|資助|紓困',
     'help (me |)(with|out|pay)|able to help|this once|send me|give me|wire me|cosign|co sign|bail me|assist*|rely on you|count on you|last (hope|resort)|begging|beg you',
     '借(一|錢|個)|只差|先(匯|支援)|支援',
     'who else|please help|unless i',
+    '可以給我|能挪|挪一|還差點|你真的愛我|幫我處理|還能找誰|才肯|分你一半',
+    'if you (really |)love* me|(only|just|still|urgently) need',
   ],
   amount: [
     '(一|兩|二|三|四|五|六|七|八|九|十|幾|0|1|2|3|4|5|6|7|8|9)(萬|千)|000|美(金|元)|dollars|usd|nt|500',
@@ -143,6 +165,8 @@ export default {
     'rent|no money|starving|haven t eaten|behind on|owe|owes|owed|struggling|shut off|repair*|broke down|mugged|detained|treat*|clinic|doctor*|insulin|passed away|crisis',
     '房貸|錢莊|被(扒|關|倒)|交保|闖禍|過不了|停話',
     'icu|operate|medication|mortgage',
+    '闖了禍|放人|刷不了|不讓我走|登不進|沒吃東西|獸醫|砸店|遺產|失火|退學|停業|扣押|綁架|戰區|前線|船上',
+    'thrown out|inheritance|the ship|deployed|kidnap*|isn t working|won t let me',
   ],
   repay: [
     '還(給|)你|(就|會|一定|馬上|再|加倍|雙倍)還|連本帶利|借據',
@@ -154,7 +178,7 @@ export default {
   ask: [
     '你(先|能|可以|可不可以|願意|方便|得|要|再|去|就|那邊)|幫我|替我|請你|拜託|麻煩|能不能|可不可以|好不好|好嗎|需要|必須|才(能|可以|肯|會)|跟你收|要先|得先',
     '(can|could|will|would) you|can i|please|you (need|have|must|just)|need*|require*|want*|for me',
-    '嗎|行不行|有沒有|求你|先給|先跟你|你先|一下|只有你',
+    '嗎|行不行|有沒有|求你|先給|先跟你|你先|只有你',
     'would you be|do you have|i was wondering|is there any',
   ],
   sweetTalk: [
@@ -163,4 +187,8 @@ export default {
   ],
   you: ['你', 'you|your|u'],
   largeSum: ['(一|兩|二|三|四|五|六|七|八|九|十|百|幾|0|1|2|3|4|5|6|7|8|9)萬|000'],
+  cannotPay: [
+    '(拿|付|繳|還|湊|籌|領)不(出|到|起|了|齊)|沒(辦法|法)(付|繳|領)|沒有錢(辦|付|繳|看|買)|錢都沒(有|了)|(急著|急需|需要)(要|用|)一筆|走投無路|(欠|差|賠|對方要|醫院要|醫生說要|獸醫說要|零件要)(一|兩|二|三|四|五|六|七|八|九|十|幾)(十|)萬',
+    '(can t|cannot|unable to) (access|pay|raise)|no way to pay|pay is late|don t have (the|enough) money',
+  ],
 };
