@@ -7,8 +7,8 @@ import {
   actAsStaff,
   proposeIntroduction,
   showToStaff,
-  slotsForMove,
 } from '../services/introductions/meetings.js';
+import { slotsForMove } from '../services/introductions/slots.js';
 import { idParams } from './schemas/common.js';
 import { dayBoard, introductionWithHistory, outcomes, slots } from './schemas/matchmaking.js';
 

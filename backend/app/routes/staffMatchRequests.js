@@ -9,6 +9,19 @@ import {
   QUEUE_TASKS,
 } from '#rules/matchRequest.js';
 import { CENTRE_IDS } from '#rules/vocabulary.js';
+import { showQueue } from '../services/introductions/desk.js';
+import {
+  addNote,
+  recordCriteria,
+  showFile,
+  showRequestFile,
+} from '../services/introductions/files.js';
+import {
+  saveCandidate,
+  showShortlist,
+  unsaveCandidate,
+} from '../services/introductions/shortlist.js';
+import { slotsForProposal } from '../services/introductions/slots.js';
 import {
   claimRequest,
   closeForMember,
@@ -16,20 +29,7 @@ import {
   handOver,
   openForMember,
   showMatchmakers,
-  showQueue,
-} from '../services/introductions/desk.js';
-import {
-  addNote,
-  recordCriteria,
-  showFile,
-  showRequestFile,
-} from '../services/introductions/files.js';
-import { slotsForProposal } from '../services/introductions/meetings.js';
-import {
-  saveCandidate,
-  showShortlist,
-  unsaveCandidate,
-} from '../services/introductions/shortlist.js';
+} from '../services/introductions/staffRequests.js';
 import { idParams, pageOf, pageQuery } from './schemas/common.js';
 import {
   fileNote,

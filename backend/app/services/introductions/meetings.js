@@ -2,31 +2,23 @@
 import { randomUUID } from 'node:crypto';
 import { sideOf } from '#rules/introduction.js';
 import { propose } from '#rules/introductionMachine.js';
-import {
-  endOf,
-  OFFER_DAYS,
-  freeSlotsOn,
-  offerSlots,
-  placeRefusal,
-} from '#rules/introductionSlots.js';
-import { DAY, later, taiwanDate, taiwanInstant } from '#rules/time.js';
+import { placeRefusal } from '#rules/introductionSlots.js';
 import { found, invalid } from '../../errors.js';
 import { auditEach, auditReading } from '../../models/audit.js';
 import { findCentre } from '../../models/centres.js';
 import {
-  bookedMeetings,
   findIntroduction,
   historyOf,
   insertIntroductions,
   liveBetween,
 } from '../../models/introductions/introductions.js';
-import { deleteCandidate, liveRequestsOf } from '../../models/introductions/requests.js';
+import { deleteCandidate } from '../../models/introductions/requests.js';
 import { findVisibleMember } from '../../models/members.js';
 import { namingClashes } from './clashes.js';
 import { apply, changeIntroduction, inDiary, recordChange } from './changes.js';
-import { assign } from './desk.js';
 import { refusal } from './refusals.js';
 import { refuseUnsuited, requireLiveRequest } from './requests.js';
+import { assign } from './staffRequests.js';
 import { clientsById, presentToStaff } from './staffView.js';
 
 async function describe(ctx, id) {
@@ -110,34 +102,4 @@ export async function actAsStaff(outer, staff, id, action) {
     return after;
   });
   return describe(outer, id);
-}
-
-async function findSlots(ctx, memberIds, { centreId, minutes, date }, moving) {
-  const now = ctx.clock.now();
-  const from = taiwanInstant(date ?? taiwanDate(now));
-  const until = later(from, (date ? 1 : OFFER_DAYS) * DAY);
-  const requests = await liveRequestsOf(ctx, memberIds);
-  const search = {
-    minutes,
-    centre: await findCentre(ctx, centreId),
-    booked: await bookedMeetings(ctx, { centreId, memberIds, from, until, exceptId: moving?.id }),
-    people: memberIds.map((id) => ({
-      id,
-      availability: requests.find(({ userId }) => userId === id)?.availability ?? [],
-    })),
-  };
-  const slots = date ? freeSlotsOn(search, date, now) : offerSlots(search, now, moving?.at);
-  const items = slots.map((slot) => ({ ...slot, endsAt: endOf({ at: slot.at, minutes }) }));
-  return { centreId, minutes, items };
-}
-
-export async function slotsForProposal(ctx, requestId, { partnerId, ...query }) {
-  const { userId, centreId } = await requireLiveRequest(ctx, requestId);
-  return findSlots(ctx, [userId, partnerId], { centreId, ...query });
-}
-
-export async function slotsForMove(ctx, id, query) {
-  const meeting = found(await findIntroduction(ctx, id));
-  const { memberId, partnerId, centreId, minutes } = meeting;
-  return findSlots(ctx, [memberId, partnerId], { centreId, minutes, ...query }, meeting);
 }
