@@ -70,7 +70,7 @@ test('staff confirm a visit, then close its day after a warning', async ({
   const desk = await open(await standIn.employee('staff'), 'console/bookings');
   await tab(desk, 'To confirm').click();
   await button(desk, /小晴/).click();
-  await button(desk, 'Update').click();
+
   await button(desk, 'Confirm booking').click();
   await expect(field(desk, 'Staff note (optional)')).toBeVisible();
   await inSheet(desk, 'Confirm booking').click();
@@ -124,4 +124,24 @@ test('staff suspend from a report, and issue a code that resets a password', asy
 
   await desk.goto('console/audit');
   await expect(button(desk, /Suspended the member.*阿豪.*要求匯款/)).toBeVisible();
+});
+
+test('a visit left open is counted the next day, and closing it frees the member', async ({
+  standIn,
+  api,
+  open,
+}) => {
+  const member = await standIn.member();
+  await api(member, 'POST', '/bookings', visitOn('2027-03-01'));
+  standIn.setClock(taiwanInstant('2027-03-02', '10:00'));
+  const phone = await open(member, 'centres');
+  await expect(text(phone, /^This visit’s day has passed/)).toBeVisible();
+
+  const desk = await open(await standIn.employee('staff'), 'console/bookings');
+  await tab(desk, 'Left open 1').click();
+  await button(desk, /小晴/).click();
+  await button(desk, 'Mark no-show').click();
+  await inSheet(desk, 'Mark no-show').click();
+  await expect(text(desk, 'Every earlier booking has its outcome.')).toBeVisible();
+  await expect(button(phone, 'Book visit: Tainan centre')).toBeVisible();
 });

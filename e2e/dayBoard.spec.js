@@ -1,5 +1,5 @@
-import { button, expect, test } from './support/fixtures.js';
-import { addDesk, addMan, at } from './support/matchmaking.js';
+import { button, expect, PHONE, test, text } from './support/fixtures.js';
+import { addDesk, addMan, at, group } from './support/matchmaking.js';
 
 test('the day sheet prints under the content security policy, with names as text', async ({
   standIn,
@@ -33,4 +33,25 @@ test('the day sheet prints under the content security policy, with names as text
   await expect(sheet.locator('table')).toHaveCSS('border-collapse', 'collapse');
   await expect(sheet.locator('body')).not.toContainText('不該印出來的話');
   await expect(sheet.locator('body')).not.toContainText(hao.login);
+});
+
+test('a closed day leads on to the next, and a late cancellation stays in sight', async ({
+  standIn,
+  api,
+  open,
+}) => {
+  const { mei, staff, propose, accept } = await addDesk({ standIn, api });
+  const hao = await addMan(standIn, '阿豪');
+  const meeting = await propose(hao, at('02', '19:00'));
+  for (const member of [mei, hao]) await accept(member, meeting);
+  const desk = await open(staff, 'console/day-board', { viewport: PHONE });
+
+  await expect(text(desk, 'Closed on Mon 1 Mar')).toBeVisible();
+  await button(desk, 'Go to Tue 2 Mar').click();
+  await expect(button(group(desk, 'Room A'), /小美/)).toBeVisible();
+  await api(hao, 'POST', `/introductions/${meeting.id}/cancel`, {});
+  await expect(button(group(desk, 'Room A'), /小美/)).toHaveCount(0);
+  await button(desk, 'The whole day').click();
+  await button(group(desk, 'Called off'), /小美 & 阿豪/).click();
+  await expect(group(desk, '阿豪')).toContainText('Cancelled');
 });

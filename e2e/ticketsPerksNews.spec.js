@@ -41,6 +41,22 @@ test('Acceptance check 12: customer service', async ({ standIn, open }) => {
   await expect(text(phone, /^Closed$/)).toBeVisible();
 });
 
+test('staff go from an answered ticket to the next, and on to its member', async ({
+  standIn,
+  api,
+  open,
+}) => {
+  const [first, second] = [await standIn.member(), await standIn.member({ nickname: '阿豪' })];
+  const { id } = await api(first, 'POST', '/tickets', TICKET);
+  await api(second, 'POST', '/tickets', TICKET);
+  const desk = await open(await standIn.employee('staff'), `console/tickets/${id}`);
+  await button(desk, 'Close ticket').click();
+  await button(desk, 'Next waiting').click();
+  await expect(desk.getByRole('heading', { name: second.memberNo })).toBeVisible();
+  await button(desk, 'Account and verification').click();
+  await expect(text(desk, second.login)).toBeVisible();
+});
+
 test('an unsent reply survives a look at another ticket', async ({ standIn, api, open }) => {
   const member = await standIn.member();
   for (const subject of ['One', 'Two'])
@@ -90,8 +106,8 @@ test("an editor publishes a perk, and the vendor's agent answers", async ({ stan
   await expect(button(editor, /until 31 Mar 2027.*Published/)).toBeVisible();
 
   const desk = await open(await standIn.employee('agent', { vendorName }), 'console');
-  await button(desk, 'Perk questions').click();
-  await expect(button(desk, 'Tickets')).toHaveCount(0);
+  await button(desk, /^Perk questions/).click();
+  await expect(button(desk, /^Tickets/)).toHaveCount(0);
   const phone = await open(await standIn.member(), 'perks');
   await button(phone, new RegExp(title)).click();
   await send(phone, 'Your question', 'Is there decaf?');

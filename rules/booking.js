@@ -13,6 +13,10 @@ export const STAFF_NOTE_LENGTH = { max: 500 };
 
 export const isActive = (booking) => ACTIVE_STATES.includes(booking.state);
 
+/** Its day has passed, and nobody recorded what happened. */
+export const isOverdue = (booking, now) =>
+  isActive(booking) && taiwanDate(booking.slotStart) < taiwanDate(now);
+
 export const lastBookableDate = (now) => shiftDate(taiwanDate(now), BOOKING_DAYS);
 
 export const isSlot = (centre, slotStart) =>

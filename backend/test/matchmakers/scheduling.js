@@ -172,3 +172,14 @@ test('the wait for a first meeting runs to the earliest, in whatever order they 
   }
   assert.deepEqual(waits, [8.2, 5.2]);
 });
+
+test('the day board lists a confirmed meeting that was called off, and no mere proposal', async () => {
+  const confirmed = await addPair(world);
+  const { staff } = confirmed;
+  const proposed = await addPair(world, { staff });
+  await confirmed.confirm();
+  await proposed.propose({ room: 'B' });
+  for (const { staffUrl } of [confirmed, proposed]) await staff.ok.post(`${staffUrl}/cancel`, {});
+  const board = await staff.ok.get('/staff/day-board?centreId=taipei&date=2027-03-06');
+  assert.deepEqual([board.items, board.calledOff.map(({ room }) => room)], [[], ['A']]);
+});

@@ -98,7 +98,7 @@ export const onBoard = finder((centreId, from, until) =>
   and(
     eq(introductions.centreId, centreId),
     startsWithin(from, until),
-    or(isIn(BOOKED_STATES), eq(introductions.endReason, 'noShow')),
+    isIn([...BOOKED_STATES, 'cancelled']),
   ),
 );
 

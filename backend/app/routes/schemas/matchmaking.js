@@ -131,6 +131,7 @@ export const dayBoard = z.object({
   opening: z.object({ opens: z.date(), closes: z.date() }).nullable(),
   rooms: z.array(z.string()),
   items: z.array(staffIntroduction).describe('Proposed, accepted, held and no-shows, by time'),
+  calledOff: z.array(staffIntroduction).describe('Cancelled after both had accepted, by time'),
 });
 
 const funnel = each(['proposed', 'accepted', 'held', 'mutual'], z.int()).extend({

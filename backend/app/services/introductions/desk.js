@@ -46,17 +46,26 @@ export async function showQueue(ctx, staff, { owner, ...query }) {
   };
 }
 
+const tookRoom = ({ state, endReason }) => state !== 'cancelled' || endReason === 'noShow';
+const bothAccepted = ({ sides }) => sides.every(({ answer }) => answer === 'accept');
+
 export async function showDayBoard(ctx, { centreId, date = taiwanDate(ctx.clock.now()) }) {
   const centre = await findCentre(ctx, centreId);
   const midnight = taiwanInstant(date);
   const meetings = await onBoard(ctx, centreId, midnight, later(midnight, DAY));
   meetings.sort((one, other) => one.at - other.at || one.room.localeCompare(other.room));
+  const shown = await presentToStaff(
+    ctx,
+    meetings.filter((meeting) => tookRoom(meeting) || bothAccepted(meeting)),
+  );
+  const items = shown.filter(tookRoom);
   return {
     centreId,
     date,
     opening: openingOn(centre, date),
-    rooms: [...new Set([...centre.rooms, ...meetings.map(({ room }) => room)])],
-    items: await presentToStaff(ctx, meetings),
+    rooms: [...new Set([...centre.rooms, ...items.map(({ room }) => room)])],
+    items,
+    calledOff: shown.filter((meeting) => !tookRoom(meeting)),
   };
 }
 

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { isOverdue } from '#rules/booking.js';
+import { now } from '../../services/backend';
 import { confirm, toast, toastFailure } from '../../services/dialogs';
 import { formatDayTime } from '../../services/format';
 import { useCancelVisitMutation } from '../../store/centres';
@@ -32,7 +34,7 @@ export default function VisitCard({ booking }) {
         <Text bold>{formatDayTime(booking.slotStart)}</Text>
         <Text color="body">{t(`centre.${booking.centreId}`)}</Text>
         <Text variant="small" color="muted">
-          {t(`centres.next.${booking.state}`)}
+          {t(`centres.next.${isOverdue(booking, now()) ? 'overdue' : booking.state}`)}
         </Text>
       </Stack>
       <Button

@@ -45,7 +45,7 @@ export default function ConsoleFrame({ state, navigation, children }) {
 const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
   sidebar: {
-    width: 220,
+    width: 224,
     backgroundColor: colors.card,
     borderRightWidth: 1,
     borderRightColor: colors.border,

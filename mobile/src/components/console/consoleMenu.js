@@ -1,27 +1,34 @@
-import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMe } from '../../store/me';
-import ListRow from '../layout/listRow';
+import { colors, space } from '../../theme';
 import EmployeeRow from './employeeRow';
-import { sectionsFor } from './sectionsFor';
+import MenuItem from './menuItem';
+import { groupsFor } from './sectionsFor';
 
 export default function ConsoleMenu({ current, onOpen }) {
-  const { t } = useTranslation();
   const { user } = useMe();
   return (
     <>
-      <ScrollView>
-        {sectionsFor(user).map(({ title, icon, screens }) => (
-          <ListRow
-            key={title}
-            icon={icon}
-            title={t(title)}
-            selected={screens.some(({ name }) => name === current)}
-            onPress={() => onOpen(screens[0].name)}
-          />
+      <ScrollView style={styles.menu}>
+        {groupsFor(user).map((sections) => (
+          <View key={sections[0].title} style={styles.group}>
+            {sections.map((section) => (
+              <MenuItem
+                key={section.title}
+                section={section}
+                selected={section.screens.some(({ name }) => name === current)}
+                onPress={() => onOpen(section.screens[0].name)}
+              />
+            ))}
+          </View>
         ))}
       </ScrollView>
       <EmployeeRow user={user} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  menu: { backgroundColor: colors.card },
+  group: { padding: space.sm, borderBottomWidth: 1, borderBottomColor: colors.fill },
+});

@@ -10,8 +10,9 @@ import { useIsWide } from './hooks/useIsWide';
 /**
  * A list beside its detail when wide, and one then the other on a phone. The selection is the
  * route's `id`. `list({ selectedId, select })` and `detail(id)` give the two sides.
+ * `unselected` is EmptyState's props, for when nothing is chosen.
  */
-export default function ListDetail({ list, detail, listWidth = 360 }) {
+export default function ListDetail({ list, detail, unselected, listWidth = 360 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, params } = useRoute();
@@ -31,7 +32,7 @@ export default function ListDetail({ list, detail, listWidth = 360 }) {
         {selectedId ? (
           <IsDetailPane value>{detail(selectedId)}</IsDetailPane>
         ) : (
-          <EmptyState icon="albums-outline" text={t('common.chooseFromList')} />
+          <EmptyState icon="albums-outline" text={t('common.chooseFromList')} {...unselected} />
         )}
       </FocusArea>
     </View>

@@ -2,8 +2,8 @@ import AuditScreen from './auditScreen';
 
 export default {
   title: 'auditLog.title',
-  icon: 'reader-outline',
-  order: 90,
+  icon: 'reader',
+  order: 51,
   roles: ['staff'],
   screens: [{ name: 'ConsoleAudit', path: 'console/audit', component: AuditScreen }],
 };

@@ -14,6 +14,7 @@ import Segmented from '../../layout/segmented';
 import Text from '../../layout/text';
 import BookingTag from '../../people/bookingTag';
 import CentreChip from '../shared/centreChip';
+import { countOf } from '../shared/countOf';
 import DateStepper from '../shared/dateStepper';
 import RecordRow from '../shared/records/recordRow';
 
@@ -24,7 +25,12 @@ export default function BookingList({ selectedId, select }) {
   const [chosenDate, setDate] = useState(null);
   const date = chosenDate ?? today;
   const { centreId, setCentre, isLoading } = useDeskCentre();
-  const query = useDeskBookingsInfiniteQuery({ view, centreId, date }, { skip: isLoading });
+  const options = { skip: isLoading };
+  const queries = {
+    day: useDeskBookingsInfiniteQuery({ view: 'day', centreId, date }, options),
+    unconfirmed: useDeskBookingsInfiniteQuery({ view: 'unconfirmed', centreId }, options),
+    overdue: useDeskBookingsInfiniteQuery({ view: 'overdue', centreId }, options),
+  };
   const formatSlot = view === 'day' ? formatTime : formatDayTime;
 
   const renderItem = ({ member, ...booking }) => (
@@ -40,7 +46,10 @@ export default function BookingList({ selectedId, select }) {
     </RecordRow>
   );
 
-  const views = choicesOf('visits.view', BOOKING_VIEWS);
+  const views = choicesOf('visits.view', BOOKING_VIEWS).map((choice) => ({
+    ...choice,
+    count: choice.value !== 'day' && countOf(queries[choice.value]),
+  }));
   return (
     <Screen
       title={t('visits.title')}
@@ -52,7 +61,8 @@ export default function BookingList({ selectedId, select }) {
       </Row>
       {!isLoading && (
         <PagedList
-          query={query}
+          key={view}
+          query={queries[view]}
           extraData={selectedId}
           renderItem={renderItem}
           empty={{ icon: 'calendar-outline', text: t(`visits.empty.${view}`) }}

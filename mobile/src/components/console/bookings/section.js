@@ -2,8 +2,8 @@ import BookingsScreen from './bookingsScreen';
 
 export default {
   title: 'visits.title',
-  icon: 'calendar-outline',
-  order: 20,
+  icon: 'calendar',
+  order: 11,
   roles: ['staff'],
   screens: [{ name: 'ConsoleBookings', path: 'console/bookings/:id?', component: BookingsScreen }],
 };

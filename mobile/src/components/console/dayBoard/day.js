@@ -4,39 +4,47 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../theme';
 import Button from '../../layout/button';
-import EmptyState from '../../layout/emptyState';
+import { FocusArea } from '../../layout/focus';
 import { useIsWide } from '../../layout/hooks/useIsWide';
 import Notice from '../../layout/notice';
 import MeetingDetails from '../shared/meetings/meetingDetails';
 import Pane from '../shared/pane';
+import ClosedDay from './closedDay';
 import DaySummary from './daySummary';
 import RoomGrid from './roomGrid';
 
-/** The grid, and beside it when there is room the chosen meeting or the day at a glance. */
-export default function Day({ board, now }) {
+/**
+ * The grid, and beside it when there is room the chosen meeting or the day at a glance. A phone
+ * shows the grid, or with `asList` the glance.
+ */
+export default function Day({ board, now, asList, onChooseDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
   const [selectedId, setSelectedId] = useState();
-  const selected = board.items.find(({ id }) => id === selectedId);
+  const meetings = [...board.items, ...board.calledOff];
+  const selected = meetings.find(({ id }) => id === selectedId);
   const select = isWide ? setSelectedId : (id) => navigation.push('ConsoleIntroduction', { id });
+  const hasGrid = Boolean(board.opening) || board.items.length > 0;
+  const summary = <DaySummary board={board} now={now} onSelect={select} />;
 
-  if (!board.opening && board.items.length === 0)
-    return (
-      <EmptyState
-        icon="moon-outline"
-        title={t('dayBoard.closed')}
-        text={t('dayBoard.closedText')}
-      />
-    );
+  if (!hasGrid && meetings.length === 0) return <ClosedDay board={board} onChoose={onChooseDate} />;
+  if (!isWide && (asList || !hasGrid)) return <Pane>{summary}</Pane>;
+
   return (
     <View style={styles.split}>
       <View style={styles.fill}>
-        {!board.opening && <Notice tone="danger" text={t('dayBoard.closedWithMeetings')} />}
-        <RoomGrid board={board} now={now} selectedId={selectedId} onSelect={select} />
+        {hasGrid && !board.opening && (
+          <Notice tone="danger" text={t('dayBoard.closedWithMeetings')} />
+        )}
+        {hasGrid ? (
+          <RoomGrid board={board} now={now} selectedId={selectedId} onSelect={select} />
+        ) : (
+          <ClosedDay board={board} onChoose={onChooseDate} />
+        )}
       </View>
       {isWide && (
-        <View role="complementary" style={styles.panel}>
+        <FocusArea role="complementary" shows={selected?.id} style={styles.panel}>
           <Pane key={selected?.id}>
             {selected ? (
               <>
@@ -51,10 +59,10 @@ export default function Day({ board, now }) {
                 <MeetingDetails introduction={selected} />
               </>
             ) : (
-              <DaySummary board={board} now={now} onSelect={select} />
+              summary
             )}
           </Pane>
-        </View>
+        </FocusArea>
       )}
     </View>
   );

@@ -9,12 +9,47 @@ import Text from '../../layout/text';
 import PortraitPair from '../../people/portraitPair';
 import { namesOf, roomName, standingOf } from '../shared/meetings/wording';
 
-export default function DaySummary({ board: { date, opening, items }, now, onSelect }) {
+function Meetings({ title, meetings, now, onSelect }) {
+  if (meetings.length === 0) return null;
+  const row = (meeting) => {
+    const { tone, label } = standingOf(meeting, now);
+    const facts = [formatTime(meeting.at), roomName(meeting.room), meeting.owner?.name];
+    return (
+      <ListRow
+        key={meeting.id}
+        flush
+        leading={<PortraitPair members={meeting.sides.map(({ member }) => member)} size={32} />}
+        onPress={() => onSelect(meeting.id)}
+      >
+        <Row wrap spread gap="xs">
+          <Text variant="small" bold>
+            {namesOf(meeting)}
+          </Text>
+          <Tag tone={tone} label={label} />
+        </Row>
+        <Text variant="caption" color="body">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </ListRow>
+    );
+  };
+  return (
+    <Stack gap="none" role="group" aria-label={title}>
+      <Text variant="small" color="body" bold>
+        {title}
+      </Text>
+      {meetings.map(row)}
+    </Stack>
+  );
+}
+
+export default function DaySummary({ board: { date, opening, items, calledOff }, now, onSelect }) {
   const { t } = useTranslation();
   const standings = items.map((meeting) => standingOf(meeting, now));
   const kinds = [...new Map(standings.map((standing) => [standing.label, standing])).values()];
   const countOf = ({ label }) => standings.filter((standing) => standing.label === label).length;
   const ahead = items.filter(isLive);
+  const finished = items.filter((meeting) => !isLive(meeting));
   return (
     <>
       <Stack gap="none">
@@ -29,24 +64,14 @@ export default function DaySummary({ board: { date, opening, items }, now, onSel
           <Tag key={kind.label} {...kind} label={`${kind.label} ${countOf(kind)}`} />
         ))}
       </Row>
-      <Stack gap="none">
+      {ahead.length === 0 && (
         <Text variant="small" color="muted">
-          {t(ahead.length > 0 ? 'dayBoard.ahead' : 'dayBoard.nothingAhead')}
+          {t('dayBoard.nothingAhead')}
         </Text>
-        {ahead.map((meeting) => (
-          <ListRow
-            key={meeting.id}
-            flush
-            chevron
-            leading={<PortraitPair members={meeting.sides.map(({ member }) => member)} size={36} />}
-            title={namesOf(meeting)}
-            subtitle={[formatTime(meeting.at), roomName(meeting.room), meeting.owner?.name].join(
-              ' · ',
-            )}
-            onPress={() => onSelect(meeting.id)}
-          />
-        ))}
-      </Stack>
+      )}
+      <Meetings title={t('dayBoard.calledOff')} meetings={calledOff} {...{ now, onSelect }} />
+      <Meetings title={t('dayBoard.ahead')} meetings={ahead} {...{ now, onSelect }} />
+      <Meetings title={t('dayBoard.finished')} meetings={finished} {...{ now, onSelect }} />
     </>
   );
 }

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   block: {
     overflow: 'hidden',
     gap: 1,
-    paddingHorizontal: 6,
+    paddingHorizontal: space.xs,
     paddingVertical: 2,
     borderWidth: 2,
     borderLeftWidth: 4,

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatTime } from '../../../services/format';
 import { colors, space } from '../../../theme';
@@ -7,13 +8,19 @@ import MeetingBlock from './meetingBlock';
 import { timeScale } from './timeScale';
 
 const HOUR_HEIGHT = 88;
-const CLOCK_WIDTH = 52;
-const NARROWEST_ROOM = 108;
+const CLOCK_WIDTH = 48;
+const NARROWEST_ROOM = 104;
 
 export default function RoomGrid({ board, now, selectedId, onSelect }) {
   const { fontScale } = useWindowDimensions();
   const { marks, height, topOf } = timeScale(board, HOUR_HEIGHT * fontScale);
   const { rooms, items, opening } = board;
+  const isUnderWay = now >= marks[0] && now <= marks.at(-1);
+  const day = useRef(null);
+  // It opens a little before now, so that the meetings in progress show.
+  const showNow = () =>
+    isUnderWay &&
+    day.current.scrollTo({ y: topOf(now) - 2 * HOUR_HEIGHT * fontScale, animated: false });
   const minWidth = CLOCK_WIDTH + rooms.length * NARROWEST_ROOM * fontScale;
 
   return (
@@ -26,7 +33,12 @@ export default function RoomGrid({ board, now, selectedId, onSelect }) {
             </Text>
           ))}
         </View>
-        <ScrollView contentContainerStyle={styles.day}>
+        <ScrollView
+          ref={day}
+          tabIndex={items.length === 0 ? 0 : undefined}
+          contentContainerStyle={styles.day}
+          onLayout={showNow}
+        >
           <View style={[styles.columns, { height }]}>
             {opening && (
               <View
@@ -43,9 +55,7 @@ export default function RoomGrid({ board, now, selectedId, onSelect }) {
                 </Text>
               </View>
             ))}
-            {now >= marks[0] && now <= marks.at(-1) && (
-              <View style={[styles.now, { top: topOf(now) }]} />
-            )}
+            {isUnderWay && <View style={[styles.now, { top: topOf(now) }]} />}
             {rooms.map((room) => {
               const meetings = items.filter((meeting) => meeting.room === room);
               return (
@@ -85,7 +95,7 @@ const styles = StyleSheet.create({
   day: { paddingVertical: space.lg },
   open: { ...across, backgroundColor: colors.card },
   mark: { ...across, borderTopWidth: 1, borderTopColor: colors.fill },
-  clock: { position: 'absolute', top: -9, left: space.sm - CLOCK_WIDTH },
+  clock: { position: 'absolute', top: -9, left: 6 - CLOCK_WIDTH },
   now: { ...across, left: 0, height: 2, backgroundColor: colors.accent },
   room: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border },
 });

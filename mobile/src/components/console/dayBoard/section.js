@@ -2,8 +2,8 @@ import DayBoardScreen from './dayBoardScreen';
 
 export default {
   title: 'dayBoard.title',
-  icon: 'grid-outline',
-  order: 31,
+  icon: 'grid',
+  order: 21,
   roles: ['staff'],
   screens: [{ name: 'ConsoleDayBoard', path: 'console/day-board', component: DayBoardScreen }],
 };

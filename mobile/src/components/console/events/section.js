@@ -13,8 +13,8 @@ function stateOf({ state, endAt }) {
 export default publishingSection({
   kind: 'events',
   name: 'ConsoleEvents',
-  icon: 'sparkles-outline',
-  order: 50,
+  icon: 'sparkles',
+  order: 40,
   describe: (event) => ({ subtitle: formatDayTime(event.startAt), state: stateOf(event) }),
   isFinal: ({ state }) => state === 'cancelled',
   Preview: EventPreview,

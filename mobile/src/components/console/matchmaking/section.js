@@ -9,8 +9,8 @@ const ofIntroduction = (icon) => ({
 
 export default {
   title: 'matchmaking.title',
-  icon: 'heart-circle-outline',
-  order: 30,
+  icon: 'heart-circle',
+  order: 20,
   roles: ['staff'],
   screens: [
     { name: 'ConsoleMatchQueue', path: 'console/matchmaking/:id?', component: QueueScreen },

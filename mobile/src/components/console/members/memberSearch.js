@@ -10,10 +10,11 @@ import Stack from '../../layout/stack';
 import TextField from '../../layout/textField';
 import RecordRow from '../shared/records/recordRow';
 
-export default function MemberSearch({ selectedId, select }) {
+/** `asked` is searched for at once, as if it had been scanned. */
+export default function MemberSearch({ asked, selectedId, select }) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
-  const [entered, setEntered] = useState(null);
+  const [typed, setTyped] = useState(asked ?? '');
+  const [entered, setEntered] = useState(asked ? { text: asked } : null);
   const settled = useDebounced(typed);
   const q = (entered?.text === typed ? typed : settled).trim();
   const query = useMemberSearchInfiniteQuery({ q });
@@ -45,7 +46,7 @@ export default function MemberSearch({ selectedId, select }) {
           value={typed}
           onChange={setTyped}
           onSubmitEditing={enter}
-          autoFocus={useIsWide()}
+          autoFocus={useIsWide() && !asked && !selectedId}
           autoCapitalize="none"
           autoCorrect={false}
           blurOnSubmit={false}

@@ -2,10 +2,10 @@ import ListDetail from '../../layout/listDetail';
 import MemberRecord from '../shared/records/memberRecord';
 import MemberSearch from './memberSearch';
 
-export default function MembersScreen() {
+export default function MembersScreen({ route }) {
   return (
     <ListDetail
-      list={(selection) => <MemberSearch {...selection} />}
+      list={(selection) => <MemberSearch asked={route.params?.q} {...selection} />}
       detail={(id) => <MemberRecord id={id} />}
     />
   );

@@ -29,8 +29,8 @@ function NewsFields({ form, upload }) {
 export default publishingSection({
   kind: 'news',
   name: 'ConsoleNews',
-  icon: 'newspaper-outline',
-  order: 54,
+  icon: 'newspaper',
+  order: 42,
   describe: (item) => ({ subtitle: dateOf(item), state: item.published ? 'published' : 'draft' }),
   Preview: ({ item }) => <ArticlePreview {...item} byline={dateOf(item)} />,
   schema: newsSchema,

@@ -1,13 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { useActOnQueueItemMutation, useAgentQueueItemQuery } from '../../../store/console/queues';
+import {
+  useActOnQueueItemMutation,
+  useAgentQueueInfiniteQuery,
+  useAgentQueueItemQuery,
+} from '../../../store/console/queues';
 import QueryView from '../../layout/queryView';
 import ReplyForm from '../../layout/replyForm';
 import Screen from '../../layout/screen';
 import Text from '../../layout/text';
 import PerkThread from '../../people/perkThread';
+import NextButton from '../shared/nextButton';
 
 export default function QuestionDetail({ id }) {
   const { t } = useTranslation();
+  const waiting = useAgentQueueInfiniteQuery({ queue: 'perk-questions', state: 'open' });
   const item = { queue: 'perk-questions', id };
   const query = useAgentQueueItemQuery(item);
   const [act] = useActOnQueueItemMutation();
@@ -22,10 +28,12 @@ export default function QuestionDetail({ id }) {
               names={{ member: nickname, agent: perk.vendorName }}
               reader="agent"
             />
+            {Boolean(question.reply) && <NextButton query={waiting} afterId={id} />}
             {!question.reply && (
               <ReplyForm
                 threadId={id}
                 label={t('support.reply')}
+                hint={t('queues.oneAnswer')}
                 onSend={(data) => act({ ...item, action: 'reply', data }).unwrap()}
               />
             )}

@@ -31,8 +31,8 @@ function PerkFields({ form }) {
 export default publishingSection({
   kind: 'perks',
   name: 'ConsolePerks',
-  icon: 'pricetag-outline',
-  order: 52,
+  icon: 'pricetag',
+  order: 41,
   describe: (perk) => ({ subtitle: perkByline(perk), state: stateOf(perk) }),
   Preview: ({ item }) => <ArticlePreview {...item} byline={perkByline(item)} />,
   schema: perkSchema,

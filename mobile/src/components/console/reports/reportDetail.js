@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDayTime } from '../../../services/format';
-import { useDecideReportMutation, useReportQuery } from '../../../store/console/records';
+import {
+  useDecideReportMutation,
+  useReportQuery,
+  useReportQueueInfiniteQuery,
+} from '../../../store/console/records';
 import Button from '../../layout/button';
 import Card from '../../layout/card';
 import Notice from '../../layout/notice';
@@ -10,6 +14,7 @@ import QueryView from '../../layout/queryView';
 import Row from '../../layout/row';
 import Screen from '../../layout/screen';
 import Text from '../../layout/text';
+import NextButton from '../shared/nextButton';
 import DecisionSheet from '../shared/records/decisionSheet';
 import RecordRow from '../shared/records/recordRow';
 import Evidence from './evidence';
@@ -53,6 +58,7 @@ function Summary({ report }) {
 export default function ReportDetail({ id }) {
   const { t } = useTranslation();
   const query = useReportQuery(id);
+  const waiting = useReportQueueInfiniteQuery({ state: 'open' });
   const [decideReport] = useDecideReportMutation();
   const [decision, setDecision] = useState(null);
   const actions = query.currentData ? actionsOn(query.currentData) : [];
@@ -89,6 +95,7 @@ export default function ReportDetail({ id }) {
                 text={reason}
               />
             ))}
+            {report.state === 'closed' && <NextButton query={waiting} afterId={id} />}
             <Summary report={report} />
             <Evidence report={report} onRemove={report.state === 'open' && removePhoto} />
           </>

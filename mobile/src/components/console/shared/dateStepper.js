@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { plainDate } from '#rules/fields.js';
 import { shiftDate } from '#rules/time.js';
-import { formatDay } from '../../../services/format';
+import { formatAs, formatDay } from '../../../services/format';
+import { space } from '../../../theme';
 import Button from '../../layout/button';
 import ChipGroup from '../../layout/chipGroup';
 import DateField from '../../layout/dateField';
@@ -16,7 +18,8 @@ export default function DateStepper({ value, today, onChange }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(null);
   const typedDate = plainDate.safeParse(typed).data;
-  const nameOfDay = (date) => (date === today ? t('common.today') : formatDay(date));
+  const nameOfDay = (date) =>
+    date === today ? t('dayBoard.today', { date: formatAs(date, 'shortDate') }) : formatDay(date);
   const coming = Array.from({ length: DAYS_OFFERED }, (_, days) => shiftDate(today, days));
 
   function choose(date) {
@@ -35,7 +38,7 @@ export default function DateStepper({ value, today, onChange }) {
   );
 
   return (
-    <Row gap="none">
+    <Row gap="none" style={styles.stepper}>
       {step(-1, 'chevron-back', 'dayBoard.previousDay')}
       <Button
         compact
@@ -69,3 +72,6 @@ export default function DateStepper({ value, today, onChange }) {
     </Row>
   );
 }
+
+// The arrows bring their own margins.
+const styles = StyleSheet.create({ stepper: { marginHorizontal: -space.sm } });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../../theme';
 import { useIsWide } from '../../layout/hooks/useIsWide';
 import Row from '../../layout/row';
@@ -10,7 +10,7 @@ export default function ToolbarScreen({ tools, actions, pinned, ...screen }) {
   return (
     <Screen
       actions={
-        <Row style={styles.beside}>
+        <Row gap={isWide ? 'sm' : 'none'} style={isWide && styles.beside}>
           {isWide && tools}
           {actions}
         </Row>
@@ -18,9 +18,13 @@ export default function ToolbarScreen({ tools, actions, pinned, ...screen }) {
       pinned={
         <View style={styles.pinned}>
           {!isWide && (
-            <Row wrap style={styles.beneath}>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={styles.beneath}
+            >
               {tools}
-            </Row>
+            </ScrollView>
           )}
           {pinned}
         </View>
@@ -32,6 +36,6 @@ export default function ToolbarScreen({ tools, actions, pinned, ...screen }) {
 
 const styles = StyleSheet.create({
   beside: { paddingRight: space.md },
-  beneath: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  beneath: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
   pinned: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
 });

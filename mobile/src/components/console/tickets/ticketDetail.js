@@ -1,6 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { toastFailure } from '../../../services/dialogs';
-import { useActOnQueueItemMutation, useAgentQueueItemQuery } from '../../../store/console/queues';
+import {
+  useActOnQueueItemMutation,
+  useAgentQueueInfiniteQuery,
+  useAgentQueueItemQuery,
+} from '../../../store/console/queues';
+import { useMe } from '../../../store/me';
 import Button from '../../layout/button';
 import QueryView from '../../layout/queryView';
 import ReplyForm from '../../layout/replyForm';
@@ -10,11 +16,15 @@ import Tag from '../../layout/tag';
 import Text from '../../layout/text';
 import TicketTag from '../../people/ticketTag';
 import TicketThread from '../../people/ticketThread';
+import NextButton from '../shared/nextButton';
 
 export const nameOf = ({ nickname, memberNo }) => [nickname, memberNo].filter(Boolean).join(' · ');
 
 export default function TicketDetail({ id }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isStaff = useMe().user.role === 'staff';
+  const waiting = useAgentQueueInfiniteQuery({ queue: 'tickets', state: 'open' });
   const item = { queue: 'tickets', id };
   const query = useAgentQueueItemQuery(item);
   const [act] = useActOnQueueItemMutation();
@@ -28,7 +38,9 @@ export default function TicketDetail({ id }) {
             <Row wrap>
               <Text variant="subheading">{ticket.subject}</Text>
               <TicketTag state={ticket.state} />
-              {member.status === 'suspended' && <Tag tone="danger" label={t('queues.suspended')} />}
+              {member.status === 'suspended' && (
+                <Tag tone="danger" label={t('records.status.suspended')} />
+              )}
             </Row>
             <TicketThread
               ticket={ticket}
@@ -40,13 +52,27 @@ export default function TicketDetail({ id }) {
               label={t('support.reply')}
               onSend={(post) => send('messages', post)}
             />
-            {ticket.state !== 'closed' && (
-              <Button
-                variant="quiet"
-                title={t('queues.closeTicket')}
-                onPress={() => send('close').catch(toastFailure)}
-              />
-            )}
+            <Row wrap spread>
+              {isStaff && (
+                <Button
+                  compact
+                  variant="quiet"
+                  icon="person-circle-outline"
+                  title={t('matchmaking.file.record')}
+                  onPress={() => navigation.push('ConsoleMembers', { q: member.memberNo })}
+                />
+              )}
+              {ticket.state !== 'closed' && (
+                <Button
+                  compact
+                  variant="quiet"
+                  icon="archive-outline"
+                  title={t('queues.closeTicket')}
+                  onPress={() => send('close').catch(toastFailure)}
+                />
+              )}
+            </Row>
+            {ticket.state !== 'open' && <NextButton query={waiting} afterId={id} />}
           </>
         )}
       </QueryView>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { showMenu } from '../../../../services/dialogs';
 import { colors, space } from '../../../../theme';
 import Button from '../../../layout/button';
+import { useIsWide } from '../../../layout/hooks/useIsWide';
 import IconButton from '../../../layout/iconButton';
 import Row from '../../../layout/row';
 import Stack from '../../../layout/stack';
@@ -20,6 +21,7 @@ import RequestSheet from './requestSheet';
 export default function ArrangingFor({ file, isRequestLive, onRequestOpened }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const { member, request } = file;
   const { claim, handOver, isBusy } = useRequestActions(request);
   const [sheet, setSheet] = useState(null);
@@ -51,23 +53,19 @@ export default function ArrangingFor({ file, isRequestLive, onRequestOpened }) {
 
   return (
     <Row gap="md" style={styles.header}>
-      <Portrait member={member} size={52} ring="card" />
+      <Portrait member={member} size={isWide ? 52 : 40} ring="card" />
       <Stack gap="none" grow>
         <Row wrap style={styles.line}>
           {isRequestLive && (
-            <Text variant="small" color="primaryStrong" bold>
+            <Text variant={isWide ? 'small' : 'caption'} color="primaryStrong" bold>
               {t('matchmaking.file.arrangingFor')}
             </Text>
           )}
           <MemberName member={member} variant="subheading" />
         </Row>
-        <Row wrap gap="md" style={styles.line}>
-          {facts.map((fact) => (
-            <Text key={fact} variant="caption" color="body">
-              {fact}
-            </Text>
-          ))}
-        </Row>
+        <Text variant="caption" color="body" numberOfLines={2}>
+          {facts.join(' · ')}
+        </Text>
       </Stack>
       <Row gap="none">
         {isRequestLive && !request.owner && (

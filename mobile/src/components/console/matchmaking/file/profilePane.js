@@ -17,7 +17,7 @@ import RequestCard from './requestCard';
 function AboutMember({ member, noShows }) {
   const { t } = useTranslation();
   const cautions = [
-    member.status === 'suspended' && t('matchmaking.file.suspended'),
+    member.status === 'suspended' && t('records.status.suspended'),
     !member.verified && t('verification.unverified'),
     noShows > 0 && t('matchmaking.file.noShows', { count: noShows }),
     !member.openToIntroductions && t('matchmaking.file.optedOut'),

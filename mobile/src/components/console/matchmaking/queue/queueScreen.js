@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE } from '#rules/time.js';
+import { itemsOf } from '../../../../store/api';
 import { useDeskCentre } from '../../../../store/console/desk';
 import { useMatchQueueInfiniteQuery } from '../../../../store/console/matchmaking';
 import { useIsWide } from '../../../layout/hooks/useIsWide';
@@ -26,6 +27,7 @@ function Queue({ route, navigation }) {
     { skip: isLoading, pollingInterval: MINUTE },
   );
   const counts = query.data?.pages[0].counts;
+  const [first] = itemsOf(query);
 
   // A request can have several rows, one for each live introduction.
   const isSelected = (item) => (meeting ? item.id === meeting : item.request.id === selectedId);
@@ -52,6 +54,18 @@ function Queue({ route, navigation }) {
     >
       <ListDetail
         listWidth={330}
+        unselected={
+          first && {
+            icon: 'heart-circle-outline',
+            title: t(`matchmaking.task.${first.task}`),
+            text: t(`matchmaking.advice.${first.task}`),
+            action: {
+              title: t('matchmaking.queue.start'),
+              variant: 'primary',
+              onPress: () => select(first),
+            },
+          }
+        }
         list={() => <QueueList query={query} isSelected={isSelected} onSelect={select} />}
         detail={(requestId) => (
           <MemberFile key={meeting} requestId={requestId} meetingId={meeting} />

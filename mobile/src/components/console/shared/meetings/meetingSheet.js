@@ -11,7 +11,7 @@ import PlaceFields from './placeFields';
 import { placeOf } from './wording';
 
 /** What proposing and moving share: the slot, the note, and a last line saying what will be sent. */
-export default function MeetingSheet({ form, search, names, children, ...sheet }) {
+export default function MeetingSheet({ form, search, names, firstDate, children, ...sheet }) {
   const { t } = useTranslation();
   const place = useWatch({ control: form.control });
   const summary = Boolean(place.at) && (
@@ -22,7 +22,7 @@ export default function MeetingSheet({ form, search, names, children, ...sheet }
   return (
     <FormSheet form={form} guarded={['note']} summary={summary} {...sheet}>
       {children}
-      <PlaceFields form={form} search={search} names={names} />
+      <PlaceFields form={form} search={search} names={names} firstDate={firstDate} />
       <FormInput
         form={form}
         name="note"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { moveSchema } from '#rules/introduction.js';
+import { taiwanDate } from '#rules/time.js';
 import { formatDayTime } from '../../../../services/format';
 import { useChangeIntroductionMutation } from '../../../../store/console/matchmaking';
 import { useSchemaForm } from '../../../layout/hooks/useSchemaForm';
@@ -21,6 +22,7 @@ export default function MoveSheet({ introduction, onClose }) {
       title={t('matchmaking.move.title', { when: formatDayTime(at) })}
       form={form}
       search={{ introductionId: id }}
+      firstDate={taiwanDate(at)}
       names={sides.map(({ member }) => nameOf(member))}
       onSave={(data) => change({ id, action: 'move', data }).unwrap()}
       done={t('matchmaking.move.sent')}

@@ -22,9 +22,10 @@ const LENGTHS = [30, 45, 60, 90, 120, 150, 180];
 
 /**
  * Sets a form's centreId, minutes, at and room from the free slots. `search` names the pair, as
- * meetingSlots takes it, and `names` are the requester's and the partner's.
+ * meetingSlots takes it, and `names` are the requester's and the partner's. Picking a date starts
+ * at `firstDate`, or else tomorrow.
  */
-export default function PlaceFields({ form, search, names }) {
+export default function PlaceFields({ form, search, names, firstDate }) {
   const { t } = useTranslation();
   const [centreId, minutes, room] = useWatch({
     control: form.control,
@@ -32,6 +33,7 @@ export default function PlaceFields({ form, search, names }) {
   });
   const { field: start, fieldState } = useController({ control: form.control, name: 'at' });
   const today = taiwanDate(now());
+  const startDate = firstDate >= today ? firstDate : shiftDate(today, 1);
   // Null while the suggested times are shown, and otherwise whatever has been typed so far.
   const [typedDate, setTypedDate] = useState(null);
   const isSuggesting = typedDate === null;
@@ -84,7 +86,7 @@ export default function PlaceFields({ form, search, names }) {
             compact
             variant="quiet"
             title={t(`matchmaking.slots.${isSuggesting ? 'pickDate' : 'suggest'}`)}
-            onPress={() => setDate(isSuggesting ? shiftDate(today, 1) : null)}
+            onPress={() => setDate(isSuggesting ? startDate : null)}
           />
         }
       >

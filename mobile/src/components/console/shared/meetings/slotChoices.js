@@ -17,11 +17,11 @@ export default function SlotChoices({ slots, value, onChoose }) {
   return (
     <Stack gap="sm" role="radiogroup" aria-label={t('matchmaking.slots.time')}>
       {dates.map((date) => (
-        <Row key={date} align="flex-start">
+        <Row key={date} wrap gap="xs" align="flex-start">
           <Text variant="small" style={styles.day}>
             {formatDay(date)}
           </Text>
-          <Row wrap grow style={styles.times}>
+          <Row wrap style={styles.times}>
             {slots
               .filter(({ at }) => taiwanDate(at) === date)
               .map((slot) => (
@@ -43,6 +43,6 @@ export default function SlotChoices({ slots, value, onChoose }) {
 }
 
 const styles = StyleSheet.create({
-  day: { width: 104, flexShrink: 0, paddingTop: (touchSize - 20) / 2 },
-  times: { gap: 6 },
+  day: { minWidth: 96, paddingTop: (touchSize - 20) / 2 },
+  times: { flexGrow: 1, flexShrink: 1, flexBasis: 208, gap: 6 },
 });

@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE } from '#rules/time.js';
 import { formatTime } from '../../../../services/format';
 import { i18n } from '../../../../services/language';
 
-export const nameOf = (member) => member?.nickname ?? i18n.t('matchmaking.formerMember');
+export const nameOf = (member) => member?.nickname ?? i18n.t('records.unnamed.deleted');
 
 export const namesOf = ({ sides: [one, other] }) =>
   i18n.t('matchmaking.pair', { one: nameOf(one.member), other: nameOf(other.member) });

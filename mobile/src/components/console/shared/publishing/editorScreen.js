@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toast } from '../../../../services/dialogs';
 import { usePublicationQuery } from '../../../../store/console/publishing';
+import { useIsWide } from '../../../layout/hooks/useIsWide';
 import { useLeaveGuard } from '../../../layout/hooks/useLeaveGuard';
 import QueryView from '../../../layout/queryView';
 import Screen from '../../../layout/screen';
@@ -17,14 +18,16 @@ function Form({ type, item, refetch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { kind, name, lengths, Fields } = type;
+  const isWide = useIsWide();
   const [busy, onBusy] = useState(false);
   const { form, version, clashes, save } = useEditing(type, item, refetch);
   useLeaveGuard(form);
 
   async function saveAndLeave(data) {
-    await save(data);
+    const { id } = await save(data);
     toast(t('common.saved'));
-    navigation.popTo(name, item && { id: item.id });
+    // On a phone, a new item was begun from the list, which is where Back should lead.
+    navigation.popTo(name, item || isWide ? { id } : undefined);
   }
 
   return (

@@ -64,8 +64,13 @@ function Detail({ type: { kind, editorName, describe, isFinal, Preview }, id }) 
   return (
     <Screen
       ground="card"
-      title={t(item ? `publishing.state.${describe(item).state}` : `publishing.${kind}.title`)}
-      actions={edit}
+      title={t('publishing.preview')}
+      actions={
+        <>
+          {item && <StateTag state={describe(item).state} />}
+          {edit}
+        </>
+      }
     >
       <QueryView query={query}>{(loaded) => <Preview item={loaded} />}</QueryView>
     </Screen>

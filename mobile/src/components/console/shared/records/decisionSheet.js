@@ -69,7 +69,11 @@ const DECISIONS = {
     Fields: VerifyFields,
     valuesOf: ({ gender, birthDate }) => ({ document: '', checked: { gender, birthDate } }),
   },
-  'walk-in': { schema: walkInSchema, Fields: WalkInFields, valuesOf: () => ({ centreId: '' }) },
+  'walk-in': {
+    schema: walkInSchema,
+    Fields: WalkInFields,
+    valuesOf: (_, centreId = '') => ({ centreId }),
+  },
   correct: {
     schema: correctionSchema(now),
     Fields: CorrectionFields,
@@ -84,11 +88,11 @@ const DECISIONS = {
 };
 
 /** A decision about a member, from their record or a report. `profile` is as staff last saw it. */
-export default function DecisionSheet({ action, photo, profile, onSave, onClose }) {
+export default function DecisionSheet({ action, photo, profile, deskCentreId, onSave, onClose }) {
   const { t } = useTranslation();
 
   const { schema = reasonSchema, Fields = ReasonInput, valuesOf, variant } = DECISIONS[action];
-  const form = useSchemaForm(schema, valuesOf?.(profile) ?? { reason: '' });
+  const form = useSchemaForm(schema, valuesOf?.(profile, deskCentreId) ?? { reason: '' });
   const words = (part) => t(`records.${action}.${part}`);
   return (
     <FormSheet

@@ -21,7 +21,7 @@ export default function HistoryCard({ record: { id, history, bookings } }) {
   return (
     <>
       {past.length > 0 && (
-        <Card title={t('centres.pastVisits')} gap="none">
+        <Card title={t('centres.pastVisits')}>
           {past.map((booking) => (
             <VisitRow key={booking.id} booking={booking} />
           ))}

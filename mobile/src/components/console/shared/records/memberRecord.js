@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDeskCentre } from '../../../../store/console/desk';
 import { useChangeRecordMutation, useRecordQuery } from '../../../../store/console/records';
+import { space } from '../../../../theme';
 import QueryView from '../../../layout/queryView';
 import Screen from '../../../layout/screen';
 import Text from '../../../layout/text';
@@ -14,6 +17,7 @@ export default function MemberRecord({ id }) {
   const { t } = useTranslation();
   const query = useRecordQuery(id);
   const [changeRecord] = useChangeRecordMutation();
+  const { centreId } = useDeskCentre();
   const [decision, setDecision] = useState(null);
   const { profile, status, memberNo } = query.currentData ?? {};
   const name = profile?.nickname ?? t(status ? `records.unnamed.${status}` : 'records.title');
@@ -25,8 +29,8 @@ export default function MemberRecord({ id }) {
       scroll
       title={name}
       actions={
-        <Text variant="small" color="body" mono selectable>
-          {memberNo}{' '}
+        <Text variant="small" color="body" mono selectable style={styles.number}>
+          {memberNo}
         </Text>
       }
     >
@@ -40,7 +44,16 @@ export default function MemberRecord({ id }) {
           </>
         )}
       </QueryView>
-      {decision && <DecisionSheet {...decision} onSave={save} onClose={() => setDecision(null)} />}
+      {decision && (
+        <DecisionSheet
+          {...decision}
+          deskCentreId={centreId}
+          onSave={save}
+          onClose={() => setDecision(null)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ number: { paddingRight: space.md } });

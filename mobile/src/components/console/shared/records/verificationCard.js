@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { isActive } from '#rules/booking.js';
 import { formatDate } from '../../../../services/format';
+import { colors, space } from '../../../../theme';
 import Button from '../../../layout/button';
 import Card from '../../../layout/card';
 import Row from '../../../layout/row';
@@ -26,7 +28,6 @@ export default function VerificationCard({ record, decide }) {
   return (
     <Card title={t('records.verification')} action={<StandingTag member={record} />}>
       {Boolean(note) && <Text color="body">{note}</Text>}
-      {visit && <VisitRow booking={visit} />}
       <Row wrap>
         {Object.entries(actions).map(([action, variant]) => (
           <Button
@@ -38,6 +39,15 @@ export default function VerificationCard({ record, decide }) {
           />
         ))}
       </Row>
+      {visit && (
+        <View style={styles.visit}>
+          <VisitRow booking={visit} />
+        </View>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  visit: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+});

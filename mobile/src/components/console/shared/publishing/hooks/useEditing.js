@@ -30,9 +30,15 @@ export function useEditing({ kind, schema, blank, valuesOf = (saved) => saved },
   }
 
   async function save(data) {
-    const { error } = await savePublication({ kind, id: base?.id, version: base?.version, data });
+    const { data: saved, error } = await savePublication({
+      kind,
+      id: base?.id,
+      version: base?.version,
+      data,
+    });
     if (error?.code === 'editedMeanwhile') catchUp(await refetch().unwrap());
     if (error) throw error;
+    return saved;
   }
 
   return { form, version: base?.version, clashes, save };
