@@ -32,6 +32,8 @@ export function FocusArea({ shows, style, ...view }) {
       if (event.key !== 'Escape' || event.isComposing || !origin.current?.isConnected) return;
       event.stopPropagation();
       origin.current.focus();
+      // Choosing the same thing again changes nothing, but should lead back in.
+      origin.current.addEventListener('click', () => area.focus(), { once: true });
     }
     area.addEventListener('keydown', goBack);
     return () => area.removeEventListener('keydown', goBack);
