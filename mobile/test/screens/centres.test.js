@@ -45,6 +45,7 @@ test('staff find a member, and remove a reported photo', async () => {
   const reporter = await standIn.member({ nickname: '阿豪', gender: 'male' });
   await standIn.api(reporter, 'POST', `/members/${member.id}/reports`, { reason: 'inappropriate' });
   await openApp(staff, 'console/members');
+  await screen.findByText('阿豪');
   await type('Find a member', '小晴');
   await waitFor(() => expect(screen.queryByText('阿豪')).not.toBeOnTheScreen());
   await press(/小晴/);
