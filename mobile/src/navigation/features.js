@@ -12,7 +12,6 @@ import news from '../components/news/feature';
 import perks from '../components/perks/feature';
 import profile from '../components/profile/feature';
 import settings from '../components/settings/feature';
-import suggestions from '../components/suggestions/feature';
 import support from '../components/support/feature';
 import wizard from '../components/wizard/feature';
 
@@ -31,7 +30,6 @@ export default [
   perks,
   profile,
   settings,
-  suggestions,
   support,
   wizard,
 ];

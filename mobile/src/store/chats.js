@@ -1,4 +1,4 @@
-import { defineEndpoints, pagedQuery, unstored } from './api';
+import { api, defineEndpoints, pagedQuery, unstored } from './api';
 import { forgetBlocked } from './forgetMember';
 
 const providesTags = ['Conversations', 'Members', 'Relations'];
@@ -42,6 +42,15 @@ export const {
   answerChatRequest: build.mutation({
     query: ({ id, answer }) => ({ method: 'POST', url: `/conversations/${id}/${answer}` }),
     invalidatesTags: ['Conversations'],
+    // The row goes at once, so that a long list can be worked through on a slow link.
+    onQueryStarted({ id }, { dispatch, queryFulfilled }) {
+      const { undo } = dispatch(
+        api.util.updateQueryData('conversations', 'requests', ({ pages }) => {
+          for (const page of pages) page.items = page.items.filter((item) => item.id !== id);
+        }),
+      );
+      queryFulfilled.catch(undo);
+    },
   }),
   reportConversation: build.mutation({
     query: ({ id, ...data }) => ({ method: 'POST', url: `/conversations/${id}/reports`, data }),

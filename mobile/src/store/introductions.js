@@ -1,8 +1,11 @@
+import { DUE_STEPS } from '#rules/introductionView.js';
 import { defineEndpoints, pagedQuery } from './api';
 
 const providesTags = ['Introductions', 'Members'];
 // Also after a refusal, which usually means that the screen is out of date.
 const invalidatesTags = ['Introductions'];
+
+const isDue = ({ step }) => Number(DUE_STEPS.includes(step));
 
 export const {
   useMatchRequestQuery,
@@ -20,9 +23,13 @@ export const {
     transformResponse: ({ items }) => items[0] ?? null,
     providesTags,
   }),
+  /** Those that wait for the member come first, then the soonest. */
   currentIntroductions: build.query({
     query: () => '/introductions?box=current&limit=100',
-    transformResponse: ({ items }) => items,
+    transformResponse: ({ items }) =>
+      [...items].sort(
+        (one, other) => isDue(other) - isDue(one) || Date.parse(one.at) - Date.parse(other.at),
+      ),
     providesTags,
   }),
   pastIntroductions: pagedQuery(build, {

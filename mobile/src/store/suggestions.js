@@ -49,5 +49,17 @@ export const {
   setPass: build.mutation({
     query: ({ id, on }) => ({ method: on ? 'PUT' : 'DELETE', url: `/passes/${id}` }),
     invalidatesTags: (_, error) => (error ? [] : ['Suggestions']),
+    // The card goes at once, and comes back if the server cannot be told.
+    onQueryStarted({ id, on }, { dispatch, queryFulfilled }) {
+      if (!on) return;
+      const { undo } = dispatch(
+        api.util.updateQueryData('suggestions', undefined, (list) => {
+          const kept = list.items.filter(({ member }) => member.id !== id);
+          list.passed += list.items.length - kept.length;
+          list.items = kept;
+        }),
+      );
+      queryFulfilled.catch(undo);
+    },
   }),
 }));

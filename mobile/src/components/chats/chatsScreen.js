@@ -6,6 +6,7 @@ import Screen from '../layout/screen';
 import Segmented from '../layout/segmented';
 import ConversationList from './lists/conversationList';
 import FriendList from './lists/friendList';
+import RequestList from './lists/requestList';
 
 const PANES = ['chats', 'friends', 'requests'];
 
@@ -58,11 +59,9 @@ export default function ChatsScreen({ navigation, route }) {
         />
       }
     >
-      {pane === 'friends' ? (
-        <FriendList whenEmpty={findPeople} />
-      ) : (
-        <ConversationList key={pane} box={pane} whenEmpty={pane === 'chats' && findPeople} />
-      )}
+      {pane === 'chats' && <ConversationList box="chats" whenEmpty={findPeople} />}
+      {pane === 'friends' && <FriendList whenEmpty={findPeople} />}
+      {pane === 'requests' && <RequestList />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import DiscoverScreen from './discoverScreen';
+import PassesScreen from './suggested/passesScreen';
 
 export default {
   screens: [
@@ -8,5 +9,13 @@ export default {
       component: DiscoverScreen,
       tab: { order: 2, title: 'tabs.discover', icon: 'compass' },
     },
+    { name: 'Passes', path: 'passes', component: PassesScreen },
   ],
+  notifications: {
+    suggestionsReady: {
+      icon: 'sparkles',
+      refreshes: ['SuggestionProgress'],
+      target: () => ['Tabs', { screen: 'Discover', params: { pane: 'suggested' } }],
+    },
+  },
 };

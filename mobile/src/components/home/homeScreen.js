@@ -8,6 +8,7 @@ import Text from '../layout/text';
 import MembersSection from './membersSection';
 import NewsCarousel from './newsCarousel';
 import NewThisWeekSection from './newThisWeekSection';
+import NextIntroduction from './nextIntroduction';
 import RankingSection from './rankingSection';
 import SuggestionsEntry from './suggestionsEntry';
 
@@ -24,6 +25,7 @@ export default function HomeScreen() {
   return (
     <Screen scroll title={wordmark} actions={<InboxButton />}>
       <NewsCarousel />
+      <NextIntroduction />
       <SuggestionsEntry />
       <MembersSection />
       <RankingSection />

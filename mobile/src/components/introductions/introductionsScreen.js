@@ -9,14 +9,13 @@ import Button from '../layout/button';
 import QueryView from '../layout/queryView';
 import Screen from '../layout/screen';
 import Text from '../layout/text';
+import IntroductionCard from '../people/introductionCard';
 import HowItWorks from './howItWorks';
-import IntroductionCard from './introductionCard';
 import RequestCard from './requestCard';
 
 const cardOf = (introduction) => (
   <IntroductionCard key={introduction.id} introduction={introduction} />
 );
-const isDue = ({ step }) => Number(step === 'answer' || step === 'feedback');
 
 function Past({ query }) {
   const { t } = useTranslation();
@@ -51,7 +50,7 @@ export default function IntroductionsScreen() {
       <QueryView query={current}>
         {(introductions) => (
           <>
-            {[...introductions].sort((one, other) => isDue(other) - isDue(one)).map(cardOf)}
+            {introductions.map(cardOf)}
             <QueryView query={request}>
               {(latest) =>
                 latest && latest.state !== 'closed' ? (

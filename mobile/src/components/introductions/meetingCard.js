@@ -5,16 +5,21 @@ import { endOf } from '#rules/introductionSlots.js';
 import { serverAddress } from '../../env';
 import { toast } from '../../services/dialogs';
 import { formatDay, formatTime } from '../../services/format';
+import { dial } from '../../services/telephone';
 import Button from '../layout/button';
 import Card from '../layout/card';
 import ListRow from '../layout/listRow';
+import Notice from '../layout/notice';
 
 export default function MeetingCard({ introduction }) {
   const { t, i18n } = useTranslation();
-  const { at, minutes, centreId, room, centre, state, calendarUrl } = introduction;
+  const { at, minutes, centreId, room, centre, step, moveAsked, calendarUrl } = introduction;
   const open = (url) => openURL(url).catch(() => toast(t('introductions.meeting.cannotOpen')));
   return (
     <Card>
+      {step === 'meet' && moveAsked && (
+        <Notice tone="waiting" text={t('introductions.moveAsked')} />
+      )}
       <View>
         <ListRow
           flush
@@ -28,14 +33,14 @@ export default function MeetingCard({ introduction }) {
           title={t('introductions.meeting.place', { centre: t(`centre.${centreId}`), room })}
           subtitle={centre.address}
         />
-        {state === 'accepted' && Boolean(centre.phone) && (
+        {introduction.state === 'accepted' && Boolean(centre.phone) && (
           <ListRow
             flush
             chevron
             icon="call-outline"
             title={centre.phone}
             subtitle={t('introductions.meeting.call')}
-            onPress={() => open(`tel:${centre.phone.replace(/[^\d+,]/g, '')}`)}
+            onPress={() => dial(centre.phone)}
           />
         )}
       </View>

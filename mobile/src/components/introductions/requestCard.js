@@ -9,6 +9,7 @@ import {
 import Button from '../layout/button';
 import Card from '../layout/card';
 import IconButton from '../layout/iconButton';
+import ListRow from '../layout/listRow';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
@@ -81,6 +82,14 @@ export default function RequestCard({ request }) {
     <>
       <Card title={t('introductions.request.mine')}>
         <Timeline steps={[sent, ...steps]} current={STAGES.indexOf(stage) + 1} />
+        <ListRow
+          flush
+          chevron
+          icon="options-outline"
+          title={t('suggestions.myCriteria')}
+          subtitle={t('introductions.request.criteriaHint')}
+          onPress={() => navigation.navigate('EditCriteria')}
+        />
         <Row>
           <Button
             compact

@@ -8,6 +8,9 @@ export function describeTrait(member, criterion) {
   return i18n.t(`${criterion}.${member[criterion]}`);
 }
 
+export const describeTraits = (member, criteria) =>
+  criteria.map((criterion) => describeTrait(member, criterion)).join(' · ');
+
 /** What someone's criteria ask for, by one of CRITERIA. */
 export function describeWish(criteria, criterion) {
   if (criterion in CRITERION_LISTS) {

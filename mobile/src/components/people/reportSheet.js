@@ -9,10 +9,17 @@ import Sheet from '../layout/sheet';
 import SubmitButton from '../layout/submitButton';
 import Text from '../layout/text';
 
-/** `onReport({ reason, details })` sends it. `children` add evidence to choose from. */
-export default function ReportSheet({ nickname, onReport, onClose, submitLabel, children }) {
+/** `onReport({ reason, details })` sends it. `reason` starts chosen, and `children` add evidence to choose from. */
+export default function ReportSheet({
+  nickname,
+  reason = '',
+  onReport,
+  onClose,
+  submitLabel,
+  children,
+}) {
   const { t } = useTranslation();
-  const form = useSchemaForm(reportSchema, { reason: '', details: '' });
+  const form = useSchemaForm(reportSchema, { reason, details: '' });
 
   async function send(report) {
     await onReport(report);

@@ -84,6 +84,12 @@ export function createChat({
     outbox.resume();
   }
 
+  // An open chat shows who follows whom.
+  function refreshOpen() {
+    const open = threads.all().filter((thread) => thread.screen.mounted && thread.conversation());
+    if (isRunning()) sync.catchUp(open.map((thread) => thread.conversation().id));
+  }
+
   const FRAMES = {
     ready: resume,
     'message.ack': (ack) => (ack.message ? sync.receive(ack.message) : outbox.refuse(ack)),
@@ -106,6 +112,7 @@ export function createChat({
       socket.on('typing', (frame) =>
         threads.ofConversation(frame.conversationId)?.showTyping(true),
       ),
+      socket.on('changed', ({ tags }) => tags.includes('Relations') && refreshOpen()),
       () => clearInterval(giveUpTimer),
     );
   }

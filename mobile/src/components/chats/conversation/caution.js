@@ -1,18 +1,16 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from '../../../services/dialogs';
+import { dial } from '../../../services/telephone';
 import { space } from '../../../theme';
 import Button from '../../layout/button';
 import Notice from '../../layout/notice';
 import Row from '../../layout/row';
 
-const ANTI_FRAUD_LINE = 'tel:165';
+const ANTI_FRAUD_LINE = '165';
 
 /** Under a message that reads like a scam. Only its recipient sees this. */
 export default function Caution({ kind, onReport }) {
   const { t } = useTranslation();
-  const call = () => openURL(ANTI_FRAUD_LINE).catch(() => toast(t('chat.caution.dial')));
   return (
     <View style={styles.caution}>
       <Notice
@@ -27,7 +25,7 @@ export default function Caution({ kind, onReport }) {
             variant="quiet"
             icon="call"
             title={t('chat.caution.call')}
-            onPress={call}
+            onPress={() => dial(ANTI_FRAUD_LINE)}
           />
           <Button compact variant="quiet" title={t('people.report')} onPress={onReport} />
         </Row>

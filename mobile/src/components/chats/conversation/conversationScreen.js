@@ -9,13 +9,15 @@ import Screen from '../../layout/screen';
 import StaleNotice from '../../layout/staleNotice';
 import { useChat } from '../hooks/useChat';
 import { useThread } from '../hooks/useThread';
+import AboutThem from './aboutThem';
 import Composer from './composer';
 import ConversationMenu from './conversationMenu';
 import ConversationTitle from './conversationTitle';
 import EvidenceSheet from './evidenceSheet';
+import LimitNotice from './limitNotice';
 import MessageList from './messageList';
 import Openers from './openers';
-import Standing from './standing';
+import RequestAnswers from './requestAnswers';
 
 function Conversation({ memberId, seq, navigation }) {
   const { t } = useTranslation();
@@ -51,8 +53,13 @@ function Conversation({ memberId, seq, navigation }) {
       actions={<ConversationMenu view={view} onReport={setReport} onBlocked={leave} />}
     >
       {isLoaded && <StaleNotice query={{ isError: failure, error: failure, refetch: retry }} />}
+      <AboutThem view={view} />
       <View style={styles.page}>{body()}</View>
-      <Standing view={view} onReport={setReport} onDismissed={leave} />
+      {member && conversation?.request === 'incoming' ? (
+        <RequestAnswers conversation={conversation} onReport={setReport} onDismissed={leave} />
+      ) : (
+        <LimitNotice view={view} />
+      )}
       {Boolean(member || !(conversation || isGone)) && <Composer thread={thread} member={member} />}
       {report && conversation && (
         <EvidenceSheet view={view} {...report} onClose={() => setReport(null)} onBlocked={leave} />

@@ -28,10 +28,11 @@ export default function EvidenceSheet({ view: { member, conversation, messages }
   const [sendReport] = useReportConversationMutation();
   const [offered] = useState(() => nearby(messages, seq));
   const [seqs, setSeqs] = useState(() => {
-    if (seq) return [seq];
     // A stranger's request is all there is to report.
-    return conversation.request === 'incoming' ? offered.map((message) => message.seq) : [];
+    if (conversation.request === 'incoming') return offered.map((message) => message.seq);
+    return seq ? [seq] : [];
   });
+  const readsLikeScam = offered.some((message) => message.caution && seqs.includes(message.seq));
 
   const lineOf = (message) =>
     t('chat.evidence.line', {
@@ -47,6 +48,7 @@ export default function EvidenceSheet({ view: { member, conversation, messages }
       memberId={conversation.memberId}
       nickname={nameOf(member)}
       onReport={(report) => sendReport({ id: conversation.id, seqs, ...report }).unwrap()}
+      reason={readsLikeScam ? 'scam' : undefined}
       {...sheet}
     >
       {offered.length > 0 && (

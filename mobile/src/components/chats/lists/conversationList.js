@@ -3,21 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../store/api';
 import { useConversationsInfiniteQuery } from '../../../store/chats';
 import { useSignal } from '../../layout/hooks/useSignal';
-import Notice from '../../layout/notice';
 import PagedList from '../../layout/pagedList';
-import Stack from '../../layout/stack';
 import { useChat } from '../hooks/useChat';
 import { useConversationSettings } from '../hooks/useConversationSettings';
 import ConversationRow from './conversationRow';
 
 const PRELOADED = 10;
-const ICONS = {
-  chats: 'chatbubbles-outline',
-  requests: 'mail-outline',
-  archived: 'archive-outline',
-};
+const ICONS = { chats: 'chatbubbles-outline', archived: 'archive-outline' };
 
-/** `whenEmpty` is a button for the empty state. */
+/** `box` is chats or archived. `whenEmpty` is a button for the empty state. */
 export default function ConversationList({ box, whenEmpty }) {
   const { t } = useTranslation();
   const chat = useChat();
@@ -37,18 +31,7 @@ export default function ConversationList({ box, whenEmpty }) {
     ({ memberId }) => box === 'chats' && !listed.includes(memberId),
   );
 
-  const header = (
-    <>
-      {box === 'requests' && listed.length > 0 && (
-        <Stack padding="md">
-          <Notice text={t('chat.request.about')} />
-        </Stack>
-      )}
-      {unlisted.map((entry) => (
-        <ConversationRow key={entry.memberId} queued={entry} />
-      ))}
-    </>
-  );
+  const header = unlisted.map((entry) => <ConversationRow key={entry.memberId} queued={entry} />);
   const empty = {
     icon: ICONS[box],
     title: t(`chat.empty.${box}.title`),

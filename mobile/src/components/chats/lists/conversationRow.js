@@ -81,7 +81,7 @@ export default function ConversationRow({ conversation, queued, actions }) {
       <Row spread>
         <Row gap="xs" style={styles.name}>
           {member ? <MemberName member={member} showAge={false} /> : <Text bold>{name}</Text>}
-          {conversation?.favourite && <Mark icon="star" label={t('chat.pinned')} color="accent" />}
+          {conversation?.favourite && <Mark icon="heart" label={t('chat.pinned')} color="accent" />}
           {conversation?.muted && (
             <Mark icon="notifications-off" label={t('chat.muted')} color="muted" />
           )}

@@ -22,7 +22,7 @@ export default function FriendList({ whenEmpty }) {
       renderItem={({ member, favourite }) => (
         <MemberRow
           member={member}
-          trailing={favourite && <Icon name="star" size={16} color="accent" />}
+          trailing={favourite && <Icon name="heart" size={16} color="accent" />}
           action={
             <IconButton
               icon="chatbubble-outline"

@@ -45,6 +45,7 @@ function Results({ q, conversationId, navigation }) {
         <ConversationRow key={conversation.id} conversation={conversation} />
       ))}
       empty={{ icon: 'search-outline', text: t('chat.nothingFound', { q }) }}
+      {...(named.length > 0 && { ListEmptyComponent: null })}
       renderItem={(result) => <SearchResult {...result} q={q} onPress={() => open(result)} />}
     />
   );

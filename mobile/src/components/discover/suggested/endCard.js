@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { DAILY_SUGGESTIONS } from '#rules/suggestions.js';
-import { formatDayTime } from '../../../services/format';
+import { formatDay } from '../../../services/format';
 import Button from '../../layout/button';
 import Card from '../../layout/card';
 import EmptyState from '../../layout/emptyState';
@@ -15,10 +16,10 @@ export default function EndCard({ list: { items, passed, nextListAt, shortBecaus
   const hadAny = items.length + passed > 0;
   const link = (title, screen) => (
     <Button
-      grow
       compact
       variant="secondary"
       title={title}
+      style={styles.link}
       onPress={() => navigation.navigate(screen)}
     />
   );
@@ -27,15 +28,26 @@ export default function EndCard({ list: { items, passed, nextListAt, shortBecaus
       <EmptyState
         icon={hadAny ? 'moon-outline' : 'leaf-outline'}
         title={t(hadAny ? 'suggestions.end' : 'suggestions.none')}
-        text={t('suggestions.next', { when: formatDayTime(nextListAt) })}
+        text={t('suggestions.next', { day: formatDay(nextListAt) })}
       />
       {shortBecause && (
         <Notice text={t(`suggestions.short.${shortBecause}`, { limit: DAILY_SUGGESTIONS })} />
       )}
-      <Row align="stretch">
+      <Row wrap>
         {link(t('suggestions.changeCriteria'), 'EditCriteria')}
         {link(t('passes.title'), 'Passes')}
       </Row>
+      <Button
+        compact
+        variant="quiet"
+        icon="search"
+        title={t('suggestions.searchInstead')}
+        onPress={() => navigation.setParams({ pane: 'search' })}
+      />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { flexGrow: 1 },
+});

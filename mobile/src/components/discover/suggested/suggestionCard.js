@@ -20,12 +20,12 @@ export default function SuggestionCard({ card }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member, score, following, followsMe, favourite } = card;
-  const { pass, isPassing } = usePass(member);
+  const pass = usePass(member);
   return (
     <View role="article" aria-label={member.nickname} style={styles.card}>
       <View>
         <PhotoCarousel member={member} style={styles.photos} />
-        <Row gap="xs" style={styles.score}>
+        <Row gap="xs" style={[styles.onPhoto, styles.score]}>
           <Text color="primaryStrong" mono bold>
             {score}/{TOP_SCORE}
           </Text>
@@ -33,6 +33,14 @@ export default function SuggestionCard({ card }) {
             {t('suggestions.criteriaMet')}
           </Text>
         </Row>
+        <Button
+          compact
+          variant="quiet"
+          icon="close"
+          title={t('suggestions.pass')}
+          style={[styles.onPhoto, styles.pass]}
+          onPress={pass}
+        />
       </View>
       <Stack style={styles.body}>
         <Touchable
@@ -55,17 +63,7 @@ export default function SuggestionCard({ card }) {
             key={member.id}
             member={{ ...member, following, followsMe, favourite }}
           />
-          <Row spread wrap>
-            <Button
-              compact
-              variant="quiet"
-              icon="close"
-              title={t('suggestions.pass')}
-              loading={isPassing}
-              onPress={pass}
-            />
-            <AskMatchmakerButton key={member.id} member={member} />
-          </Row>
+          <AskMatchmakerButton key={`ask ${member.id}`} member={member} />
         </Stack>
       </Stack>
     </View>
@@ -75,18 +73,18 @@ export default function SuggestionCard({ card }) {
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.card, ...shadow },
   photos: { aspectRatio: 5 / 4, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  score: {
+  onPhoto: {
     position: 'absolute',
-    left: space.md,
     bottom: space.md,
+    minHeight: touchSize,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radii.pill,
+    borderRadius: touchSize / 2,
     backgroundColor: colors.card,
-    pointerEvents: 'none',
     ...shadow,
   },
-  body: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  score: { left: space.md, pointerEvents: 'none' },
+  pass: { right: space.md },
+  body: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.md },
   who: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: touchSize },
   words: { gap: 2 },
 });

@@ -4,18 +4,15 @@ import { useSetPassMutation } from '../../../../store/suggestions';
 
 export function usePass({ id, nickname }) {
   const { t } = useTranslation();
-  const [setPass, { isLoading, originalArgs }] = useSetPassMutation();
+  const [setPass] = useSetPassMutation();
   const undo = () => setPass({ id, on: false }).unwrap().catch(toastFailure);
 
-  async function pass() {
+  return async function pass() {
     const { error } = await setPass({ id, on: true });
     if (error) return toastFailure(error);
     toast(t('suggestions.passed', { nickname }), {
       actionLabel: t('suggestions.undo'),
       onPress: undo,
     });
-  }
-
-  // The list reuses a card for other members.
-  return { pass, isPassing: isLoading && originalArgs.id === id };
+  };
 }

@@ -12,7 +12,7 @@ const LOOKS = {
   ended: { tone: 'neutral' },
 };
 
-export default function StepTag({ step }) {
+export default function IntroductionTag({ step }) {
   const { t } = useTranslation();
   return <Tag {...LOOKS[step]} label={t(`introductions.step.${step}.tag`)} />;
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { PASS_DAYS } from '#rules/suggestions.js';
 import { DAY, later } from '#rules/time.js';
-import { toast, toastFailure } from '../../services/dialogs';
-import { formatDate } from '../../services/format';
-import { usePassesInfiniteQuery, useSetPassMutation } from '../../store/suggestions';
-import Button from '../layout/button';
-import PagedList from '../layout/pagedList';
-import Screen from '../layout/screen';
-import MemberRow from '../people/memberRow';
+import { toast, toastFailure } from '../../../services/dialogs';
+import { formatDate } from '../../../services/format';
+import { usePassesInfiniteQuery, useSetPassMutation } from '../../../store/suggestions';
+import Button from '../../layout/button';
+import PagedList from '../../layout/pagedList';
+import Screen from '../../layout/screen';
+import MemberRow from '../../people/memberRow';
 
 export default function PassesScreen() {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export default function PassesScreen() {
   }
 
   return (
-    <Screen title={t('passes.title')}>
+    <Screen title={t('passes.title')} ground="card">
       <PagedList
         query={query}
         keyOf={({ member }) => member.id}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DUE_STEPS } from '#rules/introductionView.js';
 import { formatDayTime } from '../../services/format';
 import { useMe } from '../../store/me';
 import { colors } from '../../theme';
@@ -9,9 +10,9 @@ import Icon from '../layout/icon';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
-import MemberName from '../people/memberName';
-import PortraitPair from '../people/portraitPair';
-import StepTag from './stepTag';
+import MemberName from './memberName';
+import PortraitPair from './portraitPair';
+import IntroductionTag from './introductionTag';
 
 export default function IntroductionCard({ introduction }) {
   const { t } = useTranslation();
@@ -20,22 +21,22 @@ export default function IntroductionCard({ introduction }) {
   const { id, step, partner, at, centreId, respondBy } = introduction;
   return (
     <Card
-      style={['answer', 'feedback'].includes(step) && styles.due}
+      style={DUE_STEPS.includes(step) && styles.due}
       onPress={() => navigation.navigate('Introduction', { id })}
     >
       <Row gap="md">
         <PortraitPair members={[profile, partner]} size={52} />
         <Stack gap="xs" align="flex-start" grow>
-          <StepTag step={step} />
-          {partner && <MemberName member={partner} />}
-          <Row wrap style={styles.facts}>
-            <Text variant="small" color="body">
-              {formatDayTime(at)}
-            </Text>
-            <Text variant="small" color="muted">
+          <Row wrap>
+            <IntroductionTag step={step} />
+            <Text variant="caption" color="muted">
               {t(`centre.${centreId}`)}
             </Text>
           </Row>
+          {partner && <MemberName member={partner} />}
+          <Text variant="small" color="body">
+            {formatDayTime(at)}
+          </Text>
           {step === 'answer' && (
             <Text variant="caption" color="waiting" bold>
               {t('introductions.answerBy', { when: formatDayTime(respondBy) })}
@@ -49,6 +50,5 @@ export default function IntroductionCard({ introduction }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { rowGap: 0 },
   due: { borderWidth: 1.5, borderColor: colors.primary },
 });

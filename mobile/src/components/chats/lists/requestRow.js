@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatRecent } from '../../../services/format';
+import { colors, space } from '../../../theme';
+import IconButton from '../../layout/iconButton';
+import ListRow from '../../layout/listRow';
+import Row from '../../layout/row';
+import Tag from '../../layout/tag';
+import Text from '../../layout/text';
+import MemberName from '../../people/memberName';
+import Portrait from '../../people/portrait';
+import { useChat } from '../hooks/useChat';
+import { summaryOf } from '../utils/words';
+
+/** Says enough of a stranger and their words to dismiss them without opening the chat. */
+export default function RequestRow({ conversation, onDismiss }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const chat = useChat();
+  const { memberId, member, lastMessage, activeAt, unread, caution } = conversation;
+  const facts = [
+    t(`city.${member.city}`),
+    !member.verified && t('chat.notVerified'),
+    formatRecent(activeAt),
+  ];
+
+  function open() {
+    chat.threadWith(memberId).introduce(conversation);
+    navigation.navigate('Conversation', { memberId });
+  }
+
+  return (
+    <ListRow
+      leading={<Portrait member={member} />}
+      onPress={open}
+      action={
+        <IconButton
+          icon="close"
+          size={20}
+          color="body"
+          label={t('chat.request.dismissWho', { nickname: member.nickname })}
+          style={styles.dismiss}
+          onPress={() => onDismiss(conversation)}
+        />
+      }
+    >
+      <Row>
+        <MemberName member={member} />
+        {unread > 0 && (
+          <View accessible role="img" aria-label={t('chat.unread')} style={styles.unread} />
+        )}
+      </Row>
+      <Text variant="caption" color="muted">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+      <Text variant="small" color={unread > 0 ? 'strong' : 'muted'} numberOfLines={2}>
+        {summaryOf(lastMessage)}
+      </Text>
+      {Boolean(caution) && (
+        <Row>
+          <Tag tone="waiting" icon="shield-half" label={t('chat.caution.tag')} />
+        </Row>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  dismiss: { backgroundColor: colors.fill },
+  unread: {
+    width: space.sm,
+    height: space.sm,
+    borderRadius: space.xs,
+    backgroundColor: colors.primary,
+  },
+});
