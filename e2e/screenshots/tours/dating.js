@@ -1,7 +1,11 @@
-// Chat, introductions and suggestions.
+// The three deep features, as the sample sign-ins find them. Rarer states have a file a feature.
 import { screens, shot } from '../shots.js';
+import chatTours from './chat.js';
+import introductionTours from './introductions.js';
+import suggestionTours from './suggestions.js';
 
-const MAIN = screens('discover chats introductions');
+const MAIN = screens(`
+  discover chats chats?pane=requests chats/with/:peer introductions introductions/:introduction`);
 
 export default {
   dating: {
@@ -9,22 +13,29 @@ export default {
     shots: [
       ...MAIN,
       ...screens(`
-        chats?pane=friends chats?pane=requests chats/with/:peer chats/archive chats/search
-        chats/report introductions/:introduction introductions/:met/feedback match-request passes`),
+        chats?pane=friends chats/search chats/report match-request introductions/:met/feedback`),
+      shot('chats', 'menu', ({ press }) => press('common.more')),
       shot('chats/with/:peer', 'menu', ({ press }) => press('common.more')),
+      shot('chats/search', 'found', async ({ fill, page }) => {
+        await fill('common.search', '咖啡');
+        await page.getByText('咖啡', { exact: true }).first().waitFor();
+      }),
     ],
   },
   'dating-unverified': { as: 'unverified', shots: screens('introductions') },
   'dating-empty': {
     arrange: async ({ standIn }) => ({ account: await standIn.member({ verified: true }) }),
-    shots: screens('chats introductions'),
+    shots: screens(`
+      chats chats?pane=friends chats?pane=requests chats/archive chats/report introductions passes`),
   },
-  'dating-longest': { as: 'man', shots: screens('chats/with/:longest chats/with/:widest') },
   'dating-error': { as: 'woman', trouble: 'error', shots: MAIN },
   'dating-offline': { as: 'woman', trouble: 'offline', shots: MAIN },
   'dating-large': {
     as: 'woman',
     largeText: true,
-    shots: [...MAIN, ...screens('chats/with/:peer introductions/:introduction')],
+    shots: [...MAIN, ...screens('match-request introductions/:met/feedback')],
   },
+  ...chatTours,
+  ...introductionTours,
+  ...suggestionTours,
 };

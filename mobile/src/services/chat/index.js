@@ -112,7 +112,7 @@ export function createChat({
       socket.on('typing', (frame) =>
         threads.ofConversation(frame.conversationId)?.showTyping(true),
       ),
-      socket.on('changed', ({ tags }) => tags.includes('Relations') && refreshOpen()),
+      socket.on('changed', ({ topics }) => topics.includes('Relations') && refreshOpen()),
       () => clearInterval(giveUpTimer),
     );
   }
