@@ -35,6 +35,7 @@ test('a member asks, is invited live, saves the meeting, asks to move it and can
     note: '你們都喜歡爬山。',
   });
   await expect(text(page, 'Your matchmaker is 王美玲')).toBeVisible();
+  await page.goto('');
   await button(page, /New invitation/).click();
   await expect(text(page, '你們都喜歡爬山。')).toBeVisible();
   await expect(text(page, 'Sat 6 Mar 14:00–15:00')).toBeVisible();
@@ -51,8 +52,15 @@ test('a member asks, is invited live, saves the meeting, asks to move it and can
     'DTSTART:20270306T060000Z',
   );
 
+  await button(page, 'Show my member card').click();
+  await expect(page).toHaveURL(/me\/card$/);
+  await button(page, 'Back').click();
+
   await button(page, 'Ask to move it').click();
-  await field(page, 'When would suit you? (optional)').fill('週日下午');
+  await field(page, 'When would suit you? (optional)').fill('下午');
+  for (const phrase of ['Saturday', 'Sunday', 'Saturday'])
+    await page.getByRole('checkbox', { name: phrase }).click();
+  await expect(field(page, 'When would suit you? (optional)')).toHaveValue('下午, Sunday');
   await button(page, 'Send to my matchmaker').click();
   await expect(text(page, 'You asked to move this meeting.')).toBeVisible();
 

@@ -32,6 +32,7 @@ export async function deliver({ standIn, api }, from, to, contents) {
 }
 
 export const chatWith = (member) => `chats/with/${member.id}`;
+export const chatsTab = (page) => page.locator('a[role=tab]', { hasText: 'Chats' });
 export const messages = (page) => page.getByTestId('message').filter({ visible: true });
 export const message = (page, words) =>
   messages(page).filter({ has: page.getByRole('button', { name: words, exact: true }) });

@@ -63,5 +63,6 @@ test('feedback needs both answers, and a mutual yes offers the chat', async () =
   await press('Yes, I would', 'radio');
   await press('Send feedback');
   expect(await screen.findByText('You both want to meet again')).toBeOnTheScreen();
+  expect(screen.getByText('Would meet again')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open chat' })).toBeOnTheScreen();
 });
