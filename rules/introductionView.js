@@ -14,9 +14,6 @@ export const STEPS = [
   'ended',
 ];
 
-/** Those at which it is the member's turn. */
-export const DUE_STEPS = ['answer', 'feedback'];
-
 function stepOf(introduction, mine, now) {
   if (introduction.mutualAt) return 'mutual';
   if (hasMet(introduction, now)) return mine.feedback ? 'feedbackSent' : 'feedback';

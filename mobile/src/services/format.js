@@ -20,7 +20,8 @@ export const formatAs = (when, pattern) =>
 export const formatTime = taiwanTime;
 export const formatDate = (when) => formatAs(when, 'date');
 export const formatDay = (when) => formatAs(when, isThisYear(when) ? 'day' : 'dayWithYear');
-export const formatDayTime = (when) => `${formatDay(when)} ${formatTime(when)}`;
+export const formatDayTime = (when) =>
+  i18n.t('formats.dayAndTime', { day: formatDay(when), time: formatTime(when) });
 
 /** As short as a list allows: the time today, then "Yesterday", then the date. */
 export function formatRecent(when) {

@@ -1,11 +1,13 @@
-import { DUE_STEPS } from '#rules/introductionView.js';
 import { defineEndpoints, pagedQuery } from './api';
 
 const providesTags = ['Introductions', 'Members'];
 // Also after a refusal, which usually means that the screen is out of date.
 const invalidatesTags = ['Introductions'];
 
-const isDue = ({ step }) => Number(DUE_STEPS.includes(step));
+const BY_URGENCY = ['answer', 'meet', 'feedback', 'waiting', 'rearranging'];
+const mostPressingFirst = (one, other) =>
+  BY_URGENCY.indexOf(one.step) - BY_URGENCY.indexOf(other.step) ||
+  Date.parse(one.at) - Date.parse(other.at);
 
 export const {
   useMatchRequestQuery,
@@ -23,13 +25,9 @@ export const {
     transformResponse: ({ items }) => items[0] ?? null,
     providesTags,
   }),
-  /** Those that wait for the member come first, then the soonest. */
   currentIntroductions: build.query({
     query: () => '/introductions?box=current&limit=100',
-    transformResponse: ({ items }) =>
-      [...items].sort(
-        (one, other) => isDue(other) - isDue(one) || Date.parse(one.at) - Date.parse(other.at),
-      ),
+    transformResponse: ({ items }) => [...items].sort(mostPressingFirst),
     providesTags,
   }),
   pastIntroductions: pagedQuery(build, {

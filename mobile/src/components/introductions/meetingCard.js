@@ -1,11 +1,12 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { endOf } from '#rules/introductionSlots.js';
 import { serverAddress } from '../../env';
 import { toast } from '../../services/dialogs';
-import { formatDay, formatTime } from '../../services/format';
+import { formatDayTime, formatTime } from '../../services/format';
 import { dial } from '../../services/telephone';
+import { space } from '../../theme';
 import Button from '../layout/button';
 import Card from '../layout/card';
 import ListRow from '../layout/listRow';
@@ -20,11 +21,11 @@ export default function MeetingCard({ introduction }) {
       {step === 'meet' && moveAsked && (
         <Notice tone="waiting" text={t('introductions.moveAsked')} />
       )}
-      <View>
+      <View style={styles.rows}>
         <ListRow
           flush
           icon="calendar-outline"
-          title={`${formatDay(at)} ${formatTime(at)}–${formatTime(endOf(introduction))}`}
+          title={`${formatDayTime(at)}–${formatTime(endOf(introduction))}`}
           subtitle={t('introductions.meeting.length', { minutes })}
         />
         <ListRow
@@ -55,3 +56,7 @@ export default function MeetingCard({ introduction }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { marginVertical: -space.sm },
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { radii } from '../../theme';
+import { radii, space } from '../../theme';
 import Button from '../layout/button';
 import Card from '../layout/card';
 import MemberDetails from '../people/memberDetails';
@@ -15,7 +15,7 @@ export default function PartnerCard({ introduction: { partner, step } }) {
   if (!partner) return null;
   if (step !== 'answer')
     return (
-      <Card style={styles.row}>
+      <Card padding="none" style={styles.row}>
         <MemberRow flush chevron member={partner} />
       </Card>
     );
@@ -35,5 +35,5 @@ export default function PartnerCard({ introduction: { partner, step } }) {
 
 const styles = StyleSheet.create({
   photos: { borderRadius: radii.control, overflow: 'hidden' },
-  row: { paddingVertical: 0 },
+  row: { paddingHorizontal: space.lg },
 });

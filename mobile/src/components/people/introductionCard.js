@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DUE_STEPS } from '#rules/introductionView.js';
 import { formatDayTime } from '../../services/format';
 import { useMe } from '../../store/me';
 import { colors } from '../../theme';
@@ -21,12 +20,12 @@ export default function IntroductionCard({ introduction }) {
   const { id, step, partner, at, centreId, respondBy } = introduction;
   return (
     <Card
-      style={DUE_STEPS.includes(step) && styles.due}
+      style={['answer', 'feedback'].includes(step) && styles.due}
       onPress={() => navigation.navigate('Introduction', { id })}
     >
       <Row gap="md">
         <PortraitPair members={[profile, partner]} size={52} />
-        <Stack gap="xs" align="flex-start" grow>
+        <Stack gap="xs" grow>
           <Row wrap>
             <IntroductionTag step={step} />
             <Text variant="caption" color="muted">
@@ -35,16 +34,16 @@ export default function IntroductionCard({ introduction }) {
           </Row>
           {partner && <MemberName member={partner} />}
           <Text variant="small" color="body">
-            {formatDayTime(at)}
+            {step === 'rearranging' ? t('introductions.noTimeYet') : formatDayTime(at)}
           </Text>
-          {step === 'answer' && (
-            <Text variant="caption" color="waiting" bold>
-              {t('introductions.answerBy', { when: formatDayTime(respondBy) })}
-            </Text>
-          )}
         </Stack>
         <Icon name="chevron-forward" size={18} color="muted" />
       </Row>
+      {step === 'answer' && (
+        <Text variant="small" color="waiting" bold center>
+          {t('introductions.answerBy', { when: formatDayTime(respondBy) })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ export default function RequestAnswers({ conversation, onReport, onDismissed }) 
   const { accept, dismiss, isAnswering } = useRequestAnswers();
   const button = { compact: true, disabled: isAnswering, style: styles.button };
   return (
-    <Stack gap="sm" padding="md" style={styles.panel}>
+    <Stack gap="sm" style={styles.panel}>
       <Text variant="caption" color="body" center>
         {t('chat.request.incoming')}
       </Text>
@@ -36,6 +36,11 @@ export default function RequestAnswers({ conversation, onReport, onDismissed }) 
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  panel: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   button: { flexGrow: 1 },
 });

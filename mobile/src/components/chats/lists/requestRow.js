@@ -32,7 +32,14 @@ export default function RequestRow({ conversation, onDismiss }) {
 
   return (
     <ListRow
-      leading={<Portrait member={member} />}
+      leading={
+        <View>
+          <Portrait member={member} />
+          {unread > 0 && (
+            <View accessible role="img" aria-label={t('chat.unread')} style={styles.unread} />
+          )}
+        </View>
+      }
       onPress={open}
       action={
         <IconButton
@@ -45,12 +52,7 @@ export default function RequestRow({ conversation, onDismiss }) {
         />
       }
     >
-      <Row>
-        <MemberName member={member} />
-        {unread > 0 && (
-          <View accessible role="img" aria-label={t('chat.unread')} style={styles.unread} />
-        )}
-      </Row>
+      <MemberName member={member} />
       <Text variant="caption" color="muted">
         {facts.filter(Boolean).join(' · ')}
       </Text>
@@ -69,9 +71,13 @@ export default function RequestRow({ conversation, onDismiss }) {
 const styles = StyleSheet.create({
   dismiss: { backgroundColor: colors.fill },
   unread: {
-    width: space.sm,
-    height: space.sm,
-    borderRadius: space.xs,
-    backgroundColor: colors.primary,
+    position: 'absolute',
+    right: 0,
+    width: space.lg,
+    height: space.lg,
+    borderRadius: space.sm,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.danger,
   },
 });
