@@ -7,7 +7,13 @@ export const checkPermission = async () => (await Location.getForegroundPermissi
 export const askPermission = async () =>
   (await Location.requestForegroundPermissionsAsync()).status;
 
-export const readCoordinates = async () =>
-  (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })).coords;
+export async function readCoordinates({ mayAsk }) {
+  const { coords } = await Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.Balanced,
+    // Closing Android's "turn on location" dialog is a return to the app, which reads the position again.
+    mayShowUserSettingsDialog: mayAsk,
+  });
+  return coords;
+}
 
 export const openPermissionSettings = () => Linking.openSettings();

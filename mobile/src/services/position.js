@@ -16,7 +16,7 @@ export async function locate({ mayAsk }) {
     const tooSlow = new Promise((_, reject) => {
       timer = setTimeout(() => reject(new Error('No position in time.')), TIME_LIMIT);
     });
-    const { latitude, longitude } = await Promise.race([readCoordinates(), tooSlow]);
+    const { latitude, longitude } = await Promise.race([readCoordinates({ mayAsk }), tooSlow]);
     return { state: 'found', position: snapToGrid({ lat: latitude, lng: longitude }) };
   } catch (error) {
     return { state: error.isDenial ? 'denied' : 'failed' };

@@ -119,13 +119,17 @@ test('going back from a changed form asks first', async () => {
   expect(screen.getByDisplayValue('Half written')).toBeOnTheScreen();
 });
 
-test('going back in the wizard returns to the step before', async () => {
+test('going back closes a screen over the wizard, and then returns to the step before', async () => {
   const account = await standIn.account();
   await AsyncStorage.setItem(
     `wizard.v1:${account.id}`,
     JSON.stringify({ step: 1, profile: {}, criteria: OPEN_CRITERIA }),
   );
   await openApp(account);
+  await screen.findByRole('button', { name: /Add photo/ });
+  act(() => require('../../src/navigation/screenStack').navigationRef.navigate('Support'));
+  await screen.findByRole('button', { name: 'New ticket' });
+  await goBack();
   await screen.findByRole('button', { name: /Add photo/ });
   await goBack();
   expect(await screen.findByLabelText('Nickname')).toBeOnTheScreen();

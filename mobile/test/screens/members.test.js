@@ -1,13 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 import { appForTests, press } from '../support/app';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
-  getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
   requestForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: async () => ({ coords: { latitude: 25.04, longitude: 121.54 } }),
+  getCurrentPositionAsync: jest.fn(async () => ({
+    coords: { latitude: 25.04, longitude: 121.54 },
+  })),
 }));
 
 const { standIn, openApp } = appForTests();
@@ -49,6 +51,22 @@ test('Nearby asks for permission, and explains a denial', async () => {
   await press('Men', 'radio');
   await press('Show members');
   await shows('Nobody matches');
+});
+
+test('with location turned off, only Retry offers to turn it on', async () => {
+  const granted = { status: 'granted' };
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce(granted);
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce(granted);
+  const read = Location.getCurrentPositionAsync
+    .mockClear()
+    .mockRejectedValueOnce(new Error('Off.'));
+  await openApp(hao, 'discover?pane=nearby');
+  await press('Retry');
+  await waitFor(() => expect(read).toHaveBeenCalledTimes(2));
+  expect(read.mock.calls.map(([options]) => options.mayShowUserSettingsDialog)).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test('a follower is followed back and kept as a favourite', async () => {
