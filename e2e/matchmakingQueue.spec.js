@@ -1,4 +1,4 @@
-import { button, expect, field, tab, test, text } from './support/fixtures.js';
+import { button, DESKTOP, expect, field, PHONE, tab, test, text } from './support/fixtures.js';
 import { addDesk, addMan, addWoman, at, group, radio, tile } from './support/matchmaking.js';
 
 test('a room taken meanwhile is named, the note is kept, and a row opens its own meeting', async ({
@@ -79,6 +79,8 @@ test('a matchmaker claims, keeps the file, narrows the shortlist, hands over and
   await tab(desk, 'File').click();
   await button(desk, 'Add a note').click();
   await field(desk, 'Note').fill('慢熟，先聊旅行');
+  // Turning a tablet must not lose the note.
+  for (const size of [PHONE, DESKTOP]) await desk.setViewportSize(size);
   await desk.keyboard.press('Escape');
   await button(desk, 'Keep editing').click();
   await button(desk, 'Save').click();

@@ -18,23 +18,28 @@ export default function ListDetail({ list, detail, unselected, listWidth = 360 }
   const { name, params } = useRoute();
   const selectedId = params?.id;
 
-  if (!useIsWide()) {
-    return selectedId
-      ? detail(selectedId)
-      : list({ select: (id) => navigation.push(name, { ...params, id }) });
-  }
+  const isWide = useIsWide();
+  const select = (id) =>
+    isWide ? navigation.setParams({ id }) : navigation.push(name, { ...params, id });
+
+  // One tree at every width, so that turning a tablet closes no sheet and loses nothing typed.
   return (
     <View style={styles.split}>
-      <View style={[styles.list, { width: listWidth }]}>
-        {list({ selectedId, select: (id) => navigation.setParams({ id }) })}
-      </View>
-      <FocusArea key={selectedId} shows={selectedId} style={styles.detail}>
-        {selectedId ? (
-          <IsDetailPane value>{detail(selectedId)}</IsDetailPane>
-        ) : (
+      {(isWide || !selectedId) && (
+        <View style={isWide ? [styles.list, { width: listWidth }] : styles.fill}>
+          {list({ selectedId, select })}
+        </View>
+      )}
+      {Boolean(selectedId) && (
+        <FocusArea key={selectedId} shows={selectedId} style={styles.fill}>
+          <IsDetailPane value={isWide}>{detail(selectedId)}</IsDetailPane>
+        </FocusArea>
+      )}
+      {isWide && !selectedId && (
+        <View style={styles.fill}>
           <EmptyState icon="albums-outline" text={t('common.chooseFromList')} {...unselected} />
-        )}
-      </FocusArea>
+        </View>
+      )}
     </View>
   );
 }
@@ -42,5 +47,5 @@ export default function ListDetail({ list, detail, unselected, listWidth = 360 }
 const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
   list: { backgroundColor: colors.card, borderRightWidth: 1, borderRightColor: colors.border },
-  detail: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import Row from '../../layout/row';
 import Text from '../../layout/text';
 import Touchable from '../../layout/touchable';
 import Portrait from '../../people/portrait';
-import { nameOf, namesOf, standingOf, timesOf } from '../shared/meetings/wording';
+import { nameOf, namesOf, standingOf } from '../shared/meetings/wording';
 
 const ROOM_FOR_TWO_LINES = 60;
 
@@ -46,7 +46,6 @@ export default function MeetingBlock({ meeting, neighbours, topOf, now, selected
   return (
     <View style={[styles.place, { top }, halfOf(meeting, neighbours)]}>
       <Touchable
-        label={`${timesOf(meeting)} ${namesOf(meeting)}, ${label}`}
         style={[
           styles.block,
           {

@@ -26,7 +26,7 @@ function Outcomes({ outcomes: { from, to, total, byCentre, byMatchmaker } }) {
   if (total.proposed === 0)
     return <EmptyState icon="stats-chart-outline" text={t('outcomes.empty')} />;
   return (
-    <Pane>
+    <Pane tabIndex={0}>
       <Columns>
         <Card title={t('outcomes.funnel')} style={styles.funnel}>
           <Funnel counts={total} />

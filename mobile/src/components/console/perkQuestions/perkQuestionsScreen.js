@@ -22,7 +22,7 @@ export default function PerkQuestionsScreen() {
           {...selection}
         />
       )}
-      detail={(id) => <QuestionDetail key={id} id={id} />}
+      detail={(id) => <QuestionDetail id={id} />}
     />
   );
 }

@@ -48,7 +48,7 @@ export default function ReportsScreen({ route }) {
   return (
     <ListDetail
       list={(selection) => <ReportQueue memberId={route.params?.memberId} {...selection} />}
-      detail={(id) => <ReportDetail key={id} id={id} />}
+      detail={(id) => <ReportDetail id={id} />}
     />
   );
 }

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../../theme';
 
 /** A scrolling column of cards, no wider than is easy to read. */
-export default function Pane({ children }) {
+export default function Pane(scroll) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {children}

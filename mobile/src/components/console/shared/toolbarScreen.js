@@ -17,7 +17,7 @@ export default function ToolbarScreen({ tools, actions, pinned, ...screen }) {
       }
       pinned={
         <View style={styles.pinned}>
-          {!isWide && (
+          {!isWide && tools && (
             <ScrollView
               horizontal
               showsHorizontalScrollIndicator={false}

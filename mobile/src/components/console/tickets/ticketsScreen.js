@@ -23,7 +23,7 @@ export default function TicketsScreen() {
           {...selection}
         />
       )}
-      detail={(id) => <TicketDetail key={id} id={id} />}
+      detail={(id) => <TicketDetail id={id} />}
     />
   );
 }

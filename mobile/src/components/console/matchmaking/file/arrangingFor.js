@@ -36,7 +36,7 @@ export default function ArrangingFor({ file, isRequestLive, onRequestOpened }) {
   const item = (key, icon, onPress) => ({ label: t(`matchmaking.${key}`), icon, onPress });
   const requestItems = [
     item('request.edit', 'options-outline', () => setSheet('request')),
-    item('request.handOver', 'swap-horizontal', handOver),
+    handOver && item('request.handOver', 'swap-horizontal', handOver),
     { ...item('request.close', 'archive-outline', () => setSheet('close')), danger: true },
   ];
   const openMenu = () =>

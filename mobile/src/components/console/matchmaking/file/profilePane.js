@@ -67,5 +67,5 @@ export default function ProfilePane({ file: { member, criteria, request, notes, 
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 94, height: 118, borderRadius: radii.control },
+  photo: { width: 92, height: 115, borderRadius: radii.control },
 });

@@ -16,22 +16,21 @@ export function useRequestActions(request) {
       .unwrap()
       .then(() => toast(done), toastFailure);
 
+  const others = matchmakers.filter(({ id }) => id !== request?.owner?.id);
   const handOver = () =>
     showMenu({
       title: t('matchmaking.request.handOverTo'),
-      actions: matchmakers
-        .filter(({ id }) => id !== request.owner?.id)
-        .map(({ id, name }) => ({
-          icon: 'person-outline',
-          label: id === user.id ? t('matchmaking.request.takeOver') : name,
-          onPress: () =>
-            run('hand-over', { ownerId: id }, t('matchmaking.request.handedOver', { name })),
-        })),
+      actions: others.map(({ id, name }) => ({
+        icon: 'person-outline',
+        label: id === user.id ? t('matchmaking.request.takeOver') : name,
+        onPress: () =>
+          run('hand-over', { ownerId: id }, t('matchmaking.request.handedOver', { name })),
+      })),
     });
 
   return {
     isBusy: isLoading,
     claim: () => run('claim', undefined, t('matchmaking.request.claimed')),
-    handOver,
+    handOver: others.length > 0 && handOver,
   };
 }

@@ -11,7 +11,7 @@ import { describeSpan, nameOf, namesOf, roomName } from '../../shared/meetings/w
 
 const LONG_WAIT = 7 * DAY;
 
-function Wait({ item: { task, since, introduction }, now }) {
+function Wait({ item: { task, since, introduction }, now, selected }) {
   const { t } = useTranslation();
   if (task === 'booked') return null;
   const isCountdown = task === 'aboutToLapse' || task === 'awaitingAnswers';
@@ -20,7 +20,7 @@ function Wait({ item: { task, since, introduction }, now }) {
   return (
     <Text
       variant="caption"
-      color={isPressing ? 'waiting' : 'body'}
+      color={isPressing && !selected ? 'waiting' : 'body'}
       bold={isPressing}
       style={styles.wait}
     >
@@ -52,7 +52,7 @@ export default function QueueRow({ item, now, ...row }) {
         <Text variant="small" bold numberOfLines={1}>
           {introduction ? namesOf(introduction) : nameOf(member)}
         </Text>
-        <Wait item={item} now={now} />
+        <Wait item={item} now={now} selected={row.selected} />
       </Row>
       {[facts, desk].map((line, index) => (
         <Text key={index} variant="caption" color="body" numberOfLines={1}>

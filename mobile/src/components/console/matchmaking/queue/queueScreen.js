@@ -10,21 +10,21 @@ import CentreChip from '../../shared/centreChip';
 import MatchmakerChip from '../../shared/matchmakerChip';
 import ToolbarScreen from '../../shared/toolbarScreen';
 import MemberFile from '../file/memberFile';
-import MemberFileScreen from '../file/memberFileScreen';
 import QueueList from './queueList';
 import TaskTiles from './taskTiles';
 
-function Queue({ route, navigation }) {
+export default function QueueScreen({ route, navigation }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { id: selectedId, meeting } = route.params ?? {};
   const { centreId, setCentre, isLoading } = useDeskCentre();
+  const showsQueue = isWide || !selectedId;
   const [owner, setOwner] = useState();
   const [task, setTask] = useState();
   // Time alone makes a proposal about to lapse or an outcome due, and no word comes of that.
   const query = useMatchQueueInfiniteQuery(
     { centreId, owner, task },
-    { skip: isLoading, pollingInterval: MINUTE },
+    { skip: isLoading || !showsQueue, pollingInterval: MINUTE },
   );
   const counts = query.data?.pages[0].counts;
   const [first] = itemsOf(query);
@@ -39,18 +39,20 @@ function Queue({ route, navigation }) {
 
   return (
     <ToolbarScreen
-      title={t('matchmaking.title')}
+      title={t(showsQueue ? 'matchmaking.title' : 'matchmaking.file.open')}
       tools={
-        <>
-          <CentreChip orAll value={centreId} onChange={setCentre} />
-          <MatchmakerChip
-            more={[{ value: 'none', label: t('matchmaking.unclaimed') }]}
-            value={owner}
-            onChange={setOwner}
-          />
-        </>
+        showsQueue && (
+          <>
+            <CentreChip orAll value={centreId} onChange={setCentre} />
+            <MatchmakerChip
+              more={[{ value: 'none', label: t('matchmaking.unclaimed') }]}
+              value={owner}
+              onChange={setOwner}
+            />
+          </>
+        )
       }
-      pinned={<TaskTiles counts={counts} value={task} onChange={setTask} />}
+      pinned={showsQueue && <TaskTiles counts={counts} value={task} onChange={setTask} />}
     >
       <ListDetail
         listWidth={330}
@@ -73,10 +75,4 @@ function Queue({ route, navigation }) {
       />
     </ToolbarScreen>
   );
-}
-
-export default function QueueScreen({ route, navigation }) {
-  const { id, meeting } = route.params ?? {};
-  if (!useIsWide() && id) return <MemberFileScreen requestId={id} meetingId={meeting} />;
-  return <Queue route={route} navigation={navigation} />;
 }

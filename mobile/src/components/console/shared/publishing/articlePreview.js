@@ -1,13 +1,10 @@
-import { ScrollView } from 'react-native';
 import Article from '../../../layout/article';
-import Stack from '../../../layout/stack';
+import Pane from '../pane';
 
 export default function ArticlePreview(article) {
   return (
-    <ScrollView tabIndex={0}>
-      <Stack padding="lg">
-        <Article {...article} />
-      </Stack>
-    </ScrollView>
+    <Pane tabIndex={0}>
+      <Article {...article} />
+    </Pane>
   );
 }

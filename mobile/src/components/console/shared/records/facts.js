@@ -21,4 +21,4 @@ export default function Facts({ facts }) {
   );
 }
 
-const styles = StyleSheet.create({ fact: { minWidth: 150, maxWidth: '100%' } });
+const styles = StyleSheet.create({ fact: { minWidth: 140, maxWidth: '100%' } });

@@ -37,5 +37,5 @@ export default function PhotoStrip({ photos, onRemove }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 150, height: 188, borderRadius: radii.control },
+  photo: { width: 144, height: 180, borderRadius: radii.control },
 });

@@ -12,7 +12,9 @@ export default function RecordRow({ member, tag, children, ...row }) {
     <ListRow leading={<Portrait member={member} size={44} />} {...row}>
       {children}
       <Row wrap spread gap="xs">
-        <Text bold>{member.nickname ?? t(`records.unnamed.${member.status}`)}</Text>
+        <Text bold numberOfLines={1}>
+          {member.nickname ?? t(`records.unnamed.${member.status}`)}
+        </Text>
         {tag ?? <StandingTag member={member} />}
       </Row>
       <Text variant="caption" color="body" mono numberOfLines={1}>
