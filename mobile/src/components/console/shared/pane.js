@@ -4,9 +4,11 @@ import { space } from '../../../theme';
 /** A scrolling column of cards, no wider than is easy to read. */
 export default function Pane(scroll) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {children}
-    </ScrollView>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...scroll}
+    />
   );
 }
 

@@ -10,6 +10,7 @@ import QueryView from '../../../layout/queryView';
 import Screen from '../../../layout/screen';
 import Stack from '../../../layout/stack';
 import SubmitButton from '../../../layout/submitButton';
+import Text from '../../../layout/text';
 import Clashes from './clashes';
 import { useEditing } from './hooks/useEditing';
 import TextInputs from './textInputs';
@@ -37,6 +38,11 @@ function Form({ type, item, refetch }) {
       title={t(`publishing.${kind}.${item ? 'edit' : 'new'}`)}
       footer={
         <Stack style={styles.column}>
+          {Object.keys(clashes).length > 0 && (
+            <Text variant="small" color="waiting" bold>
+              {t('publishing.seeClashes')}
+            </Text>
+          )}
           <SubmitButton
             form={form}
             title={t('common.save')}
