@@ -1,6 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { button, expect, field, tab, test, text } from './support/fixtures.js';
-import { addPortraits, fillAbout, pickFiles, signUp } from './support/wizard.js';
+import {
+  addPortraits,
+  choose,
+  fillAbout,
+  pickFiles,
+  pickPortraits,
+  signUp,
+} from './support/wizard.js';
 
 const photoId = async (page, number) =>
   (await button(page, `Photo ${number}`).locator('img[src*="/photos/"]').getAttribute('src'))
@@ -57,6 +64,46 @@ test('the wizard resumes its draft, arranges photos, and stores a birth date as 
   const { profile } = await api(account, 'GET', '/me');
   expect(profile.birthDate).toBe('1965-01-01');
   expect(profile.photos.map((url) => url.split('/')[2])).toEqual([third, first]);
+});
+
+test('on a small phone, a refused form shows its first wrong field', async ({ standIn, open }) => {
+  const page = await open(await standIn.account(), '', { viewport: { width: 360, height: 640 } });
+  await field(page, 'Nickname').fill('小安');
+  await choose(page, 'Woman');
+  await field(page, 'Birth date').fill('1996-05-20');
+  await button(page, 'Continue').click();
+  await expect(field(page, 'Height (cm)')).toBeFocused();
+
+  await field(page, 'Height (cm)').fill('165');
+  await choose(page, 'Master’s');
+  await field(page, 'Nickname').scrollIntoViewIfNeeded();
+  await expect(button(page, /^City/)).not.toBeInViewport();
+  await button(page, 'Continue').click();
+  await expect(button(page, /^City/)).toBeInViewport();
+});
+
+test('photos picked as the signal drops wait, and go on when it is back', async ({
+  standIn,
+  open,
+}) => {
+  const page = await open(await standIn.account());
+  await fillAbout(page, { nickname: '小安' });
+  await button(page, 'Continue').click();
+  await page.route('**/photos', (route) => route.abort(), { times: 1 });
+  await pickPortraits(page, 2);
+  await expect(button(page, 'Not uploaded')).toHaveCount(2);
+  await expect(button(page, 'Continue')).toBeDisabled();
+  await button(page, 'Not uploaded').first().click();
+  await button(page, 'Remove').click();
+  await expect(button(page, 'Photo 1')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await pickPortraits(page, 2);
+  await button(page, 'Retry').click();
+  await expect(button(page, 'Not uploaded')).toHaveCount(2);
+  await page.context().setOffline(false);
+  await expect(button(page, 'Photo 3')).toBeVisible();
+  await expect(button(page, 'Continue')).toBeEnabled();
 });
 
 test('editing the profile asks before losing changes, and saves them', async ({

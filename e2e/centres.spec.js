@@ -6,7 +6,9 @@ const inSheet = (page, name) => button(page.getByRole('dialog').last(), name);
 const visitOn = (date) => ({ centreId: 'tainan', slotStart: taiwanInstant(date, '14:00') });
 
 test('Acceptance check 2: booking', async ({ standIn, open }) => {
-  const page = await open(await standIn.member(), 'centres');
+  const page = await open(await standIn.member({ city: 'pingtung' }));
+  await button(page, /Get your verified badge/).click();
+  await expect(button(page, /^Book visit/).first()).toHaveAccessibleName(/Tainan/);
   await button(page, 'Book visit: Tainan centre').click();
   await radio(page, 'Mon 8 Mar').click();
   await radio(page, '14:00').click();
@@ -15,7 +17,7 @@ test('Acceptance check 2: booking', async ({ standIn, open }) => {
   await button(page, 'Book Mon 8 Mar 14:00').click();
   await expect(text(page, 'No connection. Check your network and try again.')).toBeVisible();
   await page.context().setOffline(false);
-  await expect(text(page, 'Offline. Showing what was saved.')).toBeHidden();
+  await expect(text(page, 'Offline. Trying to reconnect…')).toBeHidden();
   await button(page, 'Book Mon 8 Mar 14:00').click();
   await expect(text(page, /^Requested$/)).toBeVisible();
 

@@ -47,9 +47,9 @@ test('a notification arrives, and stays readable offline', async ({ standIn, api
   await expect(row).toBeVisible();
 
   await page.context().setOffline(true);
-  await expect(text(page, 'Offline. Showing what was saved.')).toBeVisible();
+  await expect(text(page, 'Offline. Trying to reconnect…')).toBeVisible();
   await page.context().setOffline(false);
-  await expect(text(page, 'Offline. Showing what was saved.')).toBeHidden();
+  await expect(text(page, 'Offline. Trying to reconnect…')).toBeHidden();
 
   await expect
     .poll(() => page.evaluate((id) => localStorage.getItem(`cache.v1:${id}`), mei.id))

@@ -19,6 +19,14 @@ export const isOverdue = (booking, now) =>
 
 export const lastBookableDate = (now) => shiftDate(taiwanDate(now), BOOKING_DAYS);
 
+/** The first day with a time still ahead; today, if the centre has none to offer. */
+export function firstBookableDate(centre, now) {
+  const dates = Array.from({ length: BOOKING_DAYS + 1 }, (_, days) =>
+    shiftDate(taiwanDate(now), days),
+  );
+  return dates.find((date) => startsOn(centre, date).at(-1) > now) ?? dates[0];
+}
+
 export const isSlot = (centre, slotStart) =>
   startsOn(centre, taiwanDate(slotStart)).some((start) => +start === +slotStart);
 

@@ -18,11 +18,16 @@ function declaredPaths() {
 const patternOf = (path) =>
   new RegExp(`^${path.replace(/\/:\w+\?/, '(/[^/]+)?').replace(/:\w+/, ':?[^/]+')}$`);
 
-/** The paths of declared screens that none of `visited` opens. */
-export function screensMissing(visited) {
-  const declared = declaredPaths();
-  // As in the app, `members/:id` does not answer for an address that is a screen of its own.
-  const opens = (path, address) =>
-    declared.includes(address) ? path === address : patternOf(path).test(address);
-  return declared.filter((path) => !visited.some((address) => opens(path, address)));
+const DECLARED = declaredPaths();
+
+/** The declared path that opens `address`. As in the app, `members/:id` yields to a fixed one. */
+export function screenAt(address) {
+  const [path] = address.split('?');
+  return DECLARED.includes(path) ? path : DECLARED.find((each) => patternOf(each).test(path));
+}
+
+/** The paths of declared screens that no shot of `tours` opens. */
+export function screensMissing(tours) {
+  const opened = tours.flatMap(({ shots }) => shots.map(({ path }) => screenAt(path)));
+  return DECLARED.filter((path) => !opened.includes(path));
 }

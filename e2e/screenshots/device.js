@@ -5,19 +5,41 @@ import { controlsOf } from './controls.js';
 const QUIET_MS = 300;
 const TALLEST = 3000;
 
+/** As a phone would at 200%. The web build drops a Text's limit on scaling, so it is read from React. */
 function doubleText() {
-  const texts = [...document.querySelectorAll('[dir=auto]:not([data-doubled])')]
-    .map((element) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontFamily, fontSize, lineHeight };
-    })
-    .filter(({ fontFamily }) => !/ionicons/i.test(fontFamily));
-  for (const { element, fontSize, lineHeight } of texts) {
+  function scaleOf(element) {
+    const key = Object.keys(element).find((name) => name.startsWith('__reactFiber'));
+    for (let fiber = element[key]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return 2;
+  }
+  const texts = [...document.querySelectorAll(':is([dir=auto], input):not([data-doubled])')].map(
+    (element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, scale: scaleOf(element) };
+    },
+  );
+  for (const { element, fontSize, lineHeight, scale } of texts) {
     element.dataset.doubled = '';
-    element.style.fontSize = `calc(2 * ${fontSize})`;
-    if (lineHeight !== 'normal') element.style.lineHeight = `calc(2 * ${lineHeight})`;
+    element.style.fontSize = `calc(${scale} * ${fontSize})`;
+    if (lineHeight !== 'normal') element.style.lineHeight = `calc(${scale} * ${lineHeight})`;
   }
 }
+
+const TROUBLES = {
+  error: (route) => route.fulfill({ status: 500, json: {} }),
+  async empty(route) {
+    const response = await route.fetch();
+    const json = await response.json().catch(() => null);
+    await route.fulfill({
+      response,
+      ...(json?.items && { json: { items: [], nextCursor: null } }),
+    });
+  },
+};
 
 /** How much of the topmost sheet, or else of the screen, is scrolled out of sight. */
 function hiddenHeight() {
@@ -80,10 +102,10 @@ export async function openDevice({ browser, standIn, locale }, { account, troubl
     await context.setOffline(trouble === 'offline');
   }
 
-  if (trouble === 'error')
+  if (trouble in TROUBLES)
     await page.route(
       ({ pathname }) => !/^\/(app|auth|photos|me$)/.test(pathname),
-      (route) => route.fulfill({ status: 500, json: {} }),
+      TROUBLES[trouble],
     );
   await restart();
 
@@ -92,7 +114,7 @@ export async function openDevice({ browser, standIn, locale }, { account, troubl
     controls: { ...controlsOf(page, locale), settle },
     resize,
     restart,
-    close: () => context.close(),
+    close: () => page.unrouteAll({ behavior: 'ignoreErrors' }).then(() => context.close()),
     async visit(path) {
       await page.evaluate((address) => {
         history.pushState(null, '', address);

@@ -8,11 +8,10 @@ import { findOverflow, findRawText, findViolations } from './inspect.js';
 import { setStage } from './stage.js';
 import { writeStrip } from './strip.js';
 import tours from './tours/index.js';
-import { walk } from './walk.js';
+import { walkAll } from './walk.js';
 
 const LOCALES = ['zh-TW', 'en'];
 const SMALL_PHONE = { width: 360, height: 640 };
-const DEVICES_AT_ONCE = Number(process.env.DEVICES ?? 4);
 const STRIP = [
   'member/home',
   'dating/discover',
@@ -51,33 +50,26 @@ async function shoot(device, name, { wide }) {
 
 /** Each language has a server of its own, so that what one's steps save is new to the other. */
 async function shootLocale(browser, locale) {
-  const waiting = Object.entries(tours)
-    .map(([title, tour]) => {
-      const prefix = `${locale}/${title}/`;
-      return { ...tour, prefix, shots: tour.shots.filter(({ name }) => isChosen(prefix + name)) };
-    })
-    .filter(({ shots }) => shots.length > 0)
-    .sort((a, b) => b.shots.length - a.shots.length);
-  if (waiting.length === 0) return;
+  const nameOf = (tour, shot) => `${locale}/${tour.title}/${shot.name}`;
+  const chosen = tours.map((tour) => ({
+    ...tour,
+    shots: tour.shots.filter((shot) => isChosen(nameOf(tour, shot))),
+  }));
+  const count = chosen.flatMap(({ shots }) => shots).length;
+  if (count === 0) return;
 
+  console.log(`Taking ${count} shots in ${locale}…`);
   const standIn = await startStandIn();
   try {
     const site = { browser, locale, stage: await setStage(standIn) };
-    const walkWaiting = async () => {
-      for (let tour; (tour = waiting.shift());) {
-        const look = (device, { name }) => shoot(device, tour.prefix + name, tour);
-        report(tour.prefix, await walk(site, tour, look));
-        console.log(`${tour.prefix} ${tour.shots.length} shots`);
-      }
-    };
-    await Promise.all(Array.from({ length: DEVICES_AT_ONCE }, walkWaiting));
+    const look = (device, shot, tour) => shoot(device, nameOf(tour, shot), tour);
+    report(`${locale}/`, await walkAll(site, chosen, look));
   } finally {
     await standIn.stop();
   }
 }
 
-const paths = Object.values(tours).flatMap(({ shots }) => shots.map(({ path }) => path));
-report('no shot of ', screensMissing(paths));
+report('no shot of ', screensMissing(tours));
 
 const browser = await chromium.launch(config.use.launchOptions);
 try {

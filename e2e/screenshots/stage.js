@@ -4,6 +4,7 @@ import { BIO_LENGTH } from '#rules/profile.js';
 import { findUserByLogin } from '../../backend/app/models/users.js';
 import { loadSampleData } from '../../backend/sample/index.js';
 import { SAMPLE_LOGINS } from '../../backend/sample/signIns.js';
+import { apiOf } from '../support/fixtures.js';
 
 const filled = (words, length) => words.repeat(length).slice(0, length);
 
@@ -43,5 +44,5 @@ export async function setStage(standIn) {
   const me = (await sample('woman')).id;
   const ids = { me, longest: longest.id, widest: widest.id };
   for (const [name, query] of Object.entries(sampleQueries(me))) ids[name] = await firstId(query);
-  return { standIn, sample, firstId, ids, longest, widest };
+  return { standIn, api: apiOf(standIn), sample, firstId, ids, longest, widest };
 }

@@ -7,6 +7,23 @@ export const DESKTOP = { width: 1280, height: 800 };
 // Chromium logs every refused or offline request, which the app handles.
 const HANDLED = /Failed to load resource|WebSocket connection to .* failed/;
 
+/** Gives `api(account, method, url, body)`, which calls a route directly, to arrange a test. */
+export const apiOf = (standIn) => async (account, method, url, body) => {
+  const { accessToken } = await standIn.newSession(account);
+  const headers = {
+    authorization: `Bearer ${accessToken}`,
+    ...(body && { 'content-type': 'application/json' }),
+  };
+  const response = await fetch(standIn.address + url, {
+    method,
+    headers,
+    body: body && JSON.stringify(body),
+  });
+  const text = await response.text();
+  expect(response.ok, `${method} ${url}: ${text}`).toBe(true);
+  return text ? JSON.parse(text) : null;
+};
+
 export const test = base.extend({
   server: [
     async ({ browserName: _ }, use) => {
@@ -23,23 +40,8 @@ export const test = base.extend({
     await use(server);
   },
 
-  /** `api(account, method, url, body)` calls a route directly, to arrange a test. */
   async api({ standIn }, use) {
-    await use(async (account, method, url, body) => {
-      const { accessToken } = await standIn.newSession(account);
-      const headers = {
-        authorization: `Bearer ${accessToken}`,
-        ...(body && { 'content-type': 'application/json' }),
-      };
-      const response = await fetch(standIn.address + url, {
-        method,
-        headers,
-        body: body && JSON.stringify(body),
-      });
-      const text = await response.text();
-      expect(response.ok, `${method} ${url}: ${text}`).toBe(true);
-      return text ? JSON.parse(text) : null;
-    });
+    await use(apiOf(standIn));
   },
 
   /**

@@ -30,12 +30,19 @@ export async function pickFiles(page, files) {
   await (await chooser).setFiles(files);
 }
 
-export async function addPortraits(page, count, gender = 'female') {
+export function drawPortraits(count, gender = 'female') {
   const draw = async (_, pose) => ({
     name: `${pose}.jpg`,
     mimeType: 'image/jpeg',
     buffer: await drawPortrait({ seed: 7, gender, pose }),
   });
-  await pickFiles(page, await Promise.all(Array.from({ length: count }, draw)));
+  return Promise.all(Array.from({ length: count }, draw));
+}
+
+export const pickPortraits = async (page, count, gender) =>
+  pickFiles(page, await drawPortraits(count, gender));
+
+export async function addPortraits(page, count, gender) {
+  await pickPortraits(page, count, gender);
   await expect(button(page, `Photo ${count}`)).toBeEnabled();
 }

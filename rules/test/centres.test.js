@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { isSlot, slotRefusal, walkInSlot } from '../booking.js';
+import { firstBookableDate, isSlot, slotRefusal, walkInSlot } from '../booking.js';
 import { centreSchema } from '../centre.js';
 import { isWithinHours, SLOT_MINUTES } from '../hours.js';
 import { maskLogin, readMemberNo } from '../moderation.js';
@@ -65,4 +65,12 @@ test('member numbers are read however they arrive, and logins are masked', () =>
     'me•••@example.com',
     '•••@example.com',
   ]);
+});
+
+test('booking opens on the first day that has a time ahead', () => {
+  const from = (date, time, place = centre) => firstBookableDate(place, taiwanInstant(date, time));
+  assert.equal(from('2027-03-01', '10:00'), '2027-03-02');
+  assert.equal(from('2027-03-09', '20:29'), '2027-03-09');
+  assert.equal(from('2027-03-09', '20:30'), '2027-03-11');
+  assert.equal(from('2027-03-09', '10:00', { ...centre, hours: [] }), '2027-03-09');
 });

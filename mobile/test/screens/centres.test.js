@@ -19,6 +19,8 @@ test('a rejected member reads why and books again', async () => {
   await openApp(member, 'centres');
   await shows(/Reason: 未帶證件/);
   await press('Book visit: Taipei centre');
+  await shows(/^Times on Tue 2 Mar/);
+  await press('Mon 1 Mar, closed', 'radio');
   await shows(/The Taipei centre is closed on Mon 1 Mar/);
   await press('Tue 2 Mar', 'radio');
   await press('13:30', 'radio');

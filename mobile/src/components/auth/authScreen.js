@@ -7,16 +7,21 @@ import Screen from '../layout/screen';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
 
-export default function AuthScreen({ heading, text, children }) {
+export default function AuthScreen({ branded, heading, text, children }) {
   const { t } = useTranslation();
   return (
     <Screen scroll ground="card" actions={<LanguageSwitch />} pinned={<></>}>
       <Stack gap="lg" style={styles.body}>
         <Stack gap="sm" align="center" style={styles.welcome}>
-          <Logo />
-          <Text variant="small" color="primaryStrong" mono>
-            {t('common.wordmark')}
-          </Text>
+          {branded && (
+            <>
+              {' '}
+              <Logo size={56} />
+              <Text variant="small" color="primaryStrong" mono>
+                {t('common.wordmark')}
+              </Text>
+            </>
+          )}
           <Text variant="title" center>
             {heading}
           </Text>
@@ -32,5 +37,5 @@ export default function AuthScreen({ heading, text, children }) {
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: space.sm },
-  welcome: { marginBottom: space.sm },
+  welcome: { marginBottom: space.xs },
 });

@@ -10,7 +10,7 @@ export default function CentrePhones() {
   const { t } = useTranslation();
   return (
     <Card title={t('auth.askForCode')} gap="none">
-      <QueryView query={useOperatorQuery()}>
+      <QueryView compact query={useOperatorQuery()}>
         {({ contact, centres }) => (
           <>
             {centres.map(({ id, phone }) => (

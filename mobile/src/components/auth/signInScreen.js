@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { signInSchema } from '#rules/account.js';
 import { session } from '../../services/backend';
-import { colors, space } from '../../theme';
+import { colors } from '../../theme';
 import Button from '../layout/button';
 import FormInput from '../layout/formInput';
 import { useSchemaForm } from '../layout/hooks/useSchemaForm';
+import Row from '../layout/row';
 import Stack from '../layout/stack';
 import LegalLinks from '../layout/legalLinks';
 import SubmitButton from '../layout/submitButton';
@@ -19,7 +20,7 @@ export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useSchemaForm(signInSchema, { login: '', password: '' });
   return (
-    <AuthScreen heading={t('auth.welcome')} text={t('auth.tagline')}>
+    <AuthScreen branded heading={t('auth.welcome')} text={t('auth.tagline')}>
       <LoginInput form={form} />
       <FormInput
         form={form}
@@ -29,22 +30,24 @@ export default function SignInScreen({ navigation }) {
         autoComplete="current-password"
         onSubmitEditing={form.submit(signIn)}
       />
-      <SubmitButton form={form} title={t('auth.signIn')} onSave={signIn} />
-      <Button
-        compact
-        variant="quiet"
-        title={t('auth.forgot')}
-        onPress={() => navigation.navigate('ResetPassword')}
-      />
-      <Stack gap="none" style={styles.belowDivider}>
-        <Text variant="small" color="muted" center>
-          {t('auth.noAccount')}
-        </Text>
+      <Stack gap="xs">
+        <SubmitButton form={form} title={t('auth.signIn')} onSave={signIn} />
         <Button
+          compact
           variant="quiet"
-          title={t('auth.signUp')}
-          onPress={() => navigation.navigate('SignUp')}
+          title={t('auth.forgot')}
+          onPress={() => navigation.navigate('ResetPassword')}
         />
+        <Row wrap gap="none" style={styles.belowDivider}>
+          <Text variant="small" color="muted">
+            {t('auth.noAccount')}
+          </Text>
+          <Button
+            variant="quiet"
+            title={t('auth.signUp')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
+        </Row>
       </Stack>
       <LegalLinks />
     </AuthScreen>
@@ -52,5 +55,5 @@ export default function SignInScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  belowDivider: { paddingTop: space.lg, borderTopWidth: 1, borderTopColor: colors.border },
+  belowDivider: { justifyContent: 'center', borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { firstBookableDate } from '#rules/booking.js';
 import { taiwanDate } from '#rules/time.js';
 import { now } from '../../services/backend';
 import { toast } from '../../services/dialogs';
@@ -17,11 +18,12 @@ import VisitCalendar from './visitCalendar';
 export default function BookVisitScreen({ navigation, route }) {
   const { t } = useTranslation();
   const centreId = route.params.id;
-  const [{ date, slotStart }, setChoice] = useState(() => ({ date: taiwanDate(now()) }));
+  const [{ date: chosenDate, slotStart }, setChoice] = useState({});
   const centres = useCentresQuery();
+  const centre = centres.data?.find(({ id }) => id === centreId);
+  const date = chosenDate ?? (centre ? firstBookableDate(centre, now()) : taiwanDate(now()));
   const slots = useSlotsQuery({ centreId, date });
   const [bookVisit, { isLoading, error, reset }] = useBookVisitMutation();
-  const centre = centres.data?.find(({ id }) => id === centreId);
 
   function choose(choice) {
     reset();
@@ -55,18 +57,28 @@ export default function BookVisitScreen({ navigation, route }) {
         </>
       }
     >
-      {centre && (
-        <Card padding="sm">
-          <VisitCalendar centre={centre} value={date} onChange={(day) => choose({ date: day })} />
-        </Card>
-      )}
-      <QueryView query={slots}>
-        {(day) => (
-          <SlotChoice
-            {...{ centreId, date, day }}
-            value={slotStart}
-            onChange={(start) => choose({ slotStart: start })}
-          />
+      <QueryView query={centres}>
+        {() => (
+          <>
+            {centre && (
+              <Card padding="sm">
+                <VisitCalendar
+                  centre={centre}
+                  value={date}
+                  onChange={(day) => choose({ date: day })}
+                />
+              </Card>
+            )}
+            <QueryView compact query={slots}>
+              {(day) => (
+                <SlotChoice
+                  {...{ centreId, date, day }}
+                  value={slotStart}
+                  onChange={(start) => choose({ slotStart: start })}
+                />
+              )}
+            </QueryView>
+          </>
         )}
       </QueryView>
     </Screen>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isActive } from '#rules/booking.js';
+import { CITIES_BY_REGION } from '#rules/vocabulary.js';
 import { formatDayTime } from '../../services/format';
 import { useCentresQuery, useMyBookingsQuery } from '../../store/centres';
 import { useMe } from '../../store/me';
@@ -12,6 +13,19 @@ import BookingTag from '../people/bookingTag';
 import CentreCard from './centreCard';
 import StandingNotice from './standingNotice';
 import VisitCard from './visitCard';
+
+/** The centre of the member's visit, then those in their city, then in their region. */
+function nearestFirst(centres, city, visit) {
+  const region = Object.values(CITIES_BY_REGION).find((cities) => cities.includes(city));
+  const rank = (centre) =>
+    [
+      centre.id === visit?.centreId,
+      centre.city === city,
+      region.includes(centre.city),
+      true,
+    ].indexOf(true);
+  return [...centres].sort((a, b) => rank(a) - rank(b));
+}
 
 export default function CentresScreen({ navigation }) {
   const { t } = useTranslation();
@@ -29,7 +43,7 @@ export default function CentresScreen({ navigation }) {
       {visit && <VisitCard booking={visit} />}
       <QueryView query={centres}>
         {(items) =>
-          items.map((centre) => (
+          nearestFirst(items, profile.city, visit).map((centre) => (
             <CentreCard
               key={centre.id}
               centre={centre}

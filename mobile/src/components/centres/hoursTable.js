@@ -27,7 +27,7 @@ export default function HoursTable({ centre }) {
   return (
     <Stack gap="xs">
       {rowsOf(centre.hours).map(({ first, last, times }) => (
-        <Row key={first} spread>
+        <Row key={first} wrap spread gap="none">
           <Text variant="small" color="body">
             {[...new Set([first, last])].map((weekday) => t(`weekday.${weekday}`)).join('–')}
           </Text>

@@ -12,6 +12,7 @@ import { colors, radii, touchSize } from '../../theme';
 import IconButton from '../layout/iconButton';
 import Row from '../layout/row';
 import Text from '../layout/text';
+import TightText from '../layout/tightText';
 import Touchable from '../layout/touchable';
 
 const Choice = createContext();
@@ -75,14 +76,17 @@ export default function VisitCalendar(choice) {
   const [today] = useState(() => taiwanDate(now()));
   return (
     <Choice.Provider value={{ ...choice, today, last: lastBookableDate(today) }}>
-      <Calendar
-        current={choice.value}
-        firstDay={WEEK[0]}
-        hideExtraDays
-        theme={theme}
-        customHeader={Header}
-        dayComponent={Day}
-      />
+      <TightText>
+        {' '}
+        <Calendar
+          current={choice.value}
+          firstDay={WEEK[0]}
+          hideExtraDays
+          theme={theme}
+          customHeader={Header}
+          dayComponent={Day}
+        />
+      </TightText>
     </Choice.Provider>
   );
 }

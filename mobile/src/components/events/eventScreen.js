@@ -31,6 +31,7 @@ export default function EventScreen({ route }) {
   return (
     <Screen
       scroll
+      reading
       ground="card"
       title={t('events.details')}
       footer={hasAnswer(query) && footerFor(query.currentData)}

@@ -11,6 +11,7 @@ import NewThisWeekSection from './newThisWeekSection';
 import NextIntroduction from './nextIntroduction';
 import RankingSection from './rankingSection';
 import SuggestionsEntry from './suggestionsEntry';
+import VerificationEntry from './verificationEntry';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export default function HomeScreen() {
     <Screen scroll title={wordmark} actions={<InboxButton />}>
       <NewsCarousel />
       <NextIntroduction />
+      <VerificationEntry />
       <SuggestionsEntry />
       <MembersSection />
       <RankingSection />

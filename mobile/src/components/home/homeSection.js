@@ -26,7 +26,7 @@ export default function HomeSection({ name, query, onSeeAll, controls, children 
         />
       </Row>
       {controls}
-      <QueryView query={query}>
+      <QueryView compact query={query}>
         {({ pages: [{ items }] }) =>
           items.length > 0 ? (
             children(items)

@@ -5,6 +5,7 @@ import { colors, radii, shadow } from '../../theme';
 import Photo from '../layout/photo';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
+import TightText from '../layout/tightText';
 import MemberName from '../people/memberName';
 import MemberLink from './memberLink';
 
@@ -13,12 +14,14 @@ function MemberTile({ member, style }) {
   return (
     <MemberLink member={member} style={[styles.tile, style]}>
       <Photo url={member.photos[0]} style={styles.photo} />
-      <Stack gap="none" padding="md">
-        <MemberName member={member} />
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {t(`city.${member.city}`)} · {t('people.height', { cm: member.heightCm })}
-        </Text>
-      </Stack>
+      <TightText>
+        <Stack gap="none" padding="md">
+          <MemberName member={member} />
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {t(`city.${member.city}`)} · {t('people.height', { cm: member.heightCm })}
+          </Text>
+        </Stack>
+      </TightText>
     </MemberLink>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useNewThisWeekInfiniteQuery } from '../../store/members';
 import { space } from '../../theme';
 import Text from '../layout/text';
+import TightText from '../layout/tightText';
 import Portrait from '../people/portrait';
 import HomeSection from './homeSection';
 import MemberLink from './memberLink';
@@ -34,11 +35,13 @@ export default function NewThisWeekSection() {
       onSeeAll={() => navigation.navigate('NewThisWeek')}
     >
       {(members) => (
-        <Shelf>
-          {members.map((member) => (
-            <NewMember key={member.id} member={member} />
-          ))}
-        </Shelf>
+        <TightText>
+          <Shelf>
+            {members.map((member) => (
+              <NewMember key={member.id} member={member} />
+            ))}
+          </Shelf>
+        </TightText>
       )}
     </HomeSection>
   );

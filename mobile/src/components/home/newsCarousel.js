@@ -6,6 +6,7 @@ import Carousel from '../layout/carousel';
 import { useStayFresh } from '../layout/hooks/useStayFresh';
 import Photo from '../layout/photo';
 import Text from '../layout/text';
+import TightText from '../layout/tightText';
 import Touchable from '../layout/touchable';
 
 /** Holds its place while loading, and takes none when no announcement has a picture. */
@@ -25,9 +26,11 @@ export default function NewsCarousel({ style }) {
         >
           <Photo url={pictureUrl} size="full" style={StyleSheet.absoluteFill} />
           <View style={styles.caption}>
-            <Text color="inverse" bold numberOfLines={2}>
-              {title}
-            </Text>
+            <TightText>
+              <Text color="inverse" bold numberOfLines={2}>
+                {title}
+              </Text>
+            </TightText>
           </View>
         </Touchable>
       ))}

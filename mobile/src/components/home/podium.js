@@ -4,6 +4,7 @@ import { colors, space } from '../../theme';
 import Card from '../layout/card';
 import Row from '../layout/row';
 import Text from '../layout/text';
+import TightText from '../layout/tightText';
 import MemberName from '../people/memberName';
 import Portrait from '../people/portrait';
 import MemberLink from './memberLink';
@@ -31,11 +32,13 @@ function Place({ member, rank }) {
 function Podium({ members }) {
   return (
     <Card>
-      <Row gap="xs" align="flex-end">
-        {[2, 1, 3].map((rank) => (
-          <Place key={rank} member={members[rank - 1]} rank={rank} />
-        ))}
-      </Row>
+      <TightText>
+        <Row gap="xs" align="flex-end">
+          {[2, 1, 3].map((rank) => (
+            <Place key={rank} member={members[rank - 1]} rank={rank} />
+          ))}
+        </Row>
+      </TightText>
     </Card>
   );
 }

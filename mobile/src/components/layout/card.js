@@ -10,7 +10,7 @@ export default function Card({ title, action, onPress, style, children, ...props
   const card = (
     <Stack padding="lg" style={[styles.card, style]} {...props}>
       {Boolean(title) && (
-        <Row spread>
+        <Row wrap spread>
           <Text variant="subheading">{title}</Text>
           {action}
         </Row>

@@ -7,7 +7,7 @@ import Sheet from './sheet';
 const CHIPS_IN_PLACE = 8;
 
 /** Chips, or a sheet of them when one is to be chosen from many. */
-export default function ChoiceField({ label, hint, error, grow, onChange, ...group }) {
+export default function ChoiceField({ label, hint, error, grow, ref, onChange, ...group }) {
   const [isOpen, setOpen] = useState(false);
   const { choices, value, multiple, disabled } = group;
 
@@ -17,7 +17,7 @@ export default function ChoiceField({ label, hint, error, grow, onChange, ...gro
   }
 
   return (
-    <Field label={label} hint={hint} error={error} grow={grow}>
+    <Field ref={ref} label={label} hint={hint} error={error} grow={grow}>
       {multiple || choices.length <= CHIPS_IN_PLACE ? (
         <ChipGroup label={label} onChange={onChange} {...group} />
       ) : (

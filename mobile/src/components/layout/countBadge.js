@@ -6,7 +6,7 @@ export default function CountBadge({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text variant="caption" color="inverse" bold maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="inverse" bold allowFontScaling={false}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>
@@ -15,10 +15,10 @@ export default function CountBadge({ count, style }) {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 20,
-    paddingHorizontal: 5,
-    paddingVertical: 2,
-    borderRadius: 10,
+    minWidth: 18,
+    paddingHorizontal: 4,
+    paddingVertical: 1,
+    borderRadius: 9,
     alignItems: 'center',
     backgroundColor: colors.danger,
   },

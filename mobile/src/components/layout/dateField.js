@@ -40,6 +40,7 @@ export default function DateField({
   startAt,
   min = '1900-01-01',
   max,
+  ref,
 }) {
   const { t, i18n } = useTranslation();
   const [draft, setDraft] = useState(null);
@@ -67,7 +68,7 @@ export default function DateField({
   }
 
   return (
-    <Field label={label} hint={hint} error={error} grow={grow}>
+    <Field ref={ref} label={label} hint={hint} error={error} grow={grow}>
       <PickerBox
         label={label}
         text={value && show(value)}

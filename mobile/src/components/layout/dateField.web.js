@@ -13,10 +13,12 @@ export default function DateField({
   mode = 'date',
   min,
   max,
+  ref,
 }) {
   return (
     <Field label={label} hint={hint} error={error} grow={grow}>
       {createElement('input', {
+        ref,
         type: mode,
         'aria-label': label,
         'aria-invalid': Boolean(error),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { shownDialog, shownToast } from '../../services/dialogs';
 import { createSignal } from '../../services/signal';
+import { space } from '../../theme';
 import Button from './button';
 import { useSignal } from './hooks/useSignal';
 import ListRow from './listRow';
@@ -60,7 +61,12 @@ function Menu({ title, header, actions, onClose }) {
           }}
         />
       ))}
-      <Button title={t('common.cancel')} variant="secondary" onPress={onClose} />
+      <Button
+        title={t('common.cancel')}
+        variant="secondary"
+        style={{ marginTop: space.md }}
+        onPress={onClose}
+      />
     </Stack>
   );
 }

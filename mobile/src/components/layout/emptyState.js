@@ -22,14 +22,15 @@ export default function EmptyState({ icon = 'leaf-outline', title, text, action,
           {text}
         </Text>
       )}
-      {action && <Button variant="secondary" {...action} />}
+      {action && <Button variant="secondary" style={styles.action} {...action} />}
       {children}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, justifyContent: 'center', minHeight: 240 },
+  state: { flexGrow: 1, justifyContent: 'center', minHeight: 320 },
+  action: { minWidth: 140 },
   circle: {
     width: 72,
     height: 72,

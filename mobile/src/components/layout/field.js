@@ -1,13 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, space } from '../../theme';
+import { useReveal } from './hooks/useReveal';
 import Row from './row';
 import Stack from './stack';
 import Text from './text';
 
 /** A label above any control, and its hint or error below. */
-export default function Field({ label, hint, error, corner, grow, children }) {
+export default function Field({ label, hint, error, corner, grow, ref, children }) {
   return (
-    <Stack grow={grow} style={styles.field}>
+    <Stack ref={useReveal(ref)} grow={grow} style={styles.field}>
       {Boolean(label) && (
         <Row spread>
           <Text variant="small" color="body" bold>

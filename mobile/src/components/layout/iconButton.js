@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  count: { position: 'absolute', top: 2, right: 0 },
+  count: { position: 'absolute', top: 1, right: -1 },
 });

@@ -4,6 +4,7 @@ import Icon from './icon';
 import Row from './row';
 import Stack from './stack';
 import Text from './text';
+import TightText from './tightText';
 import Touchable from './touchable';
 
 /** `leading` and `trailing` are pressed with the row; `action` is a control of its own. `flush` suits a card. */
@@ -36,10 +37,10 @@ export default function ListRow({
           )}
           {children}
         </Stack>
-        {trailing}
+        {Boolean(trailing) && <TightText>{trailing}</TightText>}
         {chevron && <Icon name="chevron-forward" size={18} color="muted" />}
       </Body>
-      {action}
+      {Boolean(action) && <TightText>{action}</TightText>}
     </Row>
   );
 }

@@ -4,7 +4,9 @@ import { colors, phoneWidth, radii, space } from '../../theme';
 import { useFocusReturn } from './focus';
 import { useIsWide } from './hooks/useIsWide';
 import InPlaceModal from './inPlaceModal';
+import { Scroller } from './hooks/useReveal';
 import { KeyboardAvoidingView } from './keyboard';
+import { TextScaleLimit } from './tightText';
 
 /**
  * A panel over the dimmed screen: at the foot on a phone, in the middle when `centered` or wide.
@@ -41,7 +43,10 @@ export default function Overlay({ label, centered, isOnTop, onClose, above, chil
           <View
             style={[styles.panel, isFloating ? styles.floating : { paddingBottom: insets.bottom }]}
           >
-            {children}
+            {/* A panel is apart from the bar or the form that opened it. */}
+            <TextScaleLimit value={undefined}>
+              <Scroller value={null}>{children}</Scroller>
+            </TextScaleLimit>
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -4,10 +4,14 @@ import Loading from './loading';
 import StaleNotice, { hasAnswer } from './staleNotice';
 
 /** Gives `children` the query's data, from the cache if need be, or shows loading or the failure. */
-export default function QueryView({ query, children }) {
+export default function QueryView({ query, compact, children }) {
   useStayFresh(query);
   if (!hasAnswer(query))
-    return query.isError ? <Failure error={query.error} onRetry={query.refetch} /> : <Loading />;
+    return query.isError ? (
+      <Failure compact={compact} error={query.error} onRetry={query.refetch} />
+    ) : (
+      <Loading />
+    );
   return (
     <>
       <StaleNotice query={query} />

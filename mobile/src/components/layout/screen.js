@@ -1,22 +1,25 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useContext, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
 import { IsDetailPane } from './detailPane';
+import { Scroller } from './hooks/useReveal';
 import IconButton from './iconButton';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import OfflineBanner from './offlineBanner';
 import Row from './row';
 import Stack from './stack';
 import Text from './text';
+import TightText from './tightText';
 
 /**
  * Every screen's frame. `title` is text or an element, and `actions` sit to its right. With `scroll`
  * the children are padded, spaced and kept above the keyboard; `pinned` and `footer` do not scroll.
  * With `shrinks`, children that do their own scrolling end where the keyboard begins.
+ * `reading` lets a keyboard scroll children that have no control to focus.
  */
 export default function Screen({
   title,
@@ -26,6 +29,7 @@ export default function Screen({
   footer,
   scroll,
   shrinks,
+  reading,
   ground = 'page',
   children,
 }) {
@@ -34,6 +38,7 @@ export default function Screen({
   const route = useRoute();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scroller = useRef(null);
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = isTab ? 0 : insets.bottom;
   const isDetailPane = useContext(IsDetailPane);
@@ -47,43 +52,47 @@ export default function Screen({
       style={[styles.fill, { backgroundColor: colors[ground] }]}
       {...(shrinks && { behavior: 'padding', keyboardVerticalOffset: -bottom })}
     >
-      <View style={[styles.top, { paddingTop: insets.top }]}>
-        {Boolean(title || goBack || actions) && (
-          <Row
-            gap="xs"
-            style={[styles.header, !goBack && styles.indented, !pinned && styles.ruled]}
-          >
-            {goBack && (
-              <IconButton
-                icon="chevron-back"
-                label={t('common.back')}
-                color="primary"
-                onPress={goBack}
-              />
-            )}
-            <View style={styles.fill}>
-              {typeof title === 'string' ? (
-                <Text variant={goBack ? 'subheading' : 'heading'} numberOfLines={2}>
-                  {title}
-                </Text>
-              ) : (
-                title
+      <TightText>
+        <View style={[styles.top, { paddingTop: insets.top }]}>
+          {Boolean(title || goBack || actions) && (
+            <Row
+              gap="xs"
+              style={[styles.header, !goBack && styles.indented, !pinned && styles.ruled]}
+            >
+              {goBack && (
+                <IconButton
+                  icon="chevron-back"
+                  label={t('common.back')}
+                  color="primary"
+                  onPress={goBack}
+                />
               )}
-            </View>
-            {actions}
-          </Row>
-        )}
-      </View>
-      {pinned}
-      <OfflineBanner />
+              <View style={styles.fill}>
+                {typeof title === 'string' ? (
+                  <Text variant={goBack ? 'subheading' : 'heading'} numberOfLines={2}>
+                    {title}
+                  </Text>
+                ) : (
+                  title
+                )}
+              </View>
+              {actions}
+            </Row>
+          )}
+        </View>
+        {pinned}
+        <OfflineBanner />
+      </TightText>
       <View style={[styles.fill, !footer && { paddingBottom: bottom }]}>
         {scroll ? (
           <KeyboardAwareScrollView
+            ref={scroller}
             bottomOffset={footerHeight + space.xl}
+            tabIndex={reading ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {children}
+            <Scroller value={scroller}>{children}</Scroller>
           </KeyboardAwareScrollView>
         ) : (
           children
@@ -96,7 +105,7 @@ export default function Screen({
             style={[styles.footer, { paddingBottom: bottom + space.md }]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
-            {footer}
+            <TightText>{footer}</TightText>
           </Stack>
         </KeyboardStickyView>
       )}

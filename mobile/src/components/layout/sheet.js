@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
+import { colors, space } from '../../theme';
 import DialogHost from './dialogHost';
 import IconButton from './iconButton';
 import { ShrinkingScrollView } from './keyboard';
@@ -8,6 +8,7 @@ import Overlay from './overlay';
 import Row from './row';
 import Stack from './stack';
 import Text from './text';
+import TightText from './tightText';
 
 /** Open for as long as it is rendered. */
 export default function Sheet({ title, onClose, footer, children }) {
@@ -15,7 +16,9 @@ export default function Sheet({ title, onClose, footer, children }) {
   return (
     <Overlay label={title} onClose={onClose} above={<DialogHost />}>
       <Row spread style={styles.header}>
-        <Text variant="subheading">{title}</Text>
+        <TightText>
+          <Text variant="subheading">{title}</Text>
+        </TightText>
         <IconButton icon="close" label={t('common.close')} color="muted" onPress={onClose} />
       </Row>
       <ShrinkingScrollView
@@ -26,7 +29,7 @@ export default function Sheet({ title, onClose, footer, children }) {
       </ShrinkingScrollView>
       {footer && (
         <Stack gap="sm" style={styles.footer}>
-          {footer}
+          <TightText>{footer}</TightText>
         </Stack>
       )}
     </Overlay>
@@ -36,5 +39,10 @@ export default function Sheet({ title, onClose, footer, children }) {
 const styles = StyleSheet.create({
   header: { paddingLeft: space.xl, paddingRight: space.md, paddingTop: space.md },
   content: { gap: space.lg, padding: space.xl, paddingTop: space.sm },
-  footer: { paddingHorizontal: space.xl, paddingBottom: space.lg },
+  footer: {
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

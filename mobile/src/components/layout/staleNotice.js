@@ -1,20 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { describeFailure } from '../../services/wording';
-import Button from './button';
-import Row from './row';
-import Text from './text';
+import Failure from './failure';
+import Stack from './stack';
 
 /** Says that what is shown could not be brought up to date. Being offline has its own banner. */
 export default function StaleNotice({ query: { isError, error, refetch } }) {
-  const { t } = useTranslation();
   if (!isError || error.code === 'offline') return null;
   return (
-    <Row spread padding="md" role="alert">
-      <Text variant="small" color="danger">
-        {describeFailure(error)}
-      </Text>
-      <Button compact variant="secondary" title={t('common.retry')} onPress={() => refetch()} />
-    </Row>
+    <Stack padding="md" role="alert">
+      <Failure compact error={error} onRetry={refetch} />
+    </Stack>
   );
 }
 

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors, monoFont, type } from '../../theme';
+import { TextScaleLimit } from './tightText';
 
 const HEADINGS = ['title', 'heading', 'subheading'];
 
@@ -16,6 +18,7 @@ export default function Text({
   return (
     <NativeText
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
+      maxFontSizeMultiplier={useContext(TextScaleLimit)}
       style={[
         styles.text,
         type[variant],
@@ -31,7 +34,8 @@ export default function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  // Without minWidth, a browser lets one long word push its neighbours out of a row.
+  text: { flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: '600' },
   mono: { fontFamily: monoFont },
   center: { textAlign: 'center' },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { lengthOf } from '#rules/text.js';
 import { colors, touchSize, type } from '../../theme';
 import Field, { inputBox } from './field';
@@ -65,7 +65,12 @@ export default function TextField({
 
 const styles = StyleSheet.create({
   input: { fontSize: type.body.fontSize, color: colors.strong },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 112,
+    textAlignVertical: 'top',
+    // A phone's field grows with its text by itself.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
   secret: { paddingRight: touchSize + 4 },
   reveal: { position: 'absolute', right: 3, top: 3 },
 });

@@ -23,7 +23,7 @@ export default function LegalScreen({ navigation, route }) {
   );
 
   return (
-    <Screen key={page} scroll ground="card" title={t(`legal.${page}.title`)} pinned={pages}>
+    <Screen key={page} scroll reading ground="card" title={t(`legal.${page}.title`)} pinned={pages}>
       {sections.map(({ heading, text }) => (
         <Stack key={heading} gap="xs">
           <Text variant="subheading">{heading}</Text>
@@ -33,7 +33,7 @@ export default function LegalScreen({ navigation, route }) {
         </Stack>
       ))}
       <Card title={t('legal.operator')}>
-        <QueryView query={operator}>
+        <QueryView compact query={operator}>
           {({ name, contact }) => (
             <Text
               color="body"

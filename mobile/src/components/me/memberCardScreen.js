@@ -16,7 +16,7 @@ export default function MemberCardScreen() {
   const { t } = useTranslation();
   const { user, profile } = useMe();
   return (
-    <Screen scroll title={t('me.card.title')}>
+    <Screen scroll reading title={t('me.card.title')}>
       <Card padding="none">
         <Stack padding="xl" style={styles.band}>
           <Text variant="small" color="inverse" mono>

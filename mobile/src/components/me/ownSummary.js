@@ -7,6 +7,7 @@ import ListRow from '../layout/listRow';
 import Notice from '../layout/notice';
 import Row from '../layout/row';
 import Text from '../layout/text';
+import TightText from '../layout/tightText';
 import MemberName from '../people/memberName';
 import Portrait from '../people/portrait';
 import StatusTag from './statusTag';
@@ -45,10 +46,13 @@ export default function OwnSummary() {
             <StatusTag verification={verification} />
           </Row>
         </ListRow>
-        <Row>
-          {shortcut('create-outline', 'me.editProfile', 'EditProfile')}
-          {shortcut('qr-code-outline', 'me.card.title', 'MemberCard')}
-        </Row>
+        <TightText>
+          {' '}
+          <Row>
+            {shortcut('create-outline', 'me.editProfile', 'EditProfile')}
+            {shortcut('qr-code-outline', 'me.card.title', 'MemberCard')}
+          </Row>
+        </TightText>
       </Card>
       {verification !== 'verified' && (
         <Card title={t('me.verify.title')}>

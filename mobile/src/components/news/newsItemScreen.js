@@ -8,7 +8,7 @@ import Screen from '../layout/screen';
 export default function NewsItemScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <Screen scroll ground="card" title={t('news.title')}>
+    <Screen scroll reading ground="card" title={t('news.title')}>
       <QueryView query={useNewsItemQuery(route.params.id)}>
         {(item) => <Article {...item} byline={formatDate(item.publishedAt)} />}
       </QueryView>

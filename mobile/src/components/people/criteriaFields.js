@@ -60,6 +60,11 @@ export default function CriteriaFields({ form, mustHaves = true }) {
 
   return (
     <Stack gap="lg">
+      {mustHaves && (
+        <Text variant="small" color="muted">
+          {t('criteria.mustHaveHint')}
+        </Text>
+      )}
       {CRITERIA.map((criterion) => (
         <Card
           key={criterion}
@@ -74,9 +79,6 @@ export default function CriteriaFields({ form, mustHaves = true }) {
       {mustHaves && (
         <Card gap="xs">
           <SwitchRow label={t('criteria.verifiedOnly')} {...mustHave('verified')} />
-          <Text variant="small" color="muted">
-            {t('criteria.mustHaveHint')}
-          </Text>
         </Card>
       )}
     </Stack>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { profileSchema } from '#rules/profile.js';
 import { now } from '../../services/backend';
@@ -8,6 +7,7 @@ import FormInput from '../layout/formInput';
 import { useSchemaForm } from '../layout/hooks/useSchemaForm';
 import AboutFields from './aboutFields';
 import EditScreen from './editScreen';
+import { usePhotoUploads } from './hooks/usePhotoUploads';
 import PhotoGrid from './photoGrid';
 
 const schema = profileSchema(now);
@@ -17,11 +17,16 @@ export default function EditProfileScreen() {
   const { profile } = useMe();
   const form = useSchemaForm(schema, profile);
   const [save] = useSaveProfileMutation();
-  const [isUploading, setUploading] = useState(false);
+  const uploads = usePhotoUploads(form);
   return (
-    <EditScreen title={t('profileForm.editProfile')} form={form} save={save} disabled={isUploading}>
+    <EditScreen
+      title={t('profileForm.editProfile')}
+      form={form}
+      save={save}
+      disabled={uploads.waiting.length > 0}
+    >
       <Card>
-        <FormInput form={form} name="photos" as={PhotoGrid} onUploading={setUploading} />
+        <FormInput form={form} name="photos" as={PhotoGrid} uploads={uploads} />
       </Card>
       <AboutFields form={form} isVerified={profile.verification === 'verified'} />
     </EditScreen>

@@ -1,53 +1,27 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showMenu } from '../../services/dialogs';
-import { signOut, useMe } from '../../store/me';
+import { useMe } from '../../store/me';
 import Card from '../layout/card';
 import FormInput from '../layout/formInput';
 import { useHardwareBack } from '../layout/hooks/useHardwareBack';
-import IconButton from '../layout/iconButton';
 import Loading from '../layout/loading';
 import Screen from '../layout/screen';
 import SubmitButton from '../layout/submitButton';
+import Text from '../layout/text';
 import CriteriaCounts from '../people/criteriaCounts';
 import CriteriaFields from '../people/criteriaFields';
-import DeleteAccountSheet from '../people/deleteAccountSheet';
 import AboutFields from './aboutFields';
+import AccountMenu from './accountMenu';
 import { STEPS, useWizard } from './hooks/useWizard';
 import PhotoGrid from './photoGrid';
 import Preview from './preview';
 import ProgressHeader from './progressHeader';
 import { loadDraft } from './utils/draft';
 
-function AccountMenu() {
-  const { t } = useTranslation();
-  const [isDeleting, setDeleting] = useState(false);
-  const actions = [
-    { icon: 'log-out-outline', label: t('common.signOut'), onPress: signOut },
-    {
-      icon: 'trash-outline',
-      label: t('settings.deleteAccount'),
-      danger: true,
-      onPress: () => setDeleting(true),
-    },
-  ];
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.more')}
-        onPress={() => showMenu({ title: t('settings.account'), actions })}
-      />
-      {isDeleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
-    </>
-  );
-}
-
 function Steps({ draft }) {
   const { t } = useTranslation();
   const { profile } = useMe();
-  const { step, form, onSave, back } = useWizard(draft);
-  const [isUploading, setUploading] = useState(false);
+  const { step, form, uploads, onSave, back } = useWizard(draft);
   const name = STEPS[step];
   useHardwareBack(back);
 
@@ -68,7 +42,7 @@ function Steps({ draft }) {
         <SubmitButton
           form={form}
           title={t(name === 'preview' ? 'wizard.finish' : 'wizard.next')}
-          disabled={isUploading}
+          disabled={name === 'photos' && uploads.waiting.length > 0}
           onSave={onSave}
         />
       }
@@ -76,7 +50,10 @@ function Steps({ draft }) {
       {name === 'about' && <AboutFields form={form} />}
       {name === 'photos' && (
         <Card>
-          <FormInput form={form} name="photos" as={PhotoGrid} onUploading={setUploading} />
+          <Text variant="small" color="body">
+            {t('wizard.photosText')}
+          </Text>
+          <FormInput form={form} name="photos" as={PhotoGrid} uploads={uploads} />
         </Card>
       )}
       {name === 'criteria' && <CriteriaFields form={form} />}

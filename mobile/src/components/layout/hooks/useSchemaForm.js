@@ -13,7 +13,9 @@ export function useSchemaForm(schema, defaultValues) {
     const fields = Object.entries(failure.fields ?? {}).filter(
       ([name]) => name.split('.')[0] in form.getValues(),
     );
-    fields.forEach(([name, message]) => form.setError(name, { message }));
+    fields.forEach(([name, message], index) =>
+      form.setError(name, { message }, { shouldFocus: index === 0 }),
+    );
     if (fields.length === 0) form.setError('root', { message: describeFailure(failure) });
   }
 

@@ -5,6 +5,7 @@ import { now } from '../../../services/backend';
 import { useMe, useSaveCriteriaMutation, useSaveProfileMutation } from '../../../store/me';
 import { useSchemaForm } from '../../layout/hooks/useSchemaForm';
 import { discardDraft, saveDraft } from '../utils/draft';
+import { usePhotoUploads } from './usePhotoUploads';
 
 export const STEPS = ['about', 'photos', 'criteria', 'preview'];
 
@@ -19,6 +20,7 @@ export function useWizard(draft) {
   const [step, setStep] = useState(draft.step);
   const about = useSchemaForm(aboutSchema, savedAbout);
   const photos = useSchemaForm(photosSchema, { photos: savedPhotos });
+  const uploads = usePhotoUploads(photos);
   const criteria = useSchemaForm(criteriaSchema, draft.criteria);
   const [saveProfile] = useSaveProfileMutation();
   const [saveCriteria] = useSaveCriteriaMutation();
@@ -60,5 +62,10 @@ export function useWizard(draft) {
     criteria: { form: criteria, onSave: next },
     preview: { form: criteria, onSave: finish },
   };
-  return { step, ...actions[STEPS[step]], back: step > 0 ? () => setStep(step - 1) : undefined };
+  return {
+    step,
+    uploads,
+    ...actions[STEPS[step]],
+    back: step > 0 ? () => setStep(step - 1) : undefined,
+  };
 }
