@@ -66,6 +66,17 @@ test('the wizard resumes its draft, arranges photos, and stores a birth date as 
   expect(profile.photos.map((url) => url.split('/')[2])).toEqual([third, first]);
 });
 
+test('a sign-up whose answer was lost goes through at the second press', async ({ open }) => {
+  const page = await open(null);
+  await page.route('**/auth/register', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await signUp(page, '0912 345 678');
+  await expect(text(page, 'No connection.')).toBeVisible();
+  await button(page, 'Create account').click();
+  await expect(field(page, 'Nickname')).toBeVisible();
+});
+
 test('on a small phone, a refused form shows its first wrong field', async ({ standIn, open }) => {
   const page = await open(await standIn.account(), '', { viewport: { width: 360, height: 640 } });
   await field(page, 'Nickname').fill('小安');

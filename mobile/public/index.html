@@ -19,6 +19,17 @@
       #root {
         display: flex;
       }
+      /* On a weak signal the app takes some seconds to arrive. */
+      #root:empty::before {
+        content: 'VERIFIED SINGLES';
+        margin: auto;
+        font: 18px monospace;
+        color: #5849c2;
+      }
+      :is(input, textarea):focus {
+        outline: 2px solid #6c5ce7;
+        outline-offset: -1px;
+      }
       /* A screen behind another keeps its layout. With none, its list would measure every row as empty, mount them all and lose its place. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

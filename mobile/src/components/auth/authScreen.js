@@ -15,7 +15,6 @@ export default function AuthScreen({ branded, heading, text, children }) {
         <Stack gap="sm" align="center" style={styles.welcome}>
           {branded && (
             <>
-              {' '}
               <Logo size={56} />
               <Text variant="small" color="primaryStrong" mono>
                 {t('common.wordmark')}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PASSWORD_LENGTH, signUpSchema } from '#rules/account.js';
 import { session } from '../../services/backend';
@@ -19,6 +20,19 @@ const Consent = ({ error, ...check }) => (
 export default function SignUpScreen() {
   const { t } = useTranslation();
   const form = useSchemaForm(signUpSchema, { login: '', password: '', acceptTerms: false });
+  const wasUnanswered = useRef(false);
+
+  async function signUp({ login, password, acceptTerms }) {
+    try {
+      await session.enter('/auth/register', { login, password, acceptTerms });
+    } catch (failure) {
+      wasUnanswered.current ||= failure.status === 0;
+      if (!wasUnanswered.current || failure.fields?.login !== 'loginTaken') throw failure;
+      // The try whose answer was lost may have made the account.
+      await session.enter('/auth/login', { login, password }).catch(() => Promise.reject(failure));
+    }
+  }
+
   return (
     <AuthScreen heading={t('auth.signUp')} text={t('auth.signUpText')}>
       <LoginInput form={form} />
@@ -31,11 +45,7 @@ export default function SignUpScreen() {
         autoComplete="new-password"
       />
       <FormInput form={form} name="acceptTerms" as={Consent} label={t('auth.consent')} />
-      <SubmitButton
-        form={form}
-        title={t('auth.createAccount')}
-        onSave={(values) => session.enter('/auth/register', values)}
-      />
+      <SubmitButton form={form} title={t('auth.createAccount')} onSave={signUp} />
       <LegalLinks />
     </AuthScreen>
   );

@@ -77,7 +77,6 @@ export default function VisitCalendar(choice) {
   return (
     <Choice.Provider value={{ ...choice, today, last: lastBookableDate(today) }}>
       <TightText>
-        {' '}
         <Calendar
           current={choice.value}
           firstDay={WEEK[0]}

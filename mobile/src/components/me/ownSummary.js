@@ -47,7 +47,6 @@ export default function OwnSummary() {
           </Row>
         </ListRow>
         <TightText>
-          {' '}
           <Row>
             {shortcut('create-outline', 'me.editProfile', 'EditProfile')}
             {shortcut('qr-code-outline', 'me.card.title', 'MemberCard')}
