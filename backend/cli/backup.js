@@ -1,4 +1,4 @@
-import { createWriteStream, existsSync } from 'node:fs';
+import { constants, createWriteStream, existsSync } from 'node:fs';
 import { copyFile, mkdir, rename, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -23,15 +23,21 @@ import {
 const AS_IT_IS = 0;
 const PROGRESS_EVERY = 20_000;
 
+// Each piece goes straight to the disk: flushing gigabytes at once would stall the server's commits.
+const steadyWriter = (file) =>
+  createWriteStream(file, {
+    flags: constants.O_WRONLY | constants.O_CREAT | constants.O_TRUNC | constants.O_SYNC,
+    mode: 0o600,
+    highWaterMark: 256 * 1024,
+    flush: true,
+  });
+
 async function copyTables(db, folder) {
   await mkdir(path.join(folder, TABLES_FOLDER));
   const tables = await listTables(db);
   for (const [index, table] of tables.entries()) {
     console.log(`  table ${index + 1} of ${tables.length}: ${table.name}`);
-    await pipeline(
-      readRows(db, table),
-      createWriteStream(path.join(folder, tableFile(table.name))),
-    );
+    await pipeline(readRows(db, table), steadyWriter(path.join(folder, tableFile(table.name))));
   }
   return tables.map(({ name }) => tableFile(name));
 }
@@ -59,7 +65,7 @@ async function pack(folder, entries, file) {
       { cwd: folder, gzip: { level: 1 }, portable: true, strict: true, onWriteEntry },
       entries,
     );
-    await pipeline(archive, createWriteStream(draft, { mode: 0o600, flush: true }));
+    await pipeline(archive, steadyWriter(draft));
     await rename(draft, file);
   } finally {
     await rm(draft, { force: true });
