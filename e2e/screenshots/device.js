@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { goWithinApp } from '../support/address.js';
 import { PHONE } from '../support/fixtures.js';
 import { controlsOf } from './controls.js';
 
@@ -116,10 +117,7 @@ export async function openDevice({ browser, standIn, locale }, { account, troubl
     restart,
     close: () => page.unrouteAll({ behavior: 'ignoreErrors' }).then(() => context.close()),
     async visit(path) {
-      await page.evaluate((address) => {
-        history.pushState(null, '', address);
-        dispatchEvent(new PopStateEvent('popstate'));
-      }, `/app/${path}`);
+      await goWithinApp(page, path);
       await settle();
     },
     /** Makes the window tall enough to show what lies below the fold. False if nothing does. */
