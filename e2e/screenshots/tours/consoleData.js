@@ -25,6 +25,7 @@ export async function arrangeLongNames({ standIn, sample, api }) {
   const named = (words, gender) =>
     standIn.member({
       nickname: words.repeat(NICKNAME_LENGTH.max).slice(0, NICKNAME_LENGTH.max),
+      login: `long-name-${gender}@example.com`,
       gender,
       verified: true,
     });

@@ -8,6 +8,7 @@ import InboxButton from '../layout/inboxButton';
 import Logo from '../layout/logo';
 import Row from '../layout/row';
 import Text from '../layout/text';
+import TightText from '../layout/tightText';
 import ConsoleMenu from './consoleMenu';
 import { useMenuRoute } from './hooks/useMenuRoute';
 
@@ -22,17 +23,19 @@ export default function ConsoleFrame({ state, navigation, children }) {
     <View style={styles.frame}>
       {isWide && (
         <View role="navigation" style={[styles.sidebar, { paddingTop: top }]}>
-          <Row style={styles.brand}>
-            <Logo size={28} />
-            <Text bold style={styles.fill}>
-              {t('console.title')}
-            </Text>
-            <InboxButton />
-          </Row>
-          <ConsoleMenu
-            current={current.name}
-            onOpen={(name) => navigation.reset({ routes: [{ name }] })}
-          />
+          <TightText>
+            <Row style={styles.brand}>
+              <Logo size={28} />
+              <Text bold style={styles.fill}>
+                {t('console.title')}
+              </Text>
+              <InboxButton />
+            </Row>
+            <ConsoleMenu
+              current={current.name}
+              onOpen={(name) => navigation.reset({ routes: [{ name }] })}
+            />
+          </TightText>
         </View>
       )}
       <FocusArea role="main" shows={current.key} style={styles.fill}>

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-const LARGEST_SCALE = 1.3;
+export const LARGEST_SCALE = 1.3;
 
 export const TextScaleLimit = createContext(undefined);
 

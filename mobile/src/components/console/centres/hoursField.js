@@ -52,4 +52,4 @@ export default function HoursField({ value, onChange, ...field }) {
   );
 }
 
-const styles = StyleSheet.create({ day: { width: 90 }, times: { flexGrow: 1, flexBasis: 260 } });
+const styles = StyleSheet.create({ day: { minWidth: 90 }, times: { flexGrow: 1, flexBasis: 260 } });

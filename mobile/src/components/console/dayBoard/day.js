@@ -7,6 +7,7 @@ import Button from '../../layout/button';
 import { FocusArea } from '../../layout/focus';
 import { useIsWide } from '../../layout/hooks/useIsWide';
 import Notice from '../../layout/notice';
+import TightText from '../../layout/tightText';
 import MeetingDetails from '../shared/meetings/meetingDetails';
 import Pane from '../shared/pane';
 import ClosedDay from './closedDay';
@@ -38,7 +39,9 @@ export default function Day({ board, now, asList, onChooseDate }) {
           <Notice tone="danger" text={t('dayBoard.closedWithMeetings')} />
         )}
         {hasGrid ? (
-          <RoomGrid board={board} now={now} selectedId={selectedId} onSelect={select} />
+          <TightText>
+            <RoomGrid board={board} now={now} selectedId={selectedId} onSelect={select} />
+          </TightText>
         ) : (
           <ClosedDay board={board} onChoose={onChooseDate} />
         )}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { formatTime } from '../../../services/format';
 import { colors, space } from '../../../theme';
 import Text from '../../layout/text';
+import { LARGEST_SCALE } from '../../layout/tightText';
 import { roomName } from '../shared/meetings/wording';
 import MeetingBlock from './meetingBlock';
 import { timeScale } from './timeScale';
@@ -12,7 +13,7 @@ const CLOCK_WIDTH = 48;
 const NARROWEST_ROOM = 104;
 
 export default function RoomGrid({ board, now, selectedId, onSelect }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, LARGEST_SCALE);
   const { marks, height, topOf } = timeScale(board, HOUR_HEIGHT * fontScale);
   const { rooms, items, opening } = board;
   const isUnderWay = now >= marks[0] && now <= marks.at(-1);
@@ -50,7 +51,13 @@ export default function RoomGrid({ board, now, selectedId, onSelect }) {
             )}
             {marks.map((mark) => (
               <View key={mark.getTime()} aria-hidden style={[styles.mark, { top: topOf(mark) }]}>
-                <Text variant="caption" color="muted" mono style={styles.clock}>
+                <Text
+                  variant="caption"
+                  color="muted"
+                  mono
+                  maxFontSizeMultiplier={1.1}
+                  style={styles.clock}
+                >
                   {formatTime(mark)}
                 </Text>
               </View>

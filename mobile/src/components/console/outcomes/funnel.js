@@ -32,7 +32,7 @@ export default function Funnel({ counts }) {
 }
 
 const styles = StyleSheet.create({
-  name: { width: 80, flexShrink: 0 },
+  name: { width: 88, flexShrink: 0 },
   track: { flex: 1, alignItems: 'center' },
   bar: { height: 34, borderRadius: 6 },
   count: { minWidth: 40, flexShrink: 0, textAlign: 'right' },

@@ -9,6 +9,7 @@ import Card from '../../layout/card';
 import EmptyState from '../../layout/emptyState';
 import QueryView from '../../layout/queryView';
 import Text from '../../layout/text';
+import TightText from '../../layout/tightText';
 import CentreChip from '../shared/centreChip';
 import Columns from '../shared/columns';
 import MatchmakerChip from '../shared/matchmakerChip';
@@ -79,7 +80,13 @@ export default function OutcomesScreen() {
         </>
       }
     >
-      <QueryView query={query}>{(outcomes) => <Outcomes outcomes={outcomes} />}</QueryView>
+      <QueryView query={query}>
+        {(outcomes) => (
+          <TightText>
+            <Outcomes outcomes={outcomes} />
+          </TightText>
+        )}
+      </QueryView>
     </ToolbarScreen>
   );
 }

@@ -49,7 +49,7 @@ export default function CriteriaCard({ member, criteria }) {
       }
     >
       {CRITERIA.map((criterion) => (
-        <Row key={criterion} align="flex-start">
+        <Row key={criterion} wrap align="flex-start">
           <Text variant="small" color="muted" style={styles.name}>
             {t(`criterion.${criterion}`)}
           </Text>
@@ -69,6 +69,6 @@ export default function CriteriaCard({ member, criteria }) {
 }
 
 const styles = StyleSheet.create({
-  name: { width: 76, flexShrink: 0 },
-  wish: { flex: 1 },
+  name: { minWidth: 76, flexShrink: 0 },
+  wish: { flexGrow: 1, flexBasis: 120 },
 });

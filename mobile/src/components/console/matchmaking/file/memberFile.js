@@ -4,6 +4,7 @@ import { isLive } from '#rules/introduction.js';
 import { useMatchFileQuery } from '../../../../store/console/matchmaking';
 import QueryView from '../../../layout/queryView';
 import Segmented from '../../../layout/segmented';
+import TightText from '../../../layout/tightText';
 import ShortlistPane from '../shortlist/shortlistPane';
 import ArrangingFor from './arrangingFor';
 import IntroductionsPane from './introductionsPane';
@@ -25,16 +26,18 @@ function OpenFile({ file, opensAtWork, meetingId, onRequestOpened }) {
 
   return (
     <>
-      <ArrangingFor file={file} isRequestLive={isRequestLive} onRequestOpened={onRequestOpened} />
-      <Segmented
-        value={pane}
-        onChange={choose}
-        choices={panes.map((value) => ({
-          value,
-          label: t(`matchmaking.pane.${value}`),
-          count: value === 'introductions' ? live : 0,
-        }))}
-      />
+      <TightText>
+        <ArrangingFor file={file} isRequestLive={isRequestLive} onRequestOpened={onRequestOpened} />
+        <Segmented
+          value={pane}
+          onChange={choose}
+          choices={panes.map((value) => ({
+            value,
+            label: t(`matchmaking.pane.${value}`),
+            count: value === 'introductions' ? live : 0,
+          }))}
+        />
+      </TightText>
       {pane === 'profile' && <ProfilePane file={file} />}
       {pane === 'shortlist' && (
         <ShortlistPane file={file} onProposed={() => choose('introductions')} />

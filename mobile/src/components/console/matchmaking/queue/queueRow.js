@@ -55,7 +55,7 @@ export default function QueueRow({ item, now, ...row }) {
         <Wait item={item} now={now} selected={row.selected} />
       </Row>
       {[facts, desk].map((line, index) => (
-        <Text key={index} variant="caption" color="body" numberOfLines={1}>
+        <Text key={index} variant="caption" color="body">
           {line.join(' · ')}
         </Text>
       ))}

@@ -11,6 +11,7 @@ import IconButton from '../../../layout/iconButton';
 import Row from '../../../layout/row';
 import Tag from '../../../layout/tag';
 import Text from '../../../layout/text';
+import TightText from '../../../layout/tightText';
 import MemberName from '../../../people/memberName';
 import FileLink from '../../shared/fileLink';
 import Comparison from './comparison';
@@ -66,7 +67,7 @@ export default function CandidateCard({ file, candidate, startsOpen, onPropose }
           </Text>
           <Marks candidate={candidate} />
         </FileLink>
-        <Row gap="xs" style={styles.actions}>
+        <Row wrap gap="xs" style={styles.actions}>
           <Text mono color="primaryStrong" style={styles.score}>
             {score}
             <Text variant="caption" mono color="muted">
@@ -92,7 +93,11 @@ export default function CandidateCard({ file, candidate, startsOpen, onPropose }
           <Button compact title={t('matchmaking.shortlist.propose')} onPress={onPropose} />
         </Row>
       </Row>
-      {isOpen && <Comparison file={file} candidate={candidate} />}
+      {isOpen && (
+        <TightText>
+          <Comparison file={file} candidate={candidate} />
+        </TightText>
+      )}
       {isOpen && Boolean(member.bio) && (
         <Text variant="small" color="body">
           {member.bio}
@@ -105,6 +110,6 @@ export default function CandidateCard({ file, candidate, startsOpen, onPropose }
 const styles = StyleSheet.create({
   card: { padding: space.md },
   person: { flexGrow: 1, flexBasis: 260 },
-  actions: { marginLeft: 'auto' },
+  actions: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
   score: { fontSize: 20, flexShrink: 0 },
 });

@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   row: { paddingLeft: space.sm, paddingVertical: 6 },
   head: { backgroundColor: colors.fill },
   ruled: { borderTopWidth: 1, borderTopColor: colors.fill },
-  name: { width: 58, flexShrink: 0, lineHeight: 20 },
+  name: { width: 70, flexShrink: 0, lineHeight: 20 },
   heading: { flex: 1, lineHeight: 20 },
   cell: { gap: space.xs },
   trait: { minWidth: 80 },

@@ -42,7 +42,7 @@ export default function MeetingDetails({ introduction, showsHistory = false }) {
   return (
     <Stack>
       <Row spread wrap align="flex-start">
-        <Stack gap="none">
+        <Stack gap="none" style={styles.heading}>
           <Text variant="subheading">
             {formatDay(at)} {timesOf(introduction)}
           </Text>
@@ -77,5 +77,6 @@ export default function MeetingDetails({ introduction, showsHistory = false }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { flexShrink: 1 },
   toggle: { alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -8 },
 });
