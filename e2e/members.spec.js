@@ -163,6 +163,9 @@ test('Report and Block confirm, and the member leaves every cached list at once'
   await row(page, '小美').first().click();
   await button(page, 'Report').click();
   await page.getByRole('radio', { name: 'Fake profile' }).click();
+  await page.getByLabel('Details (optional)').fill('He asked for a loan.');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Send report').click();
   await expect(text(page, 'Report received.')).toBeVisible();
 

@@ -13,6 +13,7 @@ function textPastTheEdge() {
     element &&
     (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrolls(element.parentElement));
   return [...document.querySelectorAll('[dir=auto]')]
+    .filter((element) => element.checkVisibility({ visibilityProperty: true }))
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
       return (left < -1 || right > innerWidth + 1) && !scrolls(element);

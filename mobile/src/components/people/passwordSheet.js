@@ -1,27 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { PASSWORD_LENGTH, passwordChangeSchema } from '#rules/account.js';
-import { toast } from '../../services/dialogs';
 import { changePassword } from '../../store/account';
 import FormInput from '../layout/formInput';
+import FormSheet from '../layout/formSheet';
 import { useSchemaForm } from '../layout/hooks/useSchemaForm';
-import Sheet from '../layout/sheet';
-import SubmitButton from '../layout/submitButton';
 
 export default function PasswordSheet({ onClose }) {
   const { t } = useTranslation();
   const form = useSchemaForm(passwordChangeSchema, { password: '', newPassword: '' });
-
-  async function save(values) {
-    await changePassword(values);
-    onClose();
-    toast(t('settings.passwordChanged'));
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={t('settings.changePassword')}
+      form={form}
+      guarded={[]}
+      button={{ title: t('common.save') }}
+      onSave={changePassword}
+      done={t('settings.passwordChanged')}
       onClose={onClose}
-      footer={<SubmitButton form={form} title={t('common.save')} onSave={save} />}
     >
       <FormInput
         form={form}
@@ -38,6 +33,6 @@ export default function PasswordSheet({ onClose }) {
         secret
         autoComplete="new-password"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

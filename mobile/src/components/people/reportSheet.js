@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { REPORT_DETAILS_LENGTH, REPORT_REASONS, reportSchema } from '#rules/report.js';
-import { toast } from '../../services/dialogs';
 import { choicesOf } from '../../services/wording';
 import ChoiceField from '../layout/choiceField';
 import FormInput from '../layout/formInput';
+import FormSheet from '../layout/formSheet';
 import { useSchemaForm } from '../layout/hooks/useSchemaForm';
-import Sheet from '../layout/sheet';
-import SubmitButton from '../layout/submitButton';
 import Text from '../layout/text';
 
 /** `onReport({ reason, details })` sends it. `reason` starts chosen, and `children` add evidence to choose from. */
@@ -20,25 +18,15 @@ export default function ReportSheet({
 }) {
   const { t } = useTranslation();
   const form = useSchemaForm(reportSchema, { reason, details: '' });
-
-  async function send(report) {
-    await onReport(report);
-    onClose();
-    toast(t('people.reportReceived'));
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={t('people.reportTitle', { nickname })}
+      form={form}
+      guarded={['details']}
+      button={{ variant: 'danger', title: submitLabel ?? t('people.sendReport') }}
+      onSave={onReport}
+      done={t('people.reportReceived')}
       onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          variant="danger"
-          title={submitLabel ?? t('people.sendReport')}
-          onSave={send}
-        />
-      }
     >
       <Text variant="small" color="body">
         {t('people.reportPrivacy')}
@@ -58,6 +46,6 @@ export default function ReportSheet({
         multiline
         max={REPORT_DETAILS_LENGTH.max}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
