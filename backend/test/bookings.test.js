@@ -34,6 +34,10 @@ test('slots lie inside the hours, ahead of now and within 60 days', async () => 
   const member = await world.member();
   const times = await timesAt(member, 'tainan', MONDAY);
   assert.deepEqual([times[0], times.at(-1), times.length], ['14:00', '20:30', 14]);
+  assert.deepEqual(
+    await member.ok.get('/centres/taipei/slots'),
+    await member.ok.get('/centres/taipei/slots?date=2027-03-02'),
+  );
   assert.deepEqual(await member.ok.get(`/centres/taipei/slots?date=${MONDAY}`), {
     closed: true,
     items: [],

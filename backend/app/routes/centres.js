@@ -20,9 +20,9 @@ export default [
     method: 'GET',
     url: '/centres/:id/slots',
     access: 'activeAccount',
-    summary: "A day's slots that can still be booked",
+    summary: "A day's slots that can still be booked; with no date, the first open day's",
     params: centreParams,
-    query: z.object({ date: plainDate }),
+    query: z.object({ date: plainDate.optional() }),
     response: z.object({
       closed: z.boolean(),
       items: z.array(z.object({ slotStart: z.date(), placesLeft: z.int() })),

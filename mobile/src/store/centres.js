@@ -15,6 +15,7 @@ export const {
     transformResponse: (page) => page.items,
     providesTags: ['Centres'],
   }),
+  /** With no `date`, the first open day's. `today` keeps yesterday's answer from showing. */
   slots: build.query({
     query: ({ centreId, date }) => ({ url: `/centres/${centreId}/slots`, params: { date } }),
     providesTags: ['Bookings'],

@@ -1,5 +1,5 @@
 // Whoever changes a booking holds its member's lock.
-import { isActive, slotRefusal } from '#rules/booking.js';
+import { firstBookableDate, isActive, slotRefusal } from '#rules/booking.js';
 import { openingOn, startsOn } from '#rules/hours.js';
 import { taiwanDate } from '#rules/time.js';
 import { found, notFound } from '../../errors.js';
@@ -19,8 +19,9 @@ import { setVerification } from '../standing.js';
 import { inTransaction } from '../transaction.js';
 import { refusal } from './refusals.js';
 
-export async function listSlots(ctx, centreId, date) {
+export async function listSlots(ctx, centreId, chosenDate) {
   const centre = await findCentre(ctx, centreId);
+  const date = chosenDate ?? firstBookableDate(centre, ctx.clock.now());
   const taken = await countTaken(ctx, centreId, date);
   const items = startsOn(centre, date)
     .filter((slotStart) => !slotRefusal(centre, slotStart, ctx.clock.now()))

@@ -21,13 +21,14 @@ export default function BookVisitScreen({ navigation, route }) {
   const [{ date: chosenDate, slotStart }, setChoice] = useState({});
   const centres = useCentresQuery();
   const centre = centres.data?.find(({ id }) => id === centreId);
-  const date = chosenDate ?? (centre ? firstBookableDate(centre, now()) : taiwanDate(now()));
-  const slots = useSlotsQuery({ centreId, date });
+  const today = taiwanDate(now());
+  const date = chosenDate ?? (centre ? firstBookableDate(centre, now()) : today);
+  const slots = useSlotsQuery({ centreId, date: chosenDate, today });
   const [bookVisit, { isLoading, error, reset }] = useBookVisitMutation();
 
   function choose(choice) {
     reset();
-    setChoice({ date, ...choice });
+    setChoice({ date: chosenDate, ...choice });
   }
 
   async function book() {
