@@ -14,7 +14,7 @@ import RangeField from './criteria/rangeField';
 const CODES = { education: EDUCATIONS, zodiac: ZODIACS };
 
 /** The fields of a useSchemaForm(criteriaSchema). */
-export default function CriteriaFields({ form, mustHaves = true }) {
+export default function CriteriaFields({ form, mustHaves = true, mustHaveHint }) {
   const { t } = useTranslation();
   const values = useWatch({ control: form.control });
   const required = values.mustHaves ?? [];
@@ -62,7 +62,7 @@ export default function CriteriaFields({ form, mustHaves = true }) {
     <Stack gap="lg">
       {mustHaves && (
         <Text variant="small" color="muted">
-          {t('criteria.mustHaveHint')}
+          {mustHaveHint ?? t('criteria.mustHaveHint')}
         </Text>
       )}
       {CRITERIA.map((criterion) => (

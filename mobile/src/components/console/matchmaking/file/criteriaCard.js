@@ -28,7 +28,7 @@ function CriteriaSheet({ member, criteria, onClose }) {
       onClose={onClose}
     >
       <Notice text={t('matchmaking.criteria.hint')} />
-      <CriteriaFields form={form} />
+      <CriteriaFields form={form} mustHaveHint={t('matchmaking.criteria.mustHint')} />
     </FormSheet>
   );
 }
