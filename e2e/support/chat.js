@@ -53,7 +53,10 @@ export async function sendPhoto(page) {
 /** Opens a message's menu and chooses from it. */
 export async function actOn(page, words, action, role = 'button') {
   await button(page, words).click({ button: 'right' });
-  await page.getByRole('dialog').getByRole(role, { name: action, exact: true }).click();
+  await page
+    .getByRole('dialog', { name: 'Message actions' })
+    .getByRole(role, { name: action, exact: true })
+    .click();
 }
 
 export async function chooseFromMenu(page, action) {

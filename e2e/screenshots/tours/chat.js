@@ -43,7 +43,7 @@ async function arrange(stage) {
   const settings = { archived: true, muted: true };
   await api(me, 'PATCH', `/conversations/${await accepted(archived, [HELLO])}`, settings);
 
-  const people = Object.entries({ scammer, follower, silent, left, fresh });
+  const people = Object.entries({ scammer, follower, silent, fresh });
   return { account: me, ids: Object.fromEntries(people.map(([name, { id }]) => [name, id])) };
 }
 
@@ -53,7 +53,9 @@ async function say({ fill, press }, words) {
 }
 
 const CROWDED = [
-  ...screens('chats chats?pane=requests chats/with/:scammer chats/with/:follower chats/with/:fresh'),
+  ...screens(
+    'chats chats?pane=requests chats/with/:scammer chats/with/:follower chats/with/:fresh',
+  ),
   shot('chats/with/:scammer', 'report', ({ press }) => press('chat.request.blockAndReport')),
   shot('chats/with/:follower', 'message menu', ({ press }) => press(HELLO)),
   shot('chats/with/:silent', 'failed', (controls) => say(controls, '還在忙嗎？')),
@@ -63,7 +65,7 @@ export default {
   chat: {
     arrange,
     shots: [
-      ...screens('chats/archive chats/with/:left chats/with/:longest chats/with/:widest'),
+      ...screens('chats/archive chats/with/:longest chats/with/:widest'),
       ...CROWDED,
       shot('chats/with/:follower', 'photo', ({ press }) => press('chat.kind.photo')),
       shot('chats/with/:follower', 'queued', async (controls) => {
@@ -75,6 +77,7 @@ export default {
         await controls.press('chat.action.reply');
         await say(controls, `${LONGEST_MESSAGE}！`);
       }),
+      shot('chats', 'former member', ({ press, t }) => press(new RegExp(t('chat.formerMember')))),
       shot('chats', 'row menu', ({ press }) => press(/阿豪/, 'button', { delay: 700 })),
       shot('chats/report', 'sheet', ({ press }) => press(/阿豪/)),
       shot('chats/search', 'nothing', async ({ fill, page }) => {

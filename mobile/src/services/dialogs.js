@@ -17,7 +17,7 @@ export const confirmDiscard = () =>
     danger: true,
   });
 
-/** Takes { title?, actions: [{ label, icon?, danger?, onPress }] }; false entries are left out. */
+/** Takes { title or an unseen label, header?, actions: [{ label, icon?, danger?, onPress }] }; false entries are left out. */
 export const showMenu = (menu) => shownDialog.set({ menu });
 
 /** A passing note. Options: { actionLabel, onPress }. */

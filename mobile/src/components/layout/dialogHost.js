@@ -93,7 +93,7 @@ export default function DialogHost() {
       {dialog && (
         <Overlay
           isOnTop
-          label={(dialog.question ?? dialog.menu).title}
+          label={dialog.menu?.label ?? (dialog.question ?? dialog.menu).title}
           centered={Boolean(dialog.question)}
           onClose={() => close()}
         >

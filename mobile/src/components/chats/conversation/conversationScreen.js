@@ -7,6 +7,7 @@ import Failure from '../../layout/failure';
 import Loading from '../../layout/loading';
 import Screen from '../../layout/screen';
 import StaleNotice from '../../layout/staleNotice';
+import TightText from '../../layout/tightText';
 import { useChat } from '../hooks/useChat';
 import { useThread } from '../hooks/useThread';
 import AboutThem from './aboutThem';
@@ -53,13 +54,17 @@ function Conversation({ memberId, seq, navigation }) {
       actions={<ConversationMenu view={view} onReport={setReport} onBlocked={leave} />}
     >
       {isLoaded && <StaleNotice query={{ isError: failure, error: failure, refetch: retry }} />}
-      <AboutThem view={view} />
+      <TightText>
+        <AboutThem view={view} />
+      </TightText>
       <View style={styles.page}>{body()}</View>
-      {member && conversation?.request === 'incoming' ? (
-        <RequestAnswers conversation={conversation} onReport={setReport} onDismissed={leave} />
-      ) : (
-        <LimitNotice view={view} />
-      )}
+      <TightText>
+        {member && conversation?.request === 'incoming' ? (
+          <RequestAnswers conversation={conversation} onReport={setReport} onDismissed={leave} />
+        ) : (
+          <LimitNotice view={view} />
+        )}
+      </TightText>
       {Boolean(member || !(conversation || isGone)) && <Composer thread={thread} member={member} />}
       {report && conversation && (
         <EvidenceSheet view={view} {...report} onClose={() => setReport(null)} onBlocked={leave} />

@@ -14,7 +14,7 @@ export default function NotSent({ entry: { clientId, failure } }) {
       <Text role="alert" variant="caption" color="body" style={styles.reason}>
         {whyNotSent(failure)}
       </Text>
-      <Row gap="none">
+      <Row wrap gap="none" style={styles.actions}>
         <Button
           compact
           variant="quiet"
@@ -35,5 +35,6 @@ export default function NotSent({ entry: { clientId, failure } }) {
 
 const styles = StyleSheet.create({
   notSent: { alignItems: 'flex-end', maxWidth: '85%', paddingTop: 2 },
+  actions: { maxWidth: '100%', justifyContent: 'flex-end' },
   reason: { textAlign: 'right' },
 });

@@ -5,6 +5,7 @@ import { colors, space, touchSize } from '../../../theme';
 import Row from '../../layout/row';
 import Stack from '../../layout/stack';
 import Text from '../../layout/text';
+import TightText from '../../layout/tightText';
 import Touchable from '../../layout/touchable';
 
 /** Heads a message's menu. Choosing the `chosen` emoji again takes it away. */
@@ -20,21 +21,23 @@ export default function ReactionPicker({ summary, chosen, onChoose }) {
         {summary}
       </Text>
       {onChoose && (
-        <Row spread gap="none">
-          {REACTIONS.map((emoji) => (
-            <Touchable
-              key={emoji}
-              role="radio"
-              aria-checked={emoji === chosen}
-              style={[styles.emoji, emoji === chosen && styles.chosen]}
-              onPress={() => choose(emoji)}
-            >
-              <Text variant="heading" role={undefined}>
-                {emoji}
-              </Text>
-            </Touchable>
-          ))}
-        </Row>
+        <TightText>
+          <Row spread gap="none">
+            {REACTIONS.map((emoji) => (
+              <Touchable
+                key={emoji}
+                role="radio"
+                aria-checked={emoji === chosen}
+                style={[styles.emoji, emoji === chosen && styles.chosen]}
+                onPress={() => choose(emoji)}
+              >
+                <Text variant="heading" role={undefined}>
+                  {emoji}
+                </Text>
+              </Touchable>
+            ))}
+          </Row>
+        </TightText>
       )}
     </Stack>
   );

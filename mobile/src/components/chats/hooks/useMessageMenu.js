@@ -64,7 +64,7 @@ export function useMessageMenu(thread, onReport) {
           }
         />
       );
-      showMenu({ header, actions });
+      showMenu({ label: t('chat.messageMenu'), header, actions });
     },
     [chat, thread, onReport, t],
   );

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
 import ListCell from '../../layout/listCell';
+import TightText from '../../layout/tightText';
 import DayProgress from './dayProgress';
 import EndCard from './endCard';
 import { useSeenCards } from './hooks/useSeenCards';
@@ -21,7 +22,9 @@ export default function DayList({ list, fetchedAt }) {
   const { seen, listProps } = useSeenCards(items, fetchedAt);
   return (
     <>
-      <DayProgress seen={seen + passed} total={items.length + passed} />
+      <TightText>
+        <DayProgress seen={seen + passed} total={items.length + passed} />
+      </TightText>
       <FlashList
         data={items}
         keyExtractor={({ member }) => member.id}

@@ -8,6 +8,7 @@ import Icon from '../../layout/icon';
 import Row from '../../layout/row';
 import Stack from '../../layout/stack';
 import Text from '../../layout/text';
+import TightText from '../../layout/tightText';
 import Touchable from '../../layout/touchable';
 import AskMatchmakerButton from '../../people/askMatchmakerButton';
 import MemberName from '../../people/memberName';
@@ -25,22 +26,24 @@ export default function SuggestionCard({ card }) {
     <View role="article" aria-label={member.nickname} style={styles.card}>
       <View>
         <PhotoCarousel member={member} style={styles.photos} />
-        <Row gap="xs" style={[styles.onPhoto, styles.score]}>
-          <Text color="primaryStrong" mono bold>
-            {score}/{TOP_SCORE}
-          </Text>
-          <Text variant="caption" color="body">
-            {t('suggestions.criteriaMet')}
-          </Text>
-        </Row>
-        <Button
-          compact
-          variant="quiet"
-          icon="close"
-          title={t('suggestions.pass')}
-          style={[styles.onPhoto, styles.pass]}
-          onPress={pass}
-        />
+        <TightText>
+          <Row gap="xs" style={[styles.onPhoto, styles.score]}>
+            <Text color="primaryStrong" mono bold>
+              {score}/{TOP_SCORE}
+            </Text>
+            <Text variant="caption" color="body">
+              {t('suggestions.criteriaMet')}
+            </Text>
+          </Row>
+          <Button
+            compact
+            variant="quiet"
+            icon="close"
+            title={t('suggestions.pass')}
+            style={[styles.onPhoto, styles.pass]}
+            onPress={pass}
+          />
+        </TightText>
       </View>
       <Stack style={styles.body}>
         <Touchable
