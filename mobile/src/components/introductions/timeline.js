@@ -4,6 +4,7 @@ import Icon from '../layout/icon';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
+import TightText from '../layout/tightText';
 
 /** `steps` are { title, text? }. Those before `current` are done; without it, all lie ahead. */
 export default function Timeline({ steps, current }) {
@@ -28,9 +29,11 @@ export default function Timeline({ steps, current }) {
                 {isDone ? (
                   <Icon name="checkmark" size={16} color="inverse" />
                 ) : (
-                  <Text variant="caption" color="primaryStrong" mono>
-                    {index + 1}
-                  </Text>
+                  <TightText>
+                    <Text variant="caption" color="primaryStrong" mono>
+                      {index + 1}
+                    </Text>
+                  </TightText>
                 )}
               </View>
               {!isLast && <View style={[styles.line, isDone && styles.done]} />}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '../../theme';
 import { useReveal } from './hooks/useReveal';
 import Row from './row';
@@ -14,7 +14,7 @@ export default function Field({ label, hint, error, corner, grow, ref, children 
           <Text variant="small" color="body" bold>
             {label}
           </Text>
-          {corner}
+          <View>{corner}</View>
         </Row>
       )}
       {children}

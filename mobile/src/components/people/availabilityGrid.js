@@ -10,6 +10,7 @@ import Icon from '../layout/icon';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
+import TightText from '../layout/tightText';
 import Touchable from '../layout/touchable';
 
 function Cell({ label, isChosen, isClosed, onPress }) {
@@ -68,34 +69,36 @@ export default function AvailabilityGrid({ value, onChange, centre, ...field }) 
   }
   return (
     <Field {...field}>
-      <Stack gap="xs" role="group" aria-label={field.label}>
-        <Row gap="xs" style={styles.headings}>
-          {periods.map((period) => (
-            <Text key={period} variant="caption" color="body" center style={styles.heading}>
-              {t(`period.${period}`)}
-            </Text>
-          ))}
-        </Row>
-        {WEEK.map((day) => (
-          <Row key={day} gap="xs">
-            <Text variant="small" color="body" style={styles.day}>
-              {t(`weekday.${day}`)}
-            </Text>
-            {periods.map((period) => {
-              const cell = cellOf(day, period);
-              return (
-                <Cell
-                  key={cell}
-                  label={`${t(`weekday.${day}`)} ${t(`period.${period}`)}`}
-                  isChosen={value.includes(cell)}
-                  isClosed={!open.has(cell)}
-                  onPress={onChange && (() => toggle(cell))}
-                />
-              );
-            })}
+      <TightText>
+        <Stack gap="xs" role="group" aria-label={field.label}>
+          <Row gap="xs" style={styles.headings}>
+            {periods.map((period) => (
+              <Text key={period} variant="caption" color="body" center style={styles.heading}>
+                {t(`period.${period}`)}
+              </Text>
+            ))}
           </Row>
-        ))}
-      </Stack>
+          {WEEK.map((day) => (
+            <Row key={day} gap="xs">
+              <Text variant="small" color="body" style={styles.day}>
+                {t(`weekday.${day}`)}
+              </Text>
+              {periods.map((period) => {
+                const cell = cellOf(day, period);
+                return (
+                  <Cell
+                    key={cell}
+                    label={`${t(`weekday.${day}`)} ${t(`period.${period}`)}`}
+                    isChosen={value.includes(cell)}
+                    isClosed={!open.has(cell)}
+                    onPress={onChange && (() => toggle(cell))}
+                  />
+                );
+              })}
+            </Row>
+          ))}
+        </Stack>
+      </TightText>
     </Field>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CRITERIA } from '#rules/criteria.js';
 import { countMet, VERIFIED_BONUS } from '#rules/score.js';
 import Row from '../../layout/row';
@@ -14,7 +14,12 @@ function Points({ label, points }) {
       <Text variant="small" color="body">
         {label}
       </Text>
-      <Text variant="small" color={points > 0 ? 'primaryStrong' : 'muted'} mono>
+      <Text
+        variant="small"
+        color={points > 0 ? 'primaryStrong' : 'muted'}
+        mono
+        style={styles.points}
+      >
         +{points}
       </Text>
     </Row>
@@ -63,3 +68,7 @@ export default function Reasons({ card: { member, theyMeet, iMeet } }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  points: { flexShrink: 0 },
+});

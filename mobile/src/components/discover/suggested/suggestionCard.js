@@ -62,10 +62,12 @@ export default function SuggestionCard({ card }) {
         </Touchable>
         <Reasons card={card} />
         <Stack gap="xs">
-          <RelationButtons
-            key={member.id}
-            member={{ ...member, following, followsMe, favourite }}
-          />
+          <TightText>
+            <RelationButtons
+              key={member.id}
+              member={{ ...member, following, followsMe, favourite }}
+            />
+          </TightText>
           <AskMatchmakerButton key={`ask ${member.id}`} member={member} />
         </Stack>
       </Stack>
