@@ -17,11 +17,11 @@ test('requests are dismissed from the list or the chat, and a scam shows before 
   await button(page, 'Dismiss 阿豪').click();
   await expect(chatsTab(page)).toContainText('1');
   await button(page, /Undo/).click();
-  await button(page, /^阿豪/).click();
+  await button(page, /阿豪.*嗨/).click();
   await expect(text(page, 'Coffee, films')).toBeVisible();
   await button(page, 'Dismiss').click();
 
-  await button(page, /^阿杰/).click();
+  await button(page, /May be a scam/).click();
   await button(page, 'Block and report').click();
   const filing = page.waitForRequest(/\/reports$/);
   await button(page, 'Send report').click();
