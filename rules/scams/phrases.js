@@ -49,6 +49,7 @@ const isInsideWord = (text, index) =>
 const ROOT = 0;
 const UTF16_UNITS = 0x10000;
 const edgeKey = (node, code) => node * UTF16_UNITS + code;
+const bitOf = (code) => 1 << (code % 32);
 
 function buildTrie(cues) {
   const edges = new Map();
@@ -71,7 +72,11 @@ function buildTrie(cues) {
     for (const phrase of patterns.flatMap(expand)) add(phrase, cue);
   // Every character of every message takes the first step, so that one is a table.
   const firstSteps = Uint32Array.from({ length: UTF16_UNITS }, (_, code) => edges.get(code));
-  return { edges, endings, firstSteps };
+  // Most second steps lead nowhere, and these bits say so without a look in the map.
+  const onward = new Int32Array(endings.length);
+  for (const key of edges.keys()) onward[Math.floor(key / UTF16_UNITS)] |= bitOf(key);
+  const step = (node, code) => onward[node] & bitOf(code) && edges.get(edgeKey(node, code));
+  return { endings, firstSteps, step };
 }
 
 /**
@@ -79,7 +84,7 @@ function buildTrie(cues) {
  * Gives a function from text in its search form to the set of cues found.
  */
 export function phraseFinder(cues) {
-  const { edges, endings, firstSteps } = buildTrie(cues);
+  const { endings, firstSteps, step } = buildTrie(cues);
 
   return (text) => {
     const found = new Set();
@@ -95,7 +100,7 @@ export function phraseFinder(cues) {
         }
         if (end < text.length && !counts(text.charCodeAt(end))) pieces++;
         while (end < text.length && !counts(text.charCodeAt(end))) end++;
-        node = end < text.length && edges.get(edgeKey(node, text.charCodeAt(end)));
+        node = end < text.length && step(node, text.charCodeAt(end));
       }
     }
     return found;

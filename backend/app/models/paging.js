@@ -28,6 +28,11 @@ export const sortedFirst = (select, by) =>
     .offset(sql`0`)
     .as('sorted');
 
+export const pastCursor = (by, cursor, ascending) =>
+  cursor
+    ? sql`${by} ${sql.raw(ascending ? '>' : '<')} ${readCursor(cursor, by.length)}`
+    : undefined;
+
 /**
  * One keyset page of a select that has no `where` yet. `by` is a unique run of columns, all sorted
  * one way, and `keyOf(row)` gives their values.
@@ -37,9 +42,8 @@ export async function fetchPage(
   { where, by, keyOf, ascending = false, present = (row) => row },
   { cursor, limit },
 ) {
-  const past = (key) => sql`${by} ${sql.raw(ascending ? '>' : '<')} ${key}`;
   const rows = await select
-    .where(and(where, cursor ? past(readCursor(cursor, by.length)) : undefined))
+    .where(and(where, pastCursor(by, cursor, ascending)))
     .orderBy(...by.map(ascending ? asc : desc))
     .limit(limit + 1);
   return {

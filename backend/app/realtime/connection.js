@@ -42,7 +42,8 @@ export class Connection {
 
   send(frame) {
     if (this.socket.bufferedAmount > UNSENT_BYTES) return this.socket.terminate();
-    this.socket.send(JSON.stringify(frame));
+    // As a string, each write would allocate memory outside the heap.
+    this.socket.send(Buffer.from(JSON.stringify(frame)), { binary: false });
   }
 
   close(code) {

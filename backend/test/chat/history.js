@@ -142,3 +142,29 @@ test('nobody else can read or write a conversation', async () => {
   assertRefused(await staff.get(`${url}/messages`), 403, 'forbidden');
   assertRefused(await world.guest.get('/conversations'), 401, 'signInNeeded');
 });
+
+test('search pages through several conversations in order of time, past a hidden one', async () => {
+  const { mei, hao } = await chatting(world);
+  const others = [await world.member(), await world.member(), await world.member()];
+  const sides = [hao];
+  for (const other of others) {
+    const { id } = await other.ok.post('/conversations', { memberId: mei.id });
+    sides.push(await sideOf(other, id));
+  }
+  const turns = [0, 1, 0, 2, 1, 1, 0, 2, 3, 3];
+  for (const [turn, speaker] of turns.entries()) {
+    world.clock.advance(SECOND);
+    await sides[speaker].say(`咖啡${turn}`);
+  }
+  await mei.ok.put(`/blocks/${others[2].id}`);
+
+  const found = [];
+  let query = 'q=咖啡&limit=1';
+  for (;;) {
+    const { items, nextCursor } = await mei.ok.get(`/chat/search?${query}`);
+    found.push(...items.map((hit) => hit.message.text.slice(2)));
+    if (!nextCursor) break;
+    query = `q=咖啡&limit=1&cursor=${nextCursor}`;
+  }
+  assert.equal(found.join(''), '76543210');
+});

@@ -1,6 +1,6 @@
 import { and, between, desc, eq, gt, inArray, like, lte, or, sql } from 'drizzle-orm';
 import { QUOTE_LENGTH, REQUEST_MESSAGES } from '#rules/chat.js';
-import { fetchPage, sortedFirst } from '../paging.js';
+import { fetchPage, pastCursor, sortedFirst } from '../paging.js';
 import { containing, first } from '../sql.js';
 import { conversations, messages, seats } from '../tables/chat.js';
 import { conversationIdsOf, selectSeats } from './conversations.js';
@@ -91,32 +91,49 @@ export const removePhotosOf = (ctx, senderId) =>
 
 const placeOf = (message) => [message.sentAt, message.conversationId, message.seq];
 
+/**
+ * A page can draw on no more conversations than it has rows: those with the latest matches. Only they
+ * are read in full, so a common word costs one lookup a conversation.
+ */
 export function pageMatches(ctx, memberId, { text, conversationId }, page) {
-  const searched = ctx.db
-    .select({ id: seats.conversationId })
-    .from(seats)
-    .where(
-      and(eq(seats.memberId, memberId), conversationId && eq(seats.conversationId, conversationId)),
-    );
-  const matches = sortedFirst(
-    ctx.db
-      .select()
-      .from(messages)
+  const { db } = ctx;
+  const matches = like(sql`coalesce(${messages.searchText}, ${messages.text})`, containing(text));
+  const latest = db
+    .select({ at: messages.sentAt })
+    .from(messages)
+    .where(within(seats.conversationId, matches, pastCursor(placeOf(messages), page.cursor)))
+    .orderBy(desc(messages.seq))
+    .limit(1)
+    .as('latest');
+  const matching = sortedFirst(
+    db
+      .select({ id: seats.conversationId })
+      .from(seats)
+      .crossJoinLateral(latest)
       .where(
         and(
-          // As an array, the planner cannot choose to scan everyone's messages.
-          sql`${messages.conversationId} = any(array${searched})`,
-          like(sql`coalesce(${messages.searchText}, ${messages.text})`, containing(text)),
+          eq(seats.memberId, memberId),
+          conversationId && eq(seats.conversationId, conversationId),
         ),
       ),
-    placeOf(messages),
+    [latest.at, seats.conversationId],
   );
   const isListed = selectSeats(ctx, { listed: sql`true` }).where(
-    and(eq(seats.conversationId, matches.conversationId), inSomeBox(memberId)),
+    and(eq(seats.conversationId, matching.id), inSomeBox(memberId)),
   );
+  const drawnOn = db
+    .select()
+    .from(matching)
+    .where(sql`${isListed}`)
+    .limit(page.limit + 1);
   return fetchPage(
-    ctx.db.select().from(matches),
-    { where: sql`${isListed}`, by: placeOf(matches), keyOf: placeOf },
+    db.select().from(messages),
+    {
+      // As an array, the planner cannot choose to scan everyone's messages.
+      where: and(sql`${messages.conversationId} = any(array${drawnOn})`, matches),
+      by: placeOf(messages),
+      keyOf: placeOf,
+    },
     page,
   );
 }
