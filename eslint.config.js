@@ -106,7 +106,10 @@ export default defineConfig([
     rules: {
       'no-undef': ['error', { typeof: true }],
       'no-restricted-globals': ['error', 'globalThis'],
-      'no-restricted-imports': ['error', { patterns: ['react-dom', 'react-native-web', '*.web', '*.web.js'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react-dom', 'react-native-web', '*.web', '*.web.js'] },
+      ],
     },
   },
   {

@@ -79,7 +79,9 @@ async function openEach(account, screens, ids) {
 
   async function expectDrawn(name) {
     const awaited = () => requests.waiting || screen.queryAllByLabelText('Loading').length;
-    await waitFor(() => expect({ name, awaited: awaited() }).toEqual({ name, awaited: 0 }), { interval: 10 });
+    await waitFor(() => expect({ name, awaited: awaited() }).toEqual({ name, awaited: 0 }), {
+      interval: 10,
+    });
     expect({
       name: navigationRef.getCurrentRoute()?.name,
       refused: requests.refused,
