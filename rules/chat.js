@@ -14,7 +14,7 @@ export const REPORT_MESSAGES = 30;
 export const CATCH_UP_CONVERSATIONS = 30;
 export const UNREAD_CEILING = 999;
 
-export const BOXES = ['chats', 'requests', 'archived', 'unread'];
+export const BOXES = ['chats', 'requests', 'archived', 'unread', 'all'];
 export const MESSAGE_KINDS = ['text', 'photo', 'unsent'];
 export const REACTIONS = ['❤️', '👍', '😂', '😮', '😢', '🙏'];
 export const CAUTIONS = [

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BOXES, conversationSettingsSchema } from '#rules/chat.js';
+import { BOXES, conversationSettingsSchema, searchText } from '#rules/chat.js';
 import { id } from '#rules/fields.js';
 import {
   acceptRequest,
@@ -18,8 +18,11 @@ export default [
     method: 'GET',
     url: '/conversations',
     access: 'member',
-    summary: 'My chats, requests, archived chats, or those that count on the tab',
-    query: pageQuery.extend({ box: z.enum(BOXES).default('chats') }),
+    summary: 'My chats, requests, archived chats, those that count on the tab, or all',
+    query: pageQuery.extend({
+      box: z.enum(BOXES).default('chats'),
+      nickname: searchText.optional(),
+    }),
     response: pageOf(conversation),
     handle: (ctx, { user, query }) => listConversations(ctx, user.id, query),
   },

@@ -125,6 +125,30 @@ test('search finds Chinese and English literally, in my own conversations only',
   assert.deepEqual(await find('咖啡', `&cursor=${nextCursor}`), [lines[0]]);
 });
 
+test('a nickname finds chats, requests and archived chats, but no hidden one', async () => {
+  const mei = await world.member();
+  const urls = {};
+  const peers = {};
+  for (const nickname of ['台北 Ken', '臺中ken', 'Kenny', 'Kenji', '阿豪']) {
+    peers[nickname] = await world.member({ nickname });
+    const { id } = await peers[nickname].ok.post('/conversations', { memberId: mei.id });
+    world.clock.advance(SECOND);
+    await (await sideOf(peers[nickname], id)).say('你好');
+    urls[nickname] = `/conversations/${id}`;
+  }
+  for (const nickname of ['台北 Ken', '臺中ken']) await mei.ok.post(`${urls[nickname]}/accept`);
+  await mei.ok.patch(urls['臺中ken'], { archived: true });
+  await peers.Kenji.ok.put(`/blocks/${mei.id}`);
+
+  async function find(part) {
+    const query = new URLSearchParams({ box: 'all', nickname: part });
+    return (await mei.ok.get(`/conversations?${query}`)).items.map(({ member }) => member.nickname);
+  }
+  assert.deepEqual(await find(' ＫＥＮ '), ['Kenny', '臺中ken', '台北 Ken']);
+  assert.deepEqual(await find('台中'), ['臺中ken']);
+  assert.deepEqual(await find('%'), []);
+});
+
 test('nobody else can read or write a conversation', async () => {
   const { id, url, hao } = await chatting(world);
   await hao.say('你好');

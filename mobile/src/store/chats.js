@@ -5,12 +5,13 @@ const providesTags = ['Conversations', 'Members', 'Relations'];
 // A report can block too.
 const afterReport = ({ block }, store) => block && forgetBlocked(null, store);
 
-unstored.add('messageSearch').add('chatContacts');
+unstored.add('namedChats').add('messageSearch').add('chatContacts');
 
 export const {
   useConversationsInfiniteQuery,
   useFriendsInfiniteQuery,
   useUnreadMessagesQuery,
+  useNamedChatsQuery,
   useMessageSearchInfiniteQuery,
   useChatContactsInfiniteQuery,
   useSaveConversationSettingsMutation,
@@ -28,6 +29,11 @@ export const {
     providesTags: ['Members', 'Relations'],
   }),
   unreadMessages: build.query({ query: () => '/chat/unread', providesTags }),
+  namedChats: build.query({
+    query: (nickname) => ({ url: '/conversations', params: { box: 'all', nickname } }),
+    providesTags,
+    keepUnusedDataFor: 0,
+  }),
   messageSearch: pagedQuery(build, {
     query: (params) => ({ url: '/chat/search', params }),
     providesTags: ['Members'],

@@ -1,11 +1,11 @@
 // Each of these reads one member's seats, so its cost follows their own chats, not the membership.
-import { and, eq, getTableColumns, gt, gte, not, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, like, not, or, sql } from 'drizzle-orm';
 import { UNREAD_CEILING } from '#rules/chat.js';
 import { memberColumns } from '../members.js';
 import { fetchPage, sortedFirst } from '../paging.js';
 import { prepared, preparedRow } from '../prepared.js';
 import { hasFavourite, isFollowing } from '../relations.js';
-import { among } from '../sql.js';
+import { among, containing } from '../sql.js';
 import { conversations, messages, seats } from '../tables/chat.js';
 import { profiles } from '../tables/profiles.js';
 import { follows } from '../tables/relations.js';
@@ -33,6 +33,7 @@ const BOXES = {
   archived: { holds: and(isChat, isArchived), pinned: isFavouriteOf },
   requests: { holds: isInRequests, pinned: () => eq(profiles.verification, 'verified') },
   unread: { holds: and(hasNews, or(isInChats, isInRequests)), pinned: () => sql`false` },
+  all: { holds: or(isChat, isInRequests), pinned: isFavouriteOf },
 };
 
 const summaryColumns = {
@@ -66,12 +67,17 @@ export const findSummaries = prepared((ctx, memberId, ids) =>
     .where(and(among(seats.conversationId, ids), openTo(memberId))),
 );
 
-export function pageConversationIds(ctx, memberId, box, page) {
+/** `named` is part of a nickname, in search form. */
+export function pageConversationIds(ctx, memberId, { box, named }, page) {
   const pinned = sql`(${BOXES[box].pinned(memberId)})::int`.as('pinned');
   const { id, activeAt } = conversations;
   const held = sortedFirst(
     selectSeats(ctx, { pinned, activeAt, id, ...openingColumns }).where(
-      and(eq(seats.memberId, memberId), BOXES[box].holds),
+      and(
+        eq(seats.memberId, memberId),
+        BOXES[box].holds,
+        named ? like(profiles.searchName, containing(named)) : undefined,
+      ),
     ),
     [pinned, activeAt, id],
   );
@@ -149,8 +155,7 @@ export const peopleChattedWith = (ctx, memberId, since) =>
     ),
   );
 
-/** Everything that is in one of the three boxes. */
-export const inSomeBox = (memberId) => and(openTo(memberId), or(isChat, BOXES.requests.holds));
+export const inSomeBox = (memberId) => and(openTo(memberId), BOXES.all.holds);
 
 export const listedConversationIds = async (ctx, memberId) =>
   (await selectSeats(ctx, { id: conversations.id }).where(inSomeBox(memberId))).map(({ id }) => id);

@@ -9,8 +9,9 @@ import { findAllMessages, pageMatches } from '../../models/chat/messages.js';
 import { presentMember } from '../members.js';
 import { conversationsById, presentMessage } from './views.js';
 
-export async function listConversations(ctx, userId, { box, ...page }) {
-  const { items: ids, nextCursor } = await pageConversationIds(ctx, userId, box, page);
+export async function listConversations(ctx, userId, { box, nickname, ...page }) {
+  const sought = { box, named: nickname && searchForm(nickname) };
+  const { items: ids, nextCursor } = await pageConversationIds(ctx, userId, sought, page);
   const byId = await conversationsById(ctx, userId, ids);
   return { items: ids.flatMap((id) => byId.get(id) ?? []), nextCursor };
 }

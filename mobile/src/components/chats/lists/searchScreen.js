@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { searchText } from '#rules/chat.js';
-import { searchForm } from '#rules/text.js';
 import { toastFailure } from '../../../services/dialogs';
 import { describeFieldError } from '../../../services/wording';
-import { itemsOf } from '../../../store/api';
-import { useConversationsInfiniteQuery, useMessageSearchInfiniteQuery } from '../../../store/chats';
+import { useMessageSearchInfiniteQuery, useNamedChatsQuery } from '../../../store/chats';
 import EmptyState from '../../layout/emptyState';
 import { useDebounced } from '../../layout/hooks/useDebounced';
 import PagedList from '../../layout/pagedList';
@@ -20,13 +18,8 @@ function Results({ q, conversationId, navigation }) {
   const { t } = useTranslation();
   const chat = useChat();
   const query = useMessageSearchInfiniteQuery({ q, conversationId });
-  const chats = useConversationsInfiniteQuery('chats', {
-    skip: Boolean(conversationId),
-    refetchOnMountOrArgChange: false,
-  });
-  const named = itemsOf(chats).filter(
-    ({ member }) => member && searchForm(member.nickname).includes(searchForm(q)),
-  );
+  const chats = useNamedChatsQuery(q, { skip: Boolean(conversationId) });
+  const named = chats.currentData?.items ?? [];
 
   async function open({ message, member }) {
     const memberId = member?.id ?? (await chat.memberIn(message.conversationId));
@@ -45,7 +38,7 @@ function Results({ q, conversationId, navigation }) {
         <ConversationRow key={conversation.id} conversation={conversation} />
       ))}
       empty={{ icon: 'search-outline', text: t('chat.nothingFound', { q }) }}
-      {...(named.length > 0 && { ListEmptyComponent: null })}
+      {...((named.length > 0 || chats.isFetching) && { ListEmptyComponent: null })}
       renderItem={(result) => <SearchResult {...result} q={q} onPress={() => open(result)} />}
     />
   );
