@@ -15,7 +15,7 @@ test('a long list keeps its place behind a profile, and opens again at its first
   const page = await open(await standIn.member(), 'discover?pane=search');
   const pages = [];
   page.on('request', (request) => /cursor=/.test(request.url()) && pages.push(request));
-  const rows = page.getByRole('button', { name: / cm/, includeHidden: true });
+  const rows = page.getByRole('button', { name: /\scm/, includeHidden: true });
   await expect(rows.first()).toBeVisible();
 
   await page.mouse.move(200, 400);

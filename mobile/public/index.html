@@ -30,6 +30,9 @@
         outline: 2px solid #6c5ce7;
         outline-offset: -1px;
       }
+      [aria-invalid='true']:focus {
+        outline-color: #c53030;
+      }
       /* A screen behind another keeps its layout. With none, its list would measure every row as empty, mount them all and lose its place. */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

@@ -3,6 +3,7 @@ import { lastBookableDate } from '#rules/booking.js';
 import { taiwanDate, WEEK } from '#rules/time.js';
 import { now } from '../../services/backend';
 import { formatDay } from '../../services/format';
+import { space } from '../../theme';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
@@ -27,7 +28,7 @@ export default function HoursTable({ centre }) {
   return (
     <Stack gap="xs">
       {rowsOf(centre.hours).map(({ first, last, times }) => (
-        <Row key={first} wrap spread gap="none">
+        <Row key={first} wrap spread gap="none" style={{ columnGap: space.sm }}>
           <Text variant="small" color="body">
             {[...new Set([first, last])].map((weekday) => t(`weekday.${weekday}`)).join('–')}
           </Text>

@@ -29,6 +29,6 @@ export default function ConsoleMenu({ current, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  menu: { backgroundColor: colors.card },
+  menu: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
   group: { padding: space.sm, borderBottomWidth: 1, borderBottomColor: colors.fill },
 });

@@ -47,7 +47,11 @@ function Menu({ title, header, actions, onClose }) {
   const { t } = useTranslation();
   return (
     <Stack padding="xl" gap="none">
-      {Boolean(title) && <Text variant="subheading">{title}</Text>}
+      {Boolean(title) && (
+        <Text variant="subheading" style={{ marginBottom: space.sm }}>
+          {title}
+        </Text>
+      )}
       {header}
       {actions.filter(Boolean).map(({ label, onPress, ...row }) => (
         <ListRow

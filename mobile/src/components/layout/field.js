@@ -4,6 +4,7 @@ import { useReveal } from './hooks/useReveal';
 import Row from './row';
 import Stack from './stack';
 import Text from './text';
+import TightText from './tightText';
 
 /** A label above any control, and its hint or error below. */
 export default function Field({ label, hint, error, corner, grow, ref, children }) {
@@ -14,7 +15,9 @@ export default function Field({ label, hint, error, corner, grow, ref, children 
           <Text variant="small" color="body" bold>
             {label}
           </Text>
-          <View>{corner}</View>
+          <View>
+            <TightText>{corner}</TightText>
+          </View>
         </Row>
       )}
       {children}

@@ -57,7 +57,12 @@ export default function Screen({
           {Boolean(title || goBack || actions) && (
             <Row
               gap="xs"
-              style={[styles.header, !goBack && styles.indented, !pinned && styles.ruled]}
+              style={[
+                styles.header,
+                !goBack && styles.indented,
+                !actions && styles.closed,
+                !pinned && styles.ruled,
+              ]}
             >
               {goBack && (
                 <IconButton
@@ -81,7 +86,7 @@ export default function Screen({
           )}
         </View>
         {pinned}
-        <OfflineBanner />
+        {!isDetailPane && <OfflineBanner />}
       </TightText>
       <View style={[styles.fill, !footer && { paddingBottom: bottom }]}>
         {scroll ? (
@@ -118,6 +123,7 @@ const styles = StyleSheet.create({
   top: { backgroundColor: colors.card },
   header: { minHeight: 56, paddingHorizontal: space.xs },
   indented: { paddingLeft: space.lg },
+  closed: { paddingRight: space.lg },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.border },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg },
   footer: {

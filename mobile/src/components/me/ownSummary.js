@@ -42,9 +42,11 @@ export default function OwnSummary() {
           <Text variant="small" color="muted" mono>
             {user.memberNo}
           </Text>
-          <Row>
-            <StatusTag verification={verification} />
-          </Row>
+          <TightText>
+            <Row>
+              <StatusTag verification={verification} />
+            </Row>
+          </TightText>
         </ListRow>
         <TightText>
           <Row>

@@ -9,6 +9,7 @@ import Icon from '../layout/icon';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
+import TightText from '../layout/tightText';
 import MemberName from './memberName';
 import PortraitPair from './portraitPair';
 import IntroductionTag from './introductionTag';
@@ -26,12 +27,14 @@ export default function IntroductionCard({ introduction }) {
       <Row gap="md">
         <PortraitPair members={[profile, partner]} size={52} />
         <Stack gap="xs" grow>
-          <Row wrap>
-            <IntroductionTag step={step} />
-            <Text variant="caption" color="muted">
-              {t(`centre.${centreId}`)}
-            </Text>
-          </Row>
+          <TightText>
+            <Row wrap>
+              <IntroductionTag step={step} />
+              <Text variant="caption" color="muted">
+                {t(`centre.${centreId}`)}
+              </Text>
+            </Row>
+          </TightText>
           {partner && <MemberName member={partner} />}
           <Text variant="small" color="body">
             {step === 'rearranging' ? t('introductions.noTimeYet') : formatDayTime(at)}

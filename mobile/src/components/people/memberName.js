@@ -1,13 +1,17 @@
 import { StyleSheet } from 'react-native';
+import { lengthOf } from '#rules/text.js';
 import Row from '../layout/row';
 import Text from '../layout/text';
 import VerifiedBadge from './verifiedBadge';
+
+// Up to this length, large text moves the age to the next line before it cuts the name.
+const SHORT_NAME = 8;
 
 /** The nickname, a lighter age, and the badge. */
 export default function MemberName({ member, variant = 'body', showAge = true }) {
   const isLarge = variant === 'title';
   return (
-    <Row style={styles.name}>
+    <Row wrap={lengthOf(member.nickname) <= SHORT_NAME} style={styles.name}>
       <Text variant={variant} bold={variant === 'body'} numberOfLines={isLarge ? undefined : 1}>
         {member.nickname}
       </Text>
@@ -22,6 +26,6 @@ export default function MemberName({ member, variant = 'body', showAge = true })
 }
 
 const styles = StyleSheet.create({
-  name: { gap: 6, flexShrink: 1 },
+  name: { columnGap: 6, rowGap: 0, flexShrink: 1 },
   age: { flexShrink: 0, fontWeight: '400' },
 });
