@@ -48,8 +48,15 @@ async function shoot(device, name, { wide }) {
   return problems;
 }
 
+// Date and time inputs follow the browser's own language, not the page's.
+const launchIn = (locale) =>
+  chromium.launch({
+    ...config.use.launchOptions,
+    env: { ...process.env, LANGUAGE: locale.replace('-', '_') },
+  });
+
 /** Each language has a server of its own, so that what one's steps save is new to the other. */
-async function shootLocale(browser, locale) {
+async function shootLocale(locale) {
   const nameOf = (tour, shot) => `${locale}/${tour.title}/${shot.name}`;
   const chosen = tours.map((tour) => ({
     ...tour,
@@ -59,24 +66,20 @@ async function shootLocale(browser, locale) {
   if (count === 0) return;
 
   console.log(`Taking ${count} shots in ${locale}…`);
-  const standIn = await startStandIn();
+  const [standIn, browser] = await Promise.all([startStandIn(), launchIn(locale)]);
   try {
     const site = { browser, locale, stage: await setStage(standIn) };
     const look = (device, shot, tour) => shoot(device, nameOf(tour, shot), tour);
     report(`${locale}/`, await walkAll(site, chosen, look));
   } finally {
+    await browser.close();
     await standIn.stop();
   }
 }
 
 report('no shot of ', screensMissing(tours));
 
-const browser = await chromium.launch(config.use.launchOptions);
-try {
-  for (const locale of LOCALES) await shootLocale(browser, locale);
-} finally {
-  await browser.close();
-}
+for (const locale of LOCALES) await shootLocale(locale);
 if (STRIP.every(isChosen)) {
   const files = STRIP.map((name) => fileOf(name, PHONE.width));
   await writeStrip(files, PHONE, 'docs/screens.png');

@@ -51,12 +51,14 @@ const FRONT_DESK = [
     console console/members console/members/:me console/bookings ${VISITOR} console/reports
     console/reports/:report console/centres console/centres/taipei console/audit`),
   after('console', 'account', 'role.staff'),
+  after('console', 'password', 'role.staff', 'settings.changePassword'),
   after('console/bookings', 'to-confirm', ['visits.view.unconfirmed', 'tab']),
   ...['verify', 'reject', 'walk-in', 'correct', 'suspend'].map((action) =>
     after(VISITOR, action, `records.${action}.title`),
   ),
   after(VISITOR, 'confirm', 'visits.confirm.title'),
   after(VISITOR, 'reset', 'records.reset.title', 'records.reset.send'),
+  after('console/members/:suspended', 'reinstate', 'records.reinstate.title'),
   after('console/members/:me', 'revoke', 'records.revoke.title'),
   after('console/members/:me', 'remove-photo', 'common.remove'),
   after('console/reports/:report', 'dismiss', 'records.dismiss.title'),

@@ -15,7 +15,7 @@ export async function arrangeDesk({ standIn, firstId }) {
     movingRequest: introductionsWhere('request_id', WANTS_MOVE),
     visitor: sql`select user_id as id from bookings where state = 'requested' order by slot_start`,
   };
-  const ids = {};
+  const ids = { suspended: (await standIn.member({ status: 'suspended' })).id };
   for (const [name, query] of Object.entries(queries)) ids[name] = await firstId(query);
   return { ids };
 }
