@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { goWithinApp } from './support/address.js';
 import { button, expect, field, test, text } from './support/fixtures.js';
+import { addDesk, addMan, at } from './support/matchmaking.js';
 
 const choice = (page, name) => page.getByRole('radio', { name });
 
@@ -40,7 +42,7 @@ test('a member asks, is invited live, saves the meeting, asks to move it and can
   await expect(text(page, '你們都喜歡爬山。')).toBeVisible();
   await expect(text(page, 'Sat 6 Mar 14:00–15:00')).toBeVisible();
   await button(page, 'Accept').click();
-  await expect(text(page, 'Now it is up to 阿豪.')).toBeVisible();
+  await expect(text(page, 'The room is held while 阿豪 decides.')).toBeVisible();
   await api(hao, 'POST', `/introductions/${id}/answer`, { answer: 'accept', version: 1 });
 
   const download = new Promise((resolve) => {
@@ -77,4 +79,22 @@ test('an unverified member is told why not, and how to get verified', async ({ s
   await expect(text(page, 'Get verified first')).toBeVisible();
   await expect(button(page, 'Book a visit')).toBeVisible();
   await expect(button(page, 'Ask for introductions')).toHaveCount(0);
+});
+
+test('a meeting seen only on Home opens with no signal', async ({ standIn, api, open }) => {
+  const { mei, propose, accept } = await addDesk({ standIn, api });
+  const hao = await addMan(standIn, '阿豪');
+  const introduction = await propose(hao, at('06', '14:00'));
+  for (const member of [mei, hao]) await accept(member, introduction);
+  await api(mei, 'POST', '/notifications/read', {});
+  const page = await open(mei);
+  const card = button(page, /Confirmed/);
+  await expect(card).toBeVisible();
+
+  await page.context().setOffline(true);
+  await card.click();
+  await expect(text(page, 'Taipei centre, private room A')).toBeVisible();
+  await button(page, 'Back').click();
+  await goWithinApp(page, 'introductions');
+  await expect(button(page, 'Retry')).toHaveCount(1);
 });

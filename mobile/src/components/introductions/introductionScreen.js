@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIntroductionQuery } from '../../store/introductions';
 import Button from '../layout/button';
 import { useRefetchAt } from '../layout/hooks/useRefetchAt';
 import QueryView from '../layout/queryView';
@@ -16,6 +15,7 @@ import OnTheDay from './onTheDay';
 import PartnerCard from './partnerCard';
 import ReasonSheet from './reasonSheet';
 import SecondThoughts from './secondThoughts';
+import { useIntroduction } from './useIntroduction';
 
 const Note = ({ introduction }) => (
   <MatchmakerNote note={introduction.note} name={introduction.matchmakerName} />
@@ -48,7 +48,7 @@ const PARTS = {
 export default function IntroductionScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const query = useIntroductionQuery(id);
+  const query = useIntroduction(id);
   const [asking, setAsking] = useState(null);
   const introduction = query.currentData;
   const { step, partner, version, at } = introduction ?? {};

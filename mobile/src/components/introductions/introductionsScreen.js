@@ -21,7 +21,7 @@ function Past({ query }) {
   const { t } = useTranslation();
   const past = itemsOf(query);
   return (
-    <QueryView query={query}>
+    <QueryView compact query={query}>
       {() => (
         <>
           {past.length > 0 && <Text variant="subheading">{t('introductions.past')}</Text>}
@@ -51,16 +51,18 @@ export default function IntroductionsScreen() {
         {(introductions) => (
           <>
             {introductions.map(cardOf)}
-            <QueryView query={request}>
-              {(latest) =>
-                latest && latest.state !== 'closed' ? (
-                  <RequestCard request={latest} />
-                ) : (
-                  <HowItWorks closed={latest} />
-                )
-              }
+            <QueryView compact={introductions.length > 0} query={request}>
+              {(latest) => (
+                <>
+                  {latest && latest.state !== 'closed' ? (
+                    <RequestCard request={latest} />
+                  ) : (
+                    <HowItWorks closed={latest} />
+                  )}
+                  <Past query={past} />
+                </>
+              )}
             </QueryView>
-            <Past query={past} />
           </>
         )}
       </QueryView>
