@@ -8,6 +8,7 @@ import Card from '../../layout/card';
 import EmptyState from '../../layout/emptyState';
 import Notice from '../../layout/notice';
 import Row from '../../layout/row';
+import Stack from '../../layout/stack';
 
 /** Closes the day's list: when the next one comes and, if this one is short, why. */
 export default function EndCard({ list: { items, passed, nextListAt, shortBecause } }) {
@@ -24,30 +25,34 @@ export default function EndCard({ list: { items, passed, nextListAt, shortBecaus
     />
   );
   return (
-    <Card>
+    <Card padding="none">
       <EmptyState
         icon={hadAny ? 'moon-outline' : 'leaf-outline'}
         title={t(hadAny ? 'suggestions.end' : 'suggestions.none')}
         text={t('suggestions.next', { day: formatDay(nextListAt) })}
-      />
-      {shortBecause && (
-        <Notice text={t(`suggestions.short.${shortBecause}`, { limit: DAILY_SUGGESTIONS })} />
-      )}
-      <Row wrap>
-        {link(t('suggestions.changeCriteria'), 'EditCriteria')}
-        {link(t('passes.title'), 'Passes')}
-      </Row>
-      <Button
-        compact
-        variant="quiet"
-        icon="search"
-        title={t('suggestions.searchInstead')}
-        onPress={() => navigation.setParams({ pane: 'search' })}
-      />
+      >
+        <Stack gap="sm" style={styles.next}>
+          {shortBecause && (
+            <Notice text={t(`suggestions.short.${shortBecause}`, { limit: DAILY_SUGGESTIONS })} />
+          )}
+          <Row wrap>
+            {link(t('suggestions.changeCriteria'), 'EditCriteria')}
+            {link(t('passes.title'), 'Passes')}
+          </Row>
+          <Button
+            compact
+            variant="quiet"
+            icon="search"
+            title={t('suggestions.searchInstead')}
+            onPress={() => navigation.setParams({ pane: 'search' })}
+          />
+        </Stack>
+      </EmptyState>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  next: { alignSelf: 'stretch' },
   link: { flexGrow: 1 },
 });
