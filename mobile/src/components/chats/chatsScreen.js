@@ -61,7 +61,7 @@ export default function ChatsScreen({ navigation, route }) {
     >
       {pane === 'chats' && <ConversationList box="chats" whenEmpty={findPeople} />}
       {pane === 'friends' && <FriendList whenEmpty={findPeople} />}
-      {pane === 'requests' && <RequestList />}
+      {pane === 'requests' && <RequestList whenEmpty={findPeople} />}
     </Screen>
   );
 }

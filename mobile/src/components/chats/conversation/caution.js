@@ -35,6 +35,6 @@ export default function Caution({ kind, onReport }) {
 }
 
 const styles = StyleSheet.create({
-  caution: { alignSelf: 'stretch', marginRight: space.xl, marginVertical: space.xs },
+  caution: { alignSelf: 'stretch', marginVertical: space.xs },
   actions: { marginLeft: -space.md, marginBottom: -space.sm },
 });

@@ -18,6 +18,8 @@ import Quote from './quote';
 const PHOTOS_AT_ONCE = 5;
 const LINE = 22;
 const PADDING = (touchSize - LINE) / 2;
+// Part of the padding is a border, so that long text scrolls clear of the rounded edge.
+const RIM = space.xs;
 const COUNTER_FROM = 0.9 * MESSAGE_LENGTH.max;
 
 /** The only part of the screen that watches the draft, so a keystroke redraws nothing else. */
@@ -122,9 +124,11 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: touchSize,
     maxHeight: 132,
-    paddingHorizontal: space.lg,
-    paddingTop: PADDING,
-    paddingBottom: PADDING,
+    paddingHorizontal: space.lg - RIM,
+    paddingTop: PADDING - RIM,
+    paddingBottom: PADDING - RIM,
+    borderWidth: RIM,
+    borderColor: colors.fill,
     borderRadius: touchSize / 2,
     fontSize: type.body.fontSize,
     lineHeight: LINE,

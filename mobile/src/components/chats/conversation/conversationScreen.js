@@ -10,11 +10,11 @@ import StaleNotice from '../../layout/staleNotice';
 import TightText from '../../layout/tightText';
 import { useChat } from '../hooks/useChat';
 import { useThread } from '../hooks/useThread';
-import AboutThem from './aboutThem';
 import Composer from './composer';
 import ConversationMenu from './conversationMenu';
 import ConversationTitle from './conversationTitle';
 import EvidenceSheet from './evidenceSheet';
+import FollowStrip from './followStrip';
 import LimitNotice from './limitNotice';
 import MessageList from './messageList';
 import Openers from './openers';
@@ -55,7 +55,7 @@ function Conversation({ memberId, seq, navigation }) {
     >
       {isLoaded && <StaleNotice query={{ isError: failure, error: failure, refetch: retry }} />}
       <TightText>
-        <AboutThem view={view} />
+        <FollowStrip view={view} />
       </TightText>
       <View style={styles.page}>{body()}</View>
       <TightText>

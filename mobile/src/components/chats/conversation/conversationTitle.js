@@ -8,7 +8,7 @@ import Text from '../../layout/text';
 import Touchable from '../../layout/touchable';
 import MemberName from '../../people/memberName';
 import Portrait from '../../people/portrait';
-import { nameOf } from '../utils/words';
+import { factsOf, nameOf } from '../utils/words';
 
 export default function ConversationTitle({ view: { member, conversation } }) {
   const { t } = useTranslation();
@@ -16,11 +16,6 @@ export default function ConversationTitle({ view: { member, conversation } }) {
   if (!member)
     return <Text variant="subheading">{conversation ? nameOf(null) : t('people.chat')}</Text>;
 
-  const facts = [
-    conversation?.friend && t('chat.friend'),
-    t(`city.${member.city}`),
-    !member.verified && t('chat.notVerified'),
-  ];
   return (
     <Touchable
       accessibilityHint={t('chat.profileOf', { nickname: member.nickname })}
@@ -32,7 +27,8 @@ export default function ConversationTitle({ view: { member, conversation } }) {
         <MemberName member={member} />
         <Row gap="xs">
           <Text variant="caption" color="muted" numberOfLines={1}>
-            {facts.filter(Boolean).join(' · ')}
+            {conversation?.friend && `${t('chat.friend')} · `}
+            {factsOf(member)}
           </Text>
           {conversation?.muted && <Icon name="notifications-off" size={12} color="muted" />}
         </Row>

@@ -13,6 +13,7 @@ import { useMessageMenu } from '../hooks/useMessageMenu';
 import { rowsOf } from '../utils/rows';
 import MessageRow from './messageRow';
 import PhotoViewer from './photoViewer';
+import StrangerCard from './strangerCard';
 import TypingBubble from './typingBubble';
 
 const FROM_THE_END = { startRenderingFromBottom: true };
@@ -43,7 +44,8 @@ export default function MessageList({ thread, view, queued, onReport }) {
     [view, queued, accountId],
   );
   const { listProps, showsJump, keepAtEnd } = useListPosition(thread, view, rows);
-  const { member, sought, hasOlder, hasNewer, pagingFailure } = view;
+  const { member, conversation, sought, hasOlder, hasNewer, pagingFailure } = view;
+  const showsStranger = member && conversation?.request === 'incoming' && !hasOlder;
 
   const renderItem = useCallback(
     ({ item: { key, ...row } }) => (
@@ -72,12 +74,16 @@ export default function MessageList({ thread, view, queued, onReport }) {
         CellRendererComponent={ListCell}
         maintainVisibleContentPosition={FROM_THE_END}
         ListHeaderComponent={
-          <Edge
-            hasMore={hasOlder}
-            failure={pagingFailure}
-            onRetry={thread.showOlder}
-            style={styles.overFirstRow}
-          />
+          showsStranger ? (
+            <StrangerCard member={member} />
+          ) : (
+            <Edge
+              hasMore={hasOlder}
+              failure={pagingFailure}
+              onRetry={thread.showOlder}
+              style={styles.overFirstRow}
+            />
+          )
         }
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={

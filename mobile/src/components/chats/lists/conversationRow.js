@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showMenu } from '../../../services/dialogs';
@@ -13,6 +12,7 @@ import Text from '../../layout/text';
 import MemberName from '../../people/memberName';
 import Portrait from '../../people/portrait';
 import { useChat } from '../hooks/useChat';
+import { useOpenConversation } from '../hooks/useOpenConversation';
 import { nameOf, summaryOf } from '../utils/words';
 
 function Preview({ thread, lastMessage, queued, isUnread }) {
@@ -55,7 +55,7 @@ function Mark({ icon, label, color }) {
 /** A listed `conversation`, or only a `queued` message to someone who is not listed. */
 export default function ConversationRow({ conversation, queued, actions }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const open = useOpenConversation();
   const chat = useChat();
   const { memberId } = conversation ?? queued;
   const thread = chat.threadWith(memberId);
@@ -67,15 +67,10 @@ export default function ConversationRow({ conversation, queued, actions }) {
   const unread = view.conversation?.readSeq >= conversation?.lastSeq ? 0 : conversation?.unread;
   const name = conversation ? nameOf(member) : t('people.chat');
 
-  function open() {
-    if (conversation) thread.introduce(conversation);
-    navigation.navigate('Conversation', { memberId });
-  }
-
   return (
     <ListRow
       leading={<Portrait member={member} />}
-      onPress={open}
+      onPress={() => open(memberId, conversation)}
       onLongPress={actions && (() => showMenu({ title: name, actions }))}
     >
       <Row spread>

@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFriendsInfiniteQuery } from '../../../store/chats';
 import Icon from '../../layout/icon';
 import IconButton from '../../layout/iconButton';
 import PagedList from '../../layout/pagedList';
 import MemberRow from '../../people/memberRow';
+import { useOpenConversation } from '../hooks/useOpenConversation';
 
 export default function FriendList({ whenEmpty }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const open = useOpenConversation();
   return (
     <PagedList
       query={useFriendsInfiniteQuery()}
@@ -28,7 +28,7 @@ export default function FriendList({ whenEmpty }) {
               icon="chatbubble-outline"
               label={t('chat.chatWith', { nickname: member.nickname })}
               color="primary"
-              onPress={() => navigation.navigate('Conversation', { memberId: member.id })}
+              onPress={() => open(member.id)}
             />
           }
         />

@@ -9,13 +9,13 @@ import PagedList from '../../layout/pagedList';
 import Screen from '../../layout/screen';
 import Stack from '../../layout/stack';
 import BlockingReportSheet from '../blockingReportSheet';
+import { nameOf } from '../utils/words';
 
 /** Someone who has blocked a member, or left, can still be reported by them. */
 export default function ReportSomeoneScreen() {
   const { t } = useTranslation();
   const [chosen, choose] = useState(null);
   const [sendReport] = useReportContactMutation();
-  const nicknameOf = ({ nickname }) => nickname ?? t('chat.formerMember');
   return (
     <Screen title={t('chat.reportSomeone.title')} ground="card">
       <PagedList
@@ -30,7 +30,7 @@ export default function ReportSomeoneScreen() {
         renderItem={(contact) => (
           <ListRow
             chevron
-            title={nicknameOf(contact)}
+            title={nameOf(contact)}
             subtitle={formatDay(contact.at)}
             onPress={() => choose(contact)}
           />
@@ -39,7 +39,7 @@ export default function ReportSomeoneScreen() {
       {chosen && (
         <BlockingReportSheet
           memberId={chosen.memberId}
-          nickname={nicknameOf(chosen)}
+          nickname={nameOf(chosen)}
           onReport={(report) => sendReport({ id: chosen.memberId, ...report }).unwrap()}
           onClose={() => choose(null)}
         >

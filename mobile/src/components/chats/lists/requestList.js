@@ -7,7 +7,7 @@ import Stack from '../../layout/stack';
 import { useRequestAnswers } from '../hooks/useRequestAnswers';
 import RequestRow from './requestRow';
 
-export default function RequestList() {
+export default function RequestList({ whenEmpty }) {
   const { t } = useTranslation();
   const query = useConversationsInfiniteQuery('requests');
   const { dismiss } = useRequestAnswers();
@@ -25,6 +25,7 @@ export default function RequestList() {
         icon: 'mail-outline',
         title: t('chat.empty.requests.title'),
         text: t('chat.empty.requests.text'),
+        action: whenEmpty,
       }}
       renderItem={(conversation) => <RequestRow conversation={conversation} onDismiss={dismiss} />}
     />

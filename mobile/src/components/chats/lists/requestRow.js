@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatRecent } from '../../../services/format';
@@ -10,26 +9,14 @@ import Tag from '../../layout/tag';
 import Text from '../../layout/text';
 import MemberName from '../../people/memberName';
 import Portrait from '../../people/portrait';
-import { useChat } from '../hooks/useChat';
-import { summaryOf } from '../utils/words';
+import { useOpenConversation } from '../hooks/useOpenConversation';
+import { factsOf, summaryOf } from '../utils/words';
 
 /** Says enough of a stranger and their words to dismiss them without opening the chat. */
 export default function RequestRow({ conversation, onDismiss }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const chat = useChat();
+  const open = useOpenConversation();
   const { memberId, member, lastMessage, activeAt, unread, caution } = conversation;
-  const facts = [
-    t(`city.${member.city}`),
-    !member.verified && t('chat.notVerified'),
-    formatRecent(activeAt),
-  ];
-
-  function open() {
-    chat.threadWith(memberId).introduce(conversation);
-    navigation.navigate('Conversation', { memberId });
-  }
-
   return (
     <ListRow
       leading={
@@ -40,7 +27,7 @@ export default function RequestRow({ conversation, onDismiss }) {
           )}
         </View>
       }
-      onPress={open}
+      onPress={() => open(memberId, conversation)}
       action={
         <IconButton
           icon="close"
@@ -54,7 +41,7 @@ export default function RequestRow({ conversation, onDismiss }) {
     >
       <MemberName member={member} />
       <Text variant="caption" color="muted">
-        {facts.filter(Boolean).join(' · ')}
+        {factsOf(member, formatRecent(activeAt))}
       </Text>
       <Text variant="small" color={unread > 0 ? 'strong' : 'muted'} numberOfLines={2}>
         {summaryOf(lastMessage)}

@@ -45,7 +45,8 @@ export function rowsOf({ view, queued, accountId, now }) {
       entry: waiting[index - stored.length],
       isMine,
       day: startsDay ? days[index] : null,
-      startsUnread: seq === firstUnread,
+      // Above a chat's very first message, the divider would divide nothing.
+      startsUnread: seq === firstUnread && seq > 1,
       startsBurst:
         startsDay || seq === firstUnread || Boolean(previous && !continues(previous, message)),
       showsTime: endsBurst || (isMine && seq === peerReadSeq),

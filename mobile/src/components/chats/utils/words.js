@@ -3,6 +3,12 @@ import { describeFailure } from '../../../services/wording';
 
 export const nameOf = (member) => member?.nickname ?? i18n.t('chat.formerMember');
 
+/** Where a member lives, whether they lack the badge, and any `more`, in one line. */
+export const factsOf = ({ city, verified }, more) =>
+  [i18n.t(`city.${city}`), !verified && i18n.t('chat.notVerified'), more]
+    .filter(Boolean)
+    .join(' · ');
+
 /** A message, a quote or a queued message, in one line. */
 export const summaryOf = ({ text, kind = 'photo' }) =>
   text?.replace(/\s+/g, ' ') ?? i18n.t(`chat.kind.${kind}`);
