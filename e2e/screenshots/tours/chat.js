@@ -11,7 +11,11 @@ async function arrange(stage) {
   const { standIn, api, longest, widest } = stage;
   const me = await standIn.member({ verified: true });
   const man = (nickname, fields) => standIn.member({ nickname, gender: 'male', ...fields });
-  const [scammer, follower, silent, left, fresh, archived] = await Promise.all([
+  const [stranger, scammer, follower, silent, left, fresh, archived] = await Promise.all([
+    man('柏翰', {
+      verified: true,
+      bio: '在竹科當工程師，假日喜歡騎車、煮咖啡。想找能一起過日子的人。',
+    }),
     man('Alex'),
     man('阿豪', { verified: true }),
     man('志明'),
@@ -33,6 +37,7 @@ async function arrange(stage) {
     await photoOf(scammer),
     '我跟著舅舅做虛擬貨幣，每個月穩定獲利，可以帶妳一起賺',
   ]);
+  await deliver(stage, stranger, me, [HELLO]);
   await deliver(stage, longest, me, [LONGEST_MESSAGE]);
   await accepted(widest, ['WM'.repeat(60)]);
   await accepted(follower, [await photoOf(follower), HELLO]);
@@ -43,7 +48,7 @@ async function arrange(stage) {
   const settings = { archived: true, muted: true };
   await api(me, 'PATCH', `/conversations/${await accepted(archived, [HELLO])}`, settings);
 
-  const people = Object.entries({ scammer, follower, silent, fresh });
+  const people = Object.entries({ stranger, scammer, follower, silent, fresh });
   return { account: me, ids: Object.fromEntries(people.map(([name, { id }]) => [name, id])) };
 }
 
@@ -53,9 +58,9 @@ async function say({ fill, press }, words) {
 }
 
 const CROWDED = [
-  ...screens(
-    'chats chats?pane=requests chats/with/:scammer chats/with/:follower chats/with/:fresh',
-  ),
+  ...screens(`
+    chats chats?pane=requests chats/with/:stranger chats/with/:scammer chats/with/:follower
+    chats/with/:fresh`),
   shot('chats/with/:scammer', 'report', ({ press }) => press('chat.request.blockAndReport')),
   shot('chats/with/:follower', 'message menu', ({ press }) => press(HELLO)),
   shot('chats/with/:silent', 'failed', (controls) => say(controls, '還在忙嗎？')),

@@ -6,14 +6,13 @@ import {
   useSetAskedAboutMutation,
   useWithdrawMatchRequestMutation,
 } from '../../store/introductions';
-import Button from '../layout/button';
 import Card from '../layout/card';
 import IconButton from '../layout/iconButton';
 import ListRow from '../layout/listRow';
-import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
 import MemberRow from '../people/memberRow';
+import ChangeOrEnd from './changeOrEnd';
 import Timeline from './timeline';
 
 const STAGES = ['received', 'searching', 'invited', 'meeting'];
@@ -90,23 +89,17 @@ export default function RequestCard({ request }) {
           subtitle={t('introductions.request.criteriaHint')}
           onPress={() => navigation.navigate('EditCriteria')}
         />
-        <Row>
-          <Button
-            compact
-            grow
-            variant="secondary"
-            title={t('introductions.request.edit')}
-            onPress={() => navigation.navigate('MatchRequest')}
-          />
-          <Button
-            compact
-            grow
-            variant="quietDanger"
-            title={t('introductions.request.withdraw')}
-            loading={isLoading}
-            onPress={askToWithdraw}
-          />
-        </Row>
+        <ChangeOrEnd
+          change={{
+            title: t('introductions.request.edit'),
+            onPress: () => navigation.navigate('MatchRequest'),
+          }}
+          end={{
+            title: t('introductions.request.withdraw'),
+            loading: isLoading,
+            onPress: askToWithdraw,
+          }}
+        />
       </Card>
       <AskedAbout members={asked} />
     </>

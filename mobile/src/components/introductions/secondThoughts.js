@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Button from '../layout/button';
-import Row from '../layout/row';
+import ChangeOrEnd from './changeOrEnd';
 
 /** What a member who has answered can still change. */
 export default function SecondThoughts({
@@ -8,26 +7,12 @@ export default function SecondThoughts({
   onAsk,
 }) {
   const { t } = useTranslation();
-  const isConfirmed = state === 'accepted';
+  const [move, end] = state === 'accepted' ? ['askToMove', 'cancel'] : ['anotherTime', 'decline'];
   const mayMove = step !== 'rearranging' && !moveAsked && myAnswer === 'accept';
   return (
-    <Row>
-      {mayMove && (
-        <Button
-          compact
-          grow
-          variant="secondary"
-          title={t('introductions.askToMove')}
-          onPress={() => onAsk(isConfirmed ? 'askToMove' : 'anotherTime')}
-        />
-      )}
-      <Button
-        compact
-        grow
-        variant="quietDanger"
-        title={t(`introductions.${isConfirmed ? 'cancel' : 'decline'}`)}
-        onPress={() => onAsk(isConfirmed ? 'cancel' : 'decline')}
-      />
-    </Row>
+    <ChangeOrEnd
+      change={mayMove && { title: t('introductions.askToMove'), onPress: () => onAsk(move) }}
+      end={{ title: t(`introductions.${end}`), onPress: () => onAsk(end) }}
+    />
   );
 }

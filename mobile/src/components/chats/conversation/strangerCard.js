@@ -34,6 +34,6 @@ export default function StrangerCard({ member }) {
 }
 
 const styles = StyleSheet.create({
-  card: { margin: space.lg, marginBottom: space.xs },
+  card: { marginHorizontal: space.lg, marginTop: space.xl, marginBottom: space.xs },
   bio: { alignSelf: 'stretch' },
 });

@@ -9,6 +9,7 @@ import Icon from '../../layout/icon';
 import ListRow from '../../layout/listRow';
 import Row from '../../layout/row';
 import Text from '../../layout/text';
+import TightText from '../../layout/tightText';
 import MemberName from '../../people/memberName';
 import Portrait from '../../people/portrait';
 import { useChat } from '../hooks/useChat';
@@ -82,9 +83,11 @@ export default function ConversationRow({ conversation, queued, actions }) {
           )}
         </Row>
         {conversation && (
-          <Text variant="caption" color="muted" style={styles.time}>
-            {formatRecent(conversation.activeAt)}
-          </Text>
+          <TightText>
+            <Text variant="caption" color="muted" style={styles.time}>
+              {formatRecent(conversation.activeAt)}
+            </Text>
+          </TightText>
         )}
       </Row>
       <Row spread>

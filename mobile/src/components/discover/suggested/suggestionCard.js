@@ -67,8 +67,8 @@ export default function SuggestionCard({ card }) {
               key={member.id}
               member={{ ...member, following, followsMe, favourite }}
             />
+            <AskMatchmakerButton key={`ask ${member.id}`} member={member} />
           </TightText>
-          <AskMatchmakerButton key={`ask ${member.id}`} member={member} />
         </Stack>
       </Stack>
     </View>
