@@ -1,4 +1,5 @@
-import { api, defineEndpoints, pagedQuery, unstored } from './api';
+import { defineEndpoints, pagedQuery, unstored } from './api';
+import { changeAtOnce } from './changeAtOnce';
 import { forgetBlocked } from './forgetMember';
 
 const providesTags = ['Conversations', 'Members', 'Relations'];
@@ -49,14 +50,10 @@ export const {
     query: ({ id, answer }) => ({ method: 'POST', url: `/conversations/${id}/${answer}` }),
     invalidatesTags: ['Conversations'],
     // The row goes at once, so that a long list can be worked through on a slow link.
-    onQueryStarted({ id }, { dispatch, queryFulfilled }) {
-      const { undo } = dispatch(
-        api.util.updateQueryData('conversations', 'requests', ({ pages }) => {
-          for (const page of pages) page.items = page.items.filter((item) => item.id !== id);
-        }),
-      );
-      queryFulfilled.catch(undo);
-    },
+    onQueryStarted: ({ id }, mutation) =>
+      changeAtOnce(mutation, 'conversations', 'requests', ({ pages }) => {
+        for (const page of pages) page.items = page.items.filter((item) => item.id !== id);
+      }),
   }),
   reportConversation: build.mutation({
     query: ({ id, ...data }) => ({ method: 'POST', url: `/conversations/${id}/reports`, data }),

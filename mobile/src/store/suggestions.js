@@ -1,4 +1,5 @@
 import { api, defineEndpoints, pagedQuery, unstored } from './api';
+import { changeAtOnce } from './changeAtOnce';
 
 const withListsJoined = (fields) =>
   Object.fromEntries(
@@ -50,16 +51,12 @@ export const {
     query: ({ id, on }) => ({ method: on ? 'PUT' : 'DELETE', url: `/passes/${id}` }),
     invalidatesTags: (_, error) => (error ? [] : ['Suggestions']),
     // The card goes at once, and comes back if the server cannot be told.
-    onQueryStarted({ id, on }, { dispatch, queryFulfilled }) {
-      if (!on) return;
-      const { undo } = dispatch(
-        api.util.updateQueryData('suggestions', undefined, (list) => {
-          const kept = list.items.filter(({ member }) => member.id !== id);
-          list.passed += list.items.length - kept.length;
-          list.items = kept;
-        }),
-      );
-      queryFulfilled.catch(undo);
-    },
+    onQueryStarted: ({ id, on }, mutation) =>
+      on &&
+      changeAtOnce(mutation, 'suggestions', undefined, (list) => {
+        const kept = list.items.filter(({ member }) => member.id !== id);
+        list.passed += list.items.length - kept.length;
+        list.items = kept;
+      }),
   }),
 }));
