@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { DAY, later } from '../rules/time.js';
 import { button, expect, field, tab, test, text } from './support/fixtures.js';
 import {
   addPortraits,
@@ -13,6 +14,12 @@ const photoId = async (page, number) =>
   (await button(page, `Photo ${number}`).locator('img[src*="/photos/"]').getAttribute('src'))
     .split('/')
     .at(-2);
+
+/** In pixels of the picture itself: a blur has under 100, and a failed download none. */
+const widestIn = (tile, selector) =>
+  tile
+    .locator(selector)
+    .evaluateAll((images) => Math.max(0, ...images.map((image) => image.naturalWidth)));
 
 test('Acceptance check 1: sign-up refuses age 17', async ({ open }) => {
   const page = await open(null);
@@ -115,6 +122,51 @@ test('photos picked as the signal drops wait, and go on when it is back', async 
   await page.context().setOffline(false);
   await expect(button(page, 'Photo 3')).toBeVisible();
   await expect(button(page, 'Continue')).toBeEnabled();
+});
+
+test('an uploaded photo stays sharp while its download fails, and loads on reconnecting', async ({
+  standIn,
+  open,
+}) => {
+  const page = await open(await standIn.account());
+  await fillAbout(page, { nickname: '小安' });
+  await button(page, 'Continue').click();
+  await page.route('**/list.jpg*', (route) => route.abort());
+  const failing = page.waitForEvent('requestfailed');
+  await addPortraits(page, 1);
+  await failing;
+  await expect.poll(() => widestIn(button(page, 'Photo 1'), 'img')).toBeGreaterThan(100);
+
+  await page.unroute('**/list.jpg*');
+  standIn.dropSockets();
+  await expect
+    .poll(() => widestIn(button(page, 'Photo 1'), 'img[src*="/photos/"]'))
+    .toBeGreaterThan(100);
+});
+
+test('a draft opens without waiting for the server, and renews photos that expired', async ({
+  standIn,
+  open,
+}) => {
+  const page = await open(await standIn.account());
+  await fillAbout(page, { nickname: '小安' });
+  await button(page, 'Continue').click();
+  await addPortraits(page, 1);
+  const photo = button(page, 'Photo 1').locator('img[src*="/photos/"]');
+  const expired = await photo.getAttribute('src');
+  standIn.ctx.clock.set(later(standIn.ctx.clock.now(), 3 * DAY));
+
+  const held = [];
+  await page.route('**/me/photos/*', (route) => held.push(route));
+  await page.reload();
+  await expect(button(page, 'Photo 1')).toBeVisible({ timeout: 10_000 });
+  await expect.poll(() => held).toHaveLength(1);
+  await page.route('**/me/photos/*', (route) => route.continue());
+  await held[0].continue();
+  await expect(photo).not.toHaveAttribute('src', expired);
+  await expect
+    .poll(() => widestIn(button(page, 'Photo 1'), 'img[src*="/photos/"]'))
+    .toBeGreaterThan(100);
 });
 
 test('editing the profile asks before losing changes, and saves them', async ({

@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { serverAddress } from '../../env';
+import { socket } from '../../services/backend';
 import { colors } from '../../theme';
 
 function sourcesOf(url, size) {
@@ -19,11 +21,24 @@ function sourcesOf(url, size) {
   };
 }
 
-/** `url` is a server address or a local file. `size` is list (400 px) or full. */
-export default function Photo({ url, size = 'list', label = '', style, ...image }) {
+/**
+ * `url` is a server address or a local file. `size` is list (400 px) or full. `meanwhile` is one that
+ * the device already has at list size, to show in place of the blur while this one loads.
+ */
+export default function Photo({ url, size = 'list', meanwhile, label = '', style, ...image }) {
+  const [attempt, setAttempt] = useState(0);
+  const [failedAttempt, setFailedAttempt] = useState(null);
+  // An image that the signal cut off does not try again by itself.
+  useEffect(() => {
+    if (failedAttempt === attempt) return socket.on('ready', () => setAttempt(attempt + 1));
+  }, [failedAttempt, attempt]);
+
   return (
     <Image
+      key={attempt}
       {...sourcesOf(url, size)}
+      {...(meanwhile && { placeholder: sourcesOf(meanwhile, 'list').source })}
+      onError={() => setFailedAttempt(attempt)}
       recyclingKey={url.split('?')[0]}
       alt={label}
       accessibilityLabel={label}

@@ -8,18 +8,20 @@ import { useCriteriaCountsQuery } from '../../store/suggestions';
 import { colors, space, touchSize } from '../../theme';
 import Button from '../layout/button';
 import { useDebounced } from '../layout/hooks/useDebounced';
+import { useStayFresh } from '../layout/hooks/useStayFresh';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Text from '../layout/text';
 
 /** How many members the criteria being edited would find, and the change that would add most. */
-export default function CriteriaCounts({ form, gender }) {
+export default function CriteriaCounts({ form, gender, style }) {
   const { t } = useTranslation();
   const values = useWatch({ control: form.control });
   const typed = JSON.stringify(criteriaSchema.safeParse(values).data ?? null);
   const settled = useDebounced(typed);
   const criteria = JSON.parse(settled);
   const query = useCriteriaCountsQuery(criteria ? { ...criteria, gender } : skipToken);
+  useStayFresh(query);
   const counts = criteria && !query.isError ? query.data : undefined;
   const change = counts?.bestChange;
 
@@ -40,7 +42,7 @@ export default function CriteriaCounts({ form, gender }) {
   }
 
   return (
-    <Stack gap="xs" aria-live="polite" style={styles.panel}>
+    <Stack gap="xs" aria-live="polite" style={[styles.panel, style]}>
       <Row align="flex-start">
         {['fitMe', 'fitBothWays']
           .filter((name) => counts?.[name] !== null)

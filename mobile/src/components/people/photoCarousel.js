@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import Carousel from '../layout/carousel';
 import Photo from '../layout/photo';
 
-export default function PhotoCarousel({ member, style }) {
+/** `afterList` says that the main photo was just shown small. */
+export default function PhotoCarousel({ member, afterList, style }) {
   const { t } = useTranslation();
   return (
     <Carousel key={member.id} style={[styles.frame, style]}>
@@ -12,6 +13,7 @@ export default function PhotoCarousel({ member, style }) {
           key={url.split('?')[0]}
           url={url}
           size="full"
+          meanwhile={afterList && index === 0 && url}
           label={t('people.photo', { nickname: member.nickname, number: index + 1 })}
           style={styles.photo}
         />

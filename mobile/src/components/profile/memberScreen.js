@@ -37,7 +37,7 @@ export default function MemberScreen({ navigation, route }) {
       <QueryView query={query}>
         {(member) => (
           <ScrollView keyboardShouldPersistTaps="handled">
-            <PhotoCarousel member={member} />
+            <PhotoCarousel afterList member={member} />
             <Stack padding="lg">
               <MemberDetails member={{ distanceKm: distanceInNearby, ...member }}>
                 <Tag

@@ -44,7 +44,7 @@ export default function NewTicketScreen({ navigation }) {
         name="screenshotUrl"
         as={PhotoField}
         label={t('support.screenshot')}
-        hint={t('support.optional')}
+        hint={t('common.optional')}
         busy={isUploading}
         onBusy={setUploading}
       />

@@ -42,6 +42,7 @@ export default function AboutFields({ form, isVerified }) {
         {...field('bio')}
         multiline
         max={BIO_LENGTH.max}
+        hint={t('common.optional')}
         placeholder={t('profileForm.bioPlaceholder')}
       />
     </Card>

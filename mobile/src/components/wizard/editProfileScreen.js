@@ -20,7 +20,7 @@ export default function EditProfileScreen() {
   const uploads = usePhotoUploads(form);
   return (
     <EditScreen
-      title={t('profileForm.editProfile')}
+      title={t('me.editProfile')}
       form={form}
       save={save}
       disabled={uploads.waiting.length > 0}

@@ -4,9 +4,10 @@ import { PHOTO_COUNT } from '#rules/profile.js';
 import { showMenu } from '../../services/dialogs';
 import { describeFailure } from '../../services/wording';
 import { space } from '../../theme';
-import Button from '../layout/button';
+import Failure from '../layout/failure';
 import Field from '../layout/field';
 import Icon from '../layout/icon';
+import Stack from '../layout/stack';
 import Text from '../layout/text';
 import TightText from '../layout/tightText';
 import PhotoTile from './photoTile';
@@ -45,20 +46,32 @@ export default function PhotoGrid({ value, onChange, error, uploads }) {
     });
   }
 
-  const waitingLabel = t(isStalled ? 'profileForm.notUploaded' : 'profileForm.uploading');
-  const trouble = failure && describeFailure(failure);
+  function labelOf(photo) {
+    if (isStalled) return t('profileForm.notUploaded');
+    if (photo !== uploads.current) return t('profileForm.queued');
+    return `${t('profileForm.uploading')}\n${Math.round(uploads.shareSent * 100)}%`;
+  }
+
+  const refusal = failure && !isStalled && describeFailure(failure);
   return (
     <Field
       label={t('profileForm.photos')}
       hint={t('profileForm.photosHint', PHOTO_COUNT)}
-      error={trouble ?? (waiting.length === 0 && error)}
+      error={refusal || (waiting.length === 0 && error)}
     >
+      {/* Above the grid, which on a small phone would push it out of sight. */}
+      {isStalled && (
+        <Stack role="alert">
+          <Failure compact error={failure} onRetry={uploads.retry} />
+        </Stack>
+      )}
       <TightText>
         <View style={styles.grid}>
           {value.map((url, index) => (
             <PhotoTile
               key={url}
               url={url}
+              file={uploads.files[url]}
               label={t('profileForm.photo', { number: index + 1 })}
               tag={index === 0 && t('profileForm.main')}
               onPress={() => arrange(url, index)}
@@ -69,13 +82,15 @@ export default function PhotoGrid({ value, onChange, error, uploads }) {
               key={photo.uri}
               url={photo.uri}
               onPress={() =>
-                showMenu({ title: waitingLabel, actions: [removal(() => uploads.drop(photo))] })
+                showMenu({
+                  title: t('profileForm.notUploaded'),
+                  actions: [removal(() => uploads.drop(photo))],
+                })
               }
             >
               <Icon name={isStalled ? 'cloud-offline' : 'cloud-upload'} size={24} color="inverse" />
               <Text variant="caption" color="inverse" bold center>
-                {waitingLabel}
-                {!isStalled && `\n${Math.round(uploads.shareSent(photo) * 100)}%`}
+                {labelOf(photo)}
               </Text>
             </PhotoTile>
           ))}
@@ -89,9 +104,6 @@ export default function PhotoGrid({ value, onChange, error, uploads }) {
           )}
         </View>
       </TightText>
-      {isStalled && (
-        <Button compact variant="secondary" title={t('common.retry')} onPress={uploads.retry} />
-      )}
     </Field>
   );
 }

@@ -5,11 +5,11 @@ import Tag from '../layout/tag';
 import Touchable from '../layout/touchable';
 
 /** One cell of the photo grid: a photo with `children` over it, or with no `url` an empty place. */
-export default function PhotoTile({ url, tag, children, ...touchable }) {
+export default function PhotoTile({ url, file, tag, children, ...touchable }) {
   return (
     <View style={styles.cell}>
       <Touchable style={[styles.tile, !url && styles.empty]} {...touchable}>
-        {url && <Photo url={url} style={StyleSheet.absoluteFill} />}
+        {url && <Photo url={url} meanwhile={file} style={StyleSheet.absoluteFill} />}
         {children && <View style={[styles.over, url && styles.dimmed]}>{children}</View>}
       </Touchable>
       {tag && (

@@ -14,7 +14,7 @@ export default function Preview({ profile }) {
         {t('wizard.previewText')}
       </Text>
       <Card padding="none" gap="none" style={styles.card}>
-        <PhotoCarousel member={profile} />
+        <PhotoCarousel afterList member={profile} />
         <Stack padding="lg">
           <MemberDetails member={profile} />
         </Stack>

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useMe } from '../../store/me';
+import { space } from '../../theme';
 import Card from '../layout/card';
 import FormInput from '../layout/formInput';
 import { useHardwareBack } from '../layout/hooks/useHardwareBack';
@@ -32,21 +34,22 @@ function Steps({ draft }) {
       title={t(`wizard.title.${name}`)}
       onBack={back}
       actions={<AccountMenu />}
-      pinned={
+      footer={
         <>
-          <ProgressHeader steps={STEPS} current={step} />
-          {name === 'criteria' && <CriteriaCounts form={form} gender={profile?.gender} />}
+          {name === 'criteria' && (
+            <CriteriaCounts form={form} gender={profile?.gender} style={styles.counts} />
+          )}
+          <SubmitButton
+            form={form}
+            title={t(name === 'preview' ? 'wizard.finish' : 'wizard.next')}
+            disabled={name === 'photos' && uploads.waiting.length > 0}
+            onSave={onSave}
+          />
         </>
       }
-      footer={
-        <SubmitButton
-          form={form}
-          title={t(name === 'preview' ? 'wizard.finish' : 'wizard.next')}
-          disabled={name === 'photos' && uploads.waiting.length > 0}
-          onSave={onSave}
-        />
-      }
     >
+      {/* Not pinned: with the keyboard open, a small phone has no room for it. */}
+      <ProgressHeader steps={STEPS} current={step} />
       {name === 'about' && <AboutFields form={form} />}
       {name === 'photos' && (
         <Card>
@@ -68,3 +71,7 @@ export default function WizardScreen() {
   useEffect(() => void loadDraft(user.id).then(setDraft), [user.id]);
   return draft ? <Steps draft={draft} /> : <Loading />;
 }
+
+const styles = StyleSheet.create({
+  counts: { marginHorizontal: -space.lg, marginTop: -space.md, marginBottom: space.xs },
+});

@@ -13,7 +13,8 @@ const isRefusal = ({ status }) => status >= 400 && status < 500;
 export function usePhotoUploads(form) {
   const [waiting, setWaiting] = useState([]);
   const [failure, setFailure] = useState(null);
-  const [sent, setSent] = useState({});
+  const [sent, setSent] = useState({ share: 0 });
+  const [files, setFiles] = useState({});
   const isStalled = waiting.length > 0 && failure !== null && !isRefusal(failure);
   const current = isStalled ? undefined : waiting[0];
 
@@ -24,6 +25,7 @@ export function usePhotoUploads(form) {
     uploadPhoto(current, (share) => setSent({ photo: current, share })).then(
       ({ url }) => {
         if (!isWanted) return;
+        setFiles((known) => ({ ...known, [url]: current.uri }));
         form.setFields({ photos: [...form.getValues('photos'), url] });
         finish();
       },
@@ -62,7 +64,10 @@ export function usePhotoUploads(form) {
     waiting,
     failure,
     isStalled,
-    shareSent: (photo) => (sent.photo === photo ? sent.share : 0),
+    current,
+    shareSent: sent.photo === current ? sent.share : 0,
+    /** The picked file that each uploaded address came from. */
+    files,
     add: () => add(pickPhotos),
     drop,
     retry: () => setFailure(null),

@@ -4,7 +4,7 @@ import { profileSchema } from '#rules/profile.js';
 import { now } from '../../../services/backend';
 import { useMe, useSaveCriteriaMutation, useSaveProfileMutation } from '../../../store/me';
 import { useSchemaForm } from '../../layout/hooks/useSchemaForm';
-import { discardDraft, saveDraft } from '../utils/draft';
+import { discardDraft, renewAddress, saveDraft } from '../utils/draft';
 import { usePhotoUploads } from './usePhotoUploads';
 
 export const STEPS = ['about', 'photos', 'criteria', 'preview'];
@@ -40,6 +40,16 @@ export function useWizard(draft) {
     );
     return () => stops.forEach((stop) => stop());
   }, [user.id, step, about, photos, criteria]);
+
+  // Behind the open wizard, so that a weak signal does not hold it back.
+  useEffect(() => {
+    savedPhotos.forEach(async (old) => {
+      const renewed = await renewAddress(old);
+      photos.setFields({
+        photos: photos.getValues('photos').map((url) => (url === old ? renewed : url)),
+      });
+    });
+  }, [savedPhotos, photos]);
 
   const next = () => setStep(step + 1);
 

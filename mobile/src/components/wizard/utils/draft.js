@@ -23,8 +23,8 @@ const draftSchema = z.object({
   criteria: z.looseObject({}).default({}),
 });
 
-// Addresses expire within two days. Offline, the old one still names the photo.
-const renewAddress = (url) =>
+/** Addresses expire within two days. Offline, the old one still names the photo. */
+export const renewAddress = (url) =>
   session.request({ url: `/me/photos/${url.split('/')[2]}` }).then(
     (photo) => photo.url,
     () => url,
@@ -34,11 +34,7 @@ export async function loadDraft(userId) {
   const { step, profile, criteria } = draftSchema.parse(
     JSON.parse((await AsyncStorage.getItem(keyOf(userId))) ?? '{}'),
   );
-  return {
-    step,
-    profile: { ...profile, photos: await Promise.all(profile.photos.map(renewAddress)) },
-    criteria: { ...OPEN_CRITERIA, ...criteria },
-  };
+  return { step, profile, criteria: { ...OPEN_CRITERIA, ...criteria } };
 }
 
 export const saveDraft = (userId, draft) =>
