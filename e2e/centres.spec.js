@@ -29,6 +29,57 @@ test('Acceptance check 2: booking', async ({ standIn, open }) => {
   await expect(text(page, 'Not verified')).toBeVisible();
 });
 
+test('a booking whose answer was lost shows by itself once the signal is back', async ({
+  standIn,
+  open,
+}) => {
+  const page = await open(await standIn.member(), 'centres');
+  await button(page, 'Book visit: Tainan centre').click();
+  await radio(page, '14:00').click();
+  await page.route(
+    '**/bookings',
+    async (route) => {
+      await route.fetch();
+      await page.context().setOffline(true);
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await button(page, 'Book Mon 1 Mar 14:00').click();
+  await expect(text(page, 'No connection.')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(text(page, /^Requested$/)).toBeVisible();
+  await expect(button(page, /^Book visit/)).toHaveCount(0);
+});
+
+test('a visit that cannot be fetched offers Retry, and no second booking', async ({
+  standIn,
+  api,
+  open,
+}) => {
+  const member = await standIn.member();
+  await api(member, 'POST', '/bookings', visitOn('2027-03-08'));
+  const page = await open(member);
+  await page.route('**/bookings', (route) => route.abort());
+  await button(page, /Your visit is booked/).click();
+  await expect(text(page, 'Tainan centre')).toBeVisible();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await expect(button(page, /^Book visit/)).toHaveCount(0);
+
+  await page.unroute('**/bookings');
+  await button(page, 'Retry').click();
+  await expect(text(page, /^Requested$/)).toBeVisible();
+});
+
+test('choosing a time moves no other time', async ({ standIn, open }) => {
+  const page = await open(await standIn.member(), 'centres/tainan/book');
+  const before = await radio(page, '15:00').boundingBox();
+  await radio(page, '14:30').click();
+  await expect(radio(page, '14:30')).toBeChecked();
+  expect(await radio(page, '15:00').boundingBox()).toEqual(before);
+});
+
 test('Acceptance check 3: booking outside hours', async ({ standIn, open }) => {
   const page = await open(await standIn.member(), 'centres');
   await button(page, 'Book visit: Taipei centre').click();

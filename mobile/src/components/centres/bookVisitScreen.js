@@ -1,14 +1,20 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { firstBookableDate } from '#rules/booking.js';
+import { firstBookableDate, isActive } from '#rules/booking.js';
 import { taiwanDate } from '#rules/time.js';
 import { now } from '../../services/backend';
 import { toast } from '../../services/dialogs';
 import { formatDayTime } from '../../services/format';
 import { describeFailure } from '../../services/wording';
-import { useBookVisitMutation, useCentresQuery, useSlotsQuery } from '../../store/centres';
+import {
+  useBookVisitMutation,
+  useCentresQuery,
+  useMyBookingsQuery,
+  useSlotsQuery,
+} from '../../store/centres';
 import Button from '../layout/button';
 import Card from '../layout/card';
+import { useStayFresh } from '../layout/hooks/useStayFresh';
 import Notice from '../layout/notice';
 import QueryView from '../layout/queryView';
 import Screen from '../layout/screen';
@@ -24,7 +30,20 @@ export default function BookVisitScreen({ navigation, route }) {
   const today = taiwanDate(now());
   const date = chosenDate ?? (centre ? firstBookableDate(centre, now()) : today);
   const slots = useSlotsQuery({ centreId, date: chosenDate, today });
-  const [bookVisit, { isLoading, error, reset }] = useBookVisitMutation();
+  const [bookVisit, { isLoading, isSuccess, error, reset }] = useBookVisitMutation();
+  const [wasUnanswered, setUnanswered] = useState(false);
+  const bookings = useMyBookingsQuery(undefined, { skip: !wasUnanswered });
+  useStayFresh(bookings);
+
+  // A try whose answer was lost may have made the booking.
+  const isBooked = isSuccess || Boolean(bookings.data?.some(isActive));
+  const showVisit = useEffectEvent(() => {
+    toast(t('centres.booked'));
+    navigation.popTo('Centres');
+  });
+  useEffect(() => {
+    if (isBooked) showVisit();
+  }, [isBooked]);
 
   function choose(choice) {
     reset();
@@ -32,10 +51,8 @@ export default function BookVisitScreen({ navigation, route }) {
   }
 
   async function book() {
-    const { data } = await bookVisit({ centreId, slotStart });
-    if (!data) return;
-    toast(t('centres.booked'));
-    navigation.popTo('Centres');
+    const answer = await bookVisit({ centreId, slotStart });
+    if (answer.error?.status === 0) setUnanswered(true);
   }
 
   return (

@@ -30,7 +30,7 @@ export default function CentreCard({ centre, onBook }) {
         {onBook && (
           <Button
             compact
-            grow
+            fill
             title={t('centres.book')}
             label={t('centres.bookAt', { centre: name })}
             onPress={onBook}

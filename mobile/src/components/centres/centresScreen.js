@@ -5,6 +5,7 @@ import { formatDayTime } from '../../services/format';
 import { useCentresQuery, useMyBookingsQuery } from '../../store/centres';
 import { useMe } from '../../store/me';
 import Card from '../layout/card';
+import Failure from '../layout/failure';
 import { useStayFresh } from '../layout/hooks/useStayFresh';
 import ListRow from '../layout/listRow';
 import QueryView from '../layout/queryView';
@@ -35,12 +36,15 @@ export default function CentresScreen({ navigation }) {
   useStayFresh(bookings);
   const visit = bookings.data?.find(isActive);
   const past = bookings.data?.filter((booking) => booking !== visit) ?? [];
-  const canBook = !visit && profile.verification !== 'verified';
+  const canBook = !visit && !['pending', 'verified'].includes(profile.verification);
 
   return (
     <Screen title={t('centres.title')} scroll>
       <StandingNotice profile={profile} />
       {visit && <VisitCard booking={visit} />}
+      {!visit && profile.verification === 'pending' && bookings.isError && centres.data && (
+        <Failure compact error={bookings.error} onRetry={bookings.refetch} />
+      )}
       <QueryView query={centres}>
         {(items) =>
           nearestFirst(items, profile.city, visit).map((centre) => (

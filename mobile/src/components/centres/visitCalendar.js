@@ -8,7 +8,7 @@ import { openingOn } from '#rules/hours.js';
 import { taiwanDate, WEEK } from '#rules/time.js';
 import { now } from '../../services/backend';
 import { formatAs, formatDay } from '../../services/format';
-import { colors, radii, touchSize } from '../../theme';
+import { colors, radii, space, touchSize } from '../../theme';
 import IconButton from '../layout/iconButton';
 import Row from '../layout/row';
 import Text from '../layout/text';
@@ -91,7 +91,7 @@ export default function VisitCalendar(choice) {
 }
 
 const styles = StyleSheet.create({
-  weekday: { flex: 1 },
+  weekday: { flex: 1, marginBottom: space.xs },
   day: {
     alignSelf: 'stretch',
     minHeight: touchSize,

@@ -12,12 +12,14 @@ const VARIANTS = {
   quietDanger: { ink: 'danger' },
 };
 
+/** `grow` shares a row equally. `fill` takes what is left of a wrapping row, or a line of its own. */
 export default function Button({
   title,
   variant = 'primary',
   icon,
   compact,
   grow,
+  fill,
   loading,
   disabled,
   style,
@@ -32,6 +34,7 @@ export default function Button({
         styles.button,
         compact && styles.compact,
         grow && styles.grow,
+        fill && styles.fill,
         { backgroundColor: colors[ground] },
         style,
       ]}
@@ -62,4 +65,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: touchSize, paddingHorizontal: space.md },
   grow: { flex: 1 },
+  fill: { flexGrow: 1, maxWidth: '100%' },
 });

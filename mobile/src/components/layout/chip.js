@@ -14,7 +14,7 @@ export default function Chip({ label, icon, selected = false, role = 'checkbox',
       {...props}
     >
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <Text variant="small" color={ink} bold={selected}>
+      <Text variant="small" color={ink}>
         {label}
       </Text>
     </Touchable>
@@ -34,5 +34,11 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.tint },
+  // No wider than before, or the chips after it could move to another line under the finger.
+  selected: {
+    paddingHorizontal: 13,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.tint,
+  },
 });
