@@ -18,6 +18,7 @@ test('Acceptance check 7: event quota', async ({ standIn, publish, open }) => {
   await event.seat(await standIn.member());
 
   const hers = await open(await standIn.member(), 'events');
+  await expect(button(hers, /Board game night/)).toContainText('Full for women');
   await button(hers, /Board game night/).click();
   await expect(button(hers, 'Full')).toBeDisabled();
 

@@ -183,7 +183,7 @@ test('Report and Block confirm, and the member leaves every cached list at once'
   await button(page, 'Blacklist').click();
   await button(page, 'Unblock').click();
   await button(dialog(page), 'Unblock').click();
-  await expect(text(page, 'You have blocked nobody.')).toBeVisible();
+  await expect(text(page, 'You have blocked nobody')).toBeVisible();
 });
 
 test('following back makes friends, and a favourite is kept', async ({ standIn, api, open }) => {

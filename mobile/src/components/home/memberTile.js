@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, shadow } from '../../theme';
+import Facts from '../layout/facts';
 import Photo from '../layout/photo';
 import Stack from '../layout/stack';
-import Text from '../layout/text';
 import TightText from '../layout/tightText';
 import MemberName from '../people/memberName';
 import MemberLink from './memberLink';
@@ -17,9 +17,11 @@ function MemberTile({ member, style }) {
       <TightText>
         <Stack gap="none" padding="md">
           <MemberName member={member} />
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {t(`city.${member.city}`)} · {t('people.height', { cm: member.heightCm })}
-          </Text>
+          <Facts
+            variant="caption"
+            color="muted"
+            facts={[t(`city.${member.city}`), t('people.height', { cm: member.heightCm })]}
+          />
         </Stack>
       </TightText>
     </MemberLink>

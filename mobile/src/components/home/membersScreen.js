@@ -25,8 +25,8 @@ export default function MembersScreen() {
         }
         empty={{ icon: 'people-outline', text: t('home.members.empty') }}
         renderItem={(member) => (
-          <Stack padding="sm">
-            <MemberTile member={member} />
+          <Stack padding="sm" style={styles.asTallAsRow}>
+            <MemberTile member={member} style={styles.asTallAsRow} />
           </Stack>
         )}
       />
@@ -35,5 +35,6 @@ export default function MembersScreen() {
 }
 
 const styles = StyleSheet.create({
+  asTallAsRow: { flexGrow: 1 },
   grid: { padding: space.sm },
 });

@@ -17,7 +17,9 @@ export default function Sheet({ title, onClose, footer, children }) {
     <Overlay label={title} onClose={onClose} above={<DialogHost />}>
       <Row spread style={styles.header}>
         <TightText>
-          <Text variant="subheading">{title}</Text>
+          <Text variant="subheading" style={styles.title}>
+            {title}
+          </Text>
         </TightText>
         <IconButton icon="close" label={t('common.close')} color="muted" onPress={onClose} />
       </Row>
@@ -38,6 +40,7 @@ export default function Sheet({ title, onClose, footer, children }) {
 
 const styles = StyleSheet.create({
   header: { paddingLeft: space.xl, paddingRight: space.md, paddingTop: space.md },
+  title: { paddingVertical: space.sm },
   content: { gap: space.lg, padding: space.xl, paddingTop: space.sm },
   footer: {
     paddingHorizontal: space.xl,

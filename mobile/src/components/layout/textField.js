@@ -30,7 +30,7 @@ export default function TextField({
   );
   return (
     <Field label={label} hint={hint} error={error} corner={counter} grow={grow}>
-      <View>
+      <View style={styles.box}>
         <TextInput
           aria-label={label ?? input.placeholder}
           aria-invalid={Boolean(error)}
@@ -64,6 +64,7 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
   input: { fontSize: type.body.fontSize, color: colors.strong },
   multiline: {
     minHeight: 112,
@@ -72,5 +73,5 @@ const styles = StyleSheet.create({
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   secret: { paddingRight: touchSize + 4 },
-  reveal: { position: 'absolute', right: 3, top: 3 },
+  reveal: { position: 'absolute', right: 3 },
 });

@@ -30,7 +30,7 @@ export default function BlacklistScreen() {
     <Screen title={t('me.blocks.title')}>
       <PagedList
         query={useOwnListInfiniteQuery('blocks')}
-        empty={{ icon: 'ban-outline', text: t('me.blocks.empty') }}
+        empty={{ icon: 'ban-outline', title: t('me.blocks.empty'), text: t('me.blocks.emptyText') }}
         renderItem={(entry) => (
           <ListRow
             title={entry.nickname}

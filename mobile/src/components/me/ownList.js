@@ -13,7 +13,8 @@ export default function OwnList({ list, icon, renderItem }) {
       keyOf={({ member }) => member.id}
       empty={{
         icon,
-        text: t(`me.${list}.empty`),
+        title: t(`me.${list}.empty`),
+        text: t(`me.${list}.emptyText`),
         action: { title: t('me.browse'), onPress: () => navigation.navigate('Members') },
       }}
       renderItem={renderItem}

@@ -20,7 +20,7 @@ export default function OwnSummary() {
   const isPending = verification === 'pending';
   const shortcut = (icon, label, screen) => (
     <Button
-      grow
+      fill
       compact
       variant="secondary"
       icon={icon}
@@ -49,7 +49,7 @@ export default function OwnSummary() {
           </TightText>
         </ListRow>
         <TightText>
-          <Row>
+          <Row wrap>
             {shortcut('create-outline', 'me.editProfile', 'EditProfile')}
             {shortcut('qr-code-outline', 'me.card.title', 'MemberCard')}
           </Row>

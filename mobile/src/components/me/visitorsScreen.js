@@ -32,6 +32,7 @@ const LISTS = {
             key={member.id}
             compact
             icon={null}
+            variant={following ? 'secondary' : 'primary'}
             member={{ ...member, following, followsMe: true }}
           />
         }

@@ -3,19 +3,23 @@ import { CAPACITY_OF, seatsLeft } from '#rules/event.js';
 import { taiwanDate } from '#rules/time.js';
 import { GENDERS } from '#rules/vocabulary.js';
 import { formatDayTime, formatNumber, formatTime } from '../../services/format';
+import Facts from '../layout/facts';
 import Icon from '../layout/icon';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Tag from '../layout/tag';
 import Text from '../layout/text';
 
-function Fact({ icon, mono, children }) {
+function Fact({ icon, mono, details, children }) {
   return (
     <Row align="flex-start">
       <Icon name={icon} size={18} color="primary" />
-      <Text variant="small" color="body" mono={mono}>
-        {children}
-      </Text>
+      <Stack grow gap="none">
+        <Text variant="small" color="body" mono={mono}>
+          {children}
+        </Text>
+        {details && <Facts variant="small" color="body" facts={details} />}
+      </Stack>
     </Row>
   );
 }
@@ -44,8 +48,8 @@ export default function EventFacts({ event, withoutSeats, children }) {
         {feeTwd > 0 ? `NT$${formatNumber(feeTwd)}` : t('events.free')}
       </Fact>
       {!withoutSeats && (
-        <Fact icon="people-outline">
-          {`${t('events.seatsLeft', { count: event.seatsLeft })}\n${GENDERS.map(quotaOf).join(' · ')}`}
+        <Fact icon="people-outline" details={GENDERS.map(quotaOf)}>
+          {t('events.seatsLeft', { count: event.seatsLeft })}
         </Fact>
       )}
     </Stack>

@@ -11,21 +11,27 @@ const SHORT_NAME = 8;
 export default function MemberName({ member, variant = 'body', showAge = true }) {
   const isLarge = variant === 'title';
   return (
-    <Row wrap={lengthOf(member.nickname) <= SHORT_NAME} style={styles.name}>
+    <Row wrap={showAge && lengthOf(member.nickname) <= SHORT_NAME} style={styles.name}>
       <Text variant={variant} bold={variant === 'body'} numberOfLines={isLarge ? undefined : 1}>
         {member.nickname}
       </Text>
-      {showAge && (
-        <Text variant={variant} role={undefined} color="body" style={styles.age}>
-          {member.age}
-        </Text>
+      {/* Together, so that the badge is never left on a line of its own. */}
+      {(showAge || member.verified) && (
+        <Row style={styles.marks}>
+          {showAge && (
+            <Text variant={variant} role={undefined} color="body" style={styles.age}>
+              {member.age}
+            </Text>
+          )}
+          {member.verified && <VerifiedBadge size={isLarge ? 22 : 16} />}
+        </Row>
       )}
-      {member.verified && <VerifiedBadge size={isLarge ? 22 : 16} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   name: { columnGap: 6, rowGap: 0, flexShrink: 1 },
+  marks: { gap: 6 },
   age: { flexShrink: 0, fontWeight: '400' },
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import Facts from '../layout/facts';
 import ListRow from '../layout/listRow';
-import Text from '../layout/text';
 import MemberName from './memberName';
 import Portrait from './portrait';
 
@@ -13,9 +13,9 @@ function MemberRow({ member, detail, children, ...row }) {
   const facts = [
     t(`city.${member.city}`),
     t('people.height', { cm: member.heightCm }),
-    // A button beside the row leaves room for two.
-    !row.action && t(`education.${member.education}`),
-  ].filter(Boolean);
+    // Something beside the row leaves room for two.
+    !row.action && !row.trailing && t(`education.${member.education}`),
+  ];
   return (
     <ListRow
       leading={<Portrait member={member} />}
@@ -23,9 +23,7 @@ function MemberRow({ member, detail, children, ...row }) {
       {...row}
     >
       <MemberName member={member} />
-      <Text variant="small" color="body" numberOfLines={2}>
-        {detail ?? facts.join(' · ')}
-      </Text>
+      <Facts variant="small" color="body" facts={detail ? [detail] : facts} />
       {children}
     </ListRow>
   );

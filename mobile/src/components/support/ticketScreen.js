@@ -18,7 +18,7 @@ export default function TicketScreen({ route }) {
       <QueryView query={useOwnTicketQuery(id)}>
         {(ticket) => (
           <>
-            <Row spread>
+            <Row wrap spread>
               <Text variant="heading">{ticket.subject}</Text>
               <TicketTag state={ticket.state} />
             </Row>
