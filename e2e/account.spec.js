@@ -73,6 +73,21 @@ test('the wizard resumes its draft, arranges photos, and stores a birth date as 
   expect(profile.photos.map((url) => url.split('/')[2])).toEqual([third, first]);
 });
 
+test('signing out of the wizard asks before erasing the draft', async ({ standIn, open }) => {
+  const page = await open(await standIn.account());
+  await field(page, 'Nickname').fill('小安');
+  async function answer(choice) {
+    await button(page, 'More').click();
+    await button(page, 'Sign out').click();
+    await expect(text(page, 'Sign out?')).toBeVisible();
+    await button(page, choice).click();
+  }
+  await answer('Cancel');
+  await expect(field(page, 'Nickname')).toHaveValue('小安');
+  await answer('Sign out');
+  await expect(button(page, 'Sign in')).toBeVisible();
+});
+
 test('a sign-up whose answer was lost goes through at the second press', async ({ open }) => {
   const page = await open(null);
   await page.route('**/auth/register', (route) => route.fetch().then(() => route.abort()), {

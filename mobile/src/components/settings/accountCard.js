@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { confirm, toast, toastFailure } from '../../services/dialogs';
 import { saveFile } from '../../services/saveFile';
 import { fetchMyData, signOutOtherDevices } from '../../store/account';
-import { signOut, useMe } from '../../store/me';
+import { useMe } from '../../store/me';
 import Card from '../layout/card';
 import ListRow from '../layout/listRow';
 import Text from '../layout/text';
+import { askToSignOut } from '../people/askToSignOut';
 import DeleteAccountSheet from '../people/deleteAccountSheet';
 import PasswordSheet from '../people/passwordSheet';
 
@@ -33,15 +34,6 @@ export default function AccountCard() {
     toast(t('settings.signedOutOthers'));
   }
 
-  async function signOutHere() {
-    const question = {
-      title: t('settings.signOutTitle'),
-      body: t('settings.signOutText'),
-      confirmLabel: t('common.signOut'),
-    };
-    if (await confirm(question)) await signOut();
-  }
-
   const row = (icon, title, action, danger) => (
     <ListRow
       flush
@@ -59,7 +51,7 @@ export default function AccountCard() {
       {row('key-outline', 'settings.changePassword', () => setSheet('password'))}
       {row('phone-portrait-outline', 'settings.signOutOthers', signOutElsewhere)}
       {row('download-outline', 'settings.downloadData', download)}
-      {row('log-out-outline', 'common.signOut', signOutHere)}
+      {row('log-out-outline', 'common.signOut', askToSignOut)}
       {row('trash-outline', 'settings.deleteAccount', () => setSheet('delete'), true)}
       {sheet === 'password' && <PasswordSheet onClose={() => setSheet(null)} />}
       {sheet === 'delete' && <DeleteAccountSheet onClose={() => setSheet(null)} />}

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showMenu } from '../../services/dialogs';
 import { chooseLanguage, LANGUAGES, otherLanguage } from '../../services/language';
-import { signOut } from '../../store/me';
 import IconButton from '../layout/iconButton';
+import { askToSignOut } from '../people/askToSignOut';
 import DeleteAccountSheet from '../people/deleteAccountSheet';
 
 /** What a newcomer needs of Settings, which opens only after the wizard. */
@@ -20,7 +20,7 @@ export default function AccountMenu() {
       label: t('support.title'),
       onPress: () => navigation.navigate('Support'),
     },
-    { icon: 'log-out-outline', label: t('common.signOut'), onPress: signOut },
+    { icon: 'log-out-outline', label: t('common.signOut'), onPress: askToSignOut },
     {
       icon: 'trash-outline',
       label: t('settings.deleteAccount'),
