@@ -10,14 +10,14 @@ import TightText from '../layout/tightText';
 import Touchable from '../layout/touchable';
 
 /** Holds its place while loading, and takes none when no announcement has a picture. */
-export default function NewsCarousel({ style }) {
+export default function NewsCarousel() {
   const navigation = useNavigation();
   const query = useCarouselNewsQuery();
   useStayFresh(query);
-  if (query.isLoading) return <View style={[styles.frame, style]} />;
+  if (query.isLoading) return <View style={styles.frame} />;
   if (!query.data?.items.length) return null;
   return (
-    <Carousel style={[styles.frame, style]}>
+    <Carousel style={styles.frame}>
       {query.data.items.map(({ id, title, pictureUrl }) => (
         <Touchable
           key={id}

@@ -4,12 +4,11 @@ import Icon from './icon';
 import Text from './text';
 import Touchable from './touchable';
 
-export default function CheckRow({ label, value, onChange, disabled }) {
+export default function CheckRow({ label, value, onChange }) {
   return (
     <Touchable
       role="checkbox"
       aria-checked={Boolean(value)}
-      disabled={disabled}
       style={styles.row}
       onPress={() => onChange(!value)}
     >

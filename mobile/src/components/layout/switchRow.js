@@ -2,13 +2,12 @@ import { Switch } from 'react-native';
 import { colors } from '../../theme';
 import ListRow from './listRow';
 
-export default function SwitchRow({ label, hint, value, onChange, disabled }) {
+export default function SwitchRow({ label, hint, value, onChange }) {
   const control = (
     <Switch
       aria-label={label}
       value={value}
       onValueChange={onChange}
-      disabled={disabled}
       trackColor={{ false: colors.muted, true: colors.primary }}
       thumbColor={colors.card}
       activeThumbColor={colors.card}

@@ -56,10 +56,10 @@ export default function OwnSummary() {
         </TightText>
       </Card>
       {verification !== 'verified' && (
-        <Card title={t('me.verify.title')}>
+        <Card title={t(isPending ? 'home.verify.booked.title' : 'home.verify.unbooked.title')}>
           {Boolean(reason) && <Notice tone="danger" title={t('me.verify.reason')} text={reason} />}
           <Text variant="small" color="body">
-            {t(isPending ? 'me.verify.pendingText' : 'me.verify.text')}
+            {t(isPending ? 'centres.bring' : 'me.verify.text')}
           </Text>
           <Button
             title={t(isPending ? 'me.verify.seeVisit' : 'me.verify.book')}

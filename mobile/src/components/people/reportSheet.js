@@ -8,14 +8,7 @@ import { useSchemaForm } from '../layout/hooks/useSchemaForm';
 import Text from '../layout/text';
 
 /** `onReport({ reason, details })` sends it. `reason` starts chosen, and `children` add evidence to choose from. */
-export default function ReportSheet({
-  nickname,
-  reason = '',
-  onReport,
-  onClose,
-  submitLabel,
-  children,
-}) {
+export default function ReportSheet({ nickname, reason = '', onReport, onClose, children }) {
   const { t } = useTranslation();
   const form = useSchemaForm(reportSchema, { reason, details: '' });
   return (
@@ -23,7 +16,7 @@ export default function ReportSheet({
       title={t('people.reportTitle', { nickname })}
       form={form}
       guarded={['details']}
-      button={{ variant: 'danger', title: submitLabel ?? t('people.sendReport') }}
+      button={{ variant: 'danger', title: t('people.sendReport') }}
       onSave={onReport}
       done={t('people.reportReceived')}
       onClose={onClose}
