@@ -17,7 +17,8 @@ export default function LegalLinks() {
           compact
           role="link"
           variant="quiet"
-          title={t(`legal.${page}.title`)}
+          title={t(`legal.tab.${page}`)}
+          label={t(`legal.${page}.title`)}
           onPress={() => navigation.navigate('Legal', { page })}
         />
       ))}

@@ -121,7 +121,7 @@ export default function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   top: { backgroundColor: colors.card },
-  header: { minHeight: 56, paddingHorizontal: space.xs },
+  header: { minHeight: 56, padding: space.xs },
   indented: { paddingLeft: space.lg },
   closed: { paddingRight: space.lg },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.border },

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Facts from '../layout/facts';
 import ListRow from '../layout/listRow';
+import TightText from '../layout/tightText';
 import MemberName from './memberName';
 import Portrait from './portrait';
 
@@ -16,15 +17,19 @@ function MemberRow({ member, detail, children, ...row }) {
     // Something beside the row leaves room for two.
     !row.action && !row.trailing && t(`education.${member.education}`),
   ];
+  // Beside a button, larger text would leave three letters of a name.
+  const Words = row.action ? TightText : Fragment;
   return (
     <ListRow
       leading={<Portrait member={member} />}
       onPress={() => navigation.navigate('Member', { id: member.id })}
       {...row}
     >
-      <MemberName member={member} />
-      <Facts variant="small" color="body" facts={detail ? [detail] : facts} />
-      {children}
+      <Words>
+        <MemberName member={member} />
+        <Facts variant="small" color="body" facts={detail ? [detail] : facts} />
+        {children}
+      </Words>
     </ListRow>
   );
 }

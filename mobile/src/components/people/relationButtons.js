@@ -28,8 +28,8 @@ export default function RelationButtons({ member }) {
         disabled={isLoading}
         onPress={toggleFavourite}
       />
-      <FollowButton member={member} grow compact />
-      <ChatButton member={member} grow compact />
+      <FollowButton member={member} fill compact style={{ flexShrink: 1 }} />
+      <ChatButton member={member} fill compact />
     </Row>
   );
 }
