@@ -99,6 +99,16 @@ test('a sign-up whose answer was lost goes through at the second press', async (
   await expect(field(page, 'Nickname')).toBeVisible();
 });
 
+test('a slow start after signing up shows that it is still loading', async ({ open }) => {
+  const page = await open(null);
+  const held = [];
+  await page.route('**/me', (route) => held.push(route), { times: 1 });
+  await signUp(page, '0912 345 678');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await held[0].continue();
+  await expect(field(page, 'Nickname')).toBeVisible();
+});
+
 test('on a small phone, a refused form shows its first wrong field', async ({ standIn, open }) => {
   const page = await open(await standIn.account(), '', { viewport: { width: 360, height: 640 } });
   await field(page, 'Nickname').fill('小安');
