@@ -1,4 +1,4 @@
-import { defineEndpoints } from './api';
+import { api, defineEndpoints } from './api';
 
 // Also after a refusal, which usually means that the slots shown are out of date.
 const invalidatesTags = ['Bookings', 'Me'];
@@ -28,6 +28,12 @@ export const {
   bookVisit: build.mutation({
     query: (data) => ({ method: 'POST', url: '/bookings', data }),
     invalidatesTags,
+    // Or, until the list is fetched again, the centres would offer another booking.
+    async onQueryStarted(_, { dispatch, queryFulfilled }) {
+      const { data } = await queryFulfilled.catch(() => ({}));
+      const withVisit = (bookings) => [data, ...bookings.filter(({ id }) => id !== data.id)];
+      if (data) dispatch(api.util.updateQueryData('myBookings', undefined, withVisit));
+    },
   }),
   cancelVisit: build.mutation({
     query: (id) => ({ method: 'DELETE', url: `/bookings/${id}` }),
