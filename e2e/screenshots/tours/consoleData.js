@@ -1,10 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { NICKNAME_LENGTH } from '#rules/nickname.js';
+import { setStatus } from '../../../backend/app/services/standing.js';
 import { TICKET } from '../../../backend/test/support/community.js';
 
 const introductionsWhere = (column, condition) =>
   sql`select ${sql.raw(column)} as id from introductions where ${condition} order by at, room`;
 const WANTS_MOVE = sql`state = 'proposed' and move_asked_at is not null`;
+
+let suspensions = 0;
 
 /** Picks, from the sample data, a case of each kind of work. */
 export async function arrangeDesk({ standIn, firstId }) {
@@ -15,7 +18,10 @@ export async function arrangeDesk({ standIn, firstId }) {
     movingRequest: introductionsWhere('request_id', WANTS_MOVE),
     visitor: sql`select user_id as id from bookings where state = 'requested' order by slot_start`,
   };
-  const ids = { suspended: (await standIn.member({ status: 'suspended' })).id };
+  // Several tours share a server, and the record shows the login.
+  const login = `suspended${++suspensions}@example.com`;
+  const ids = { suspended: (await standIn.member({ login })).id };
+  await setStatus(standIn.ctx, ids.suspended, 'suspended');
   for (const [name, query] of Object.entries(queries)) ids[name] = await firstId(query);
   return { ids };
 }
