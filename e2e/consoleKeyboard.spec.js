@@ -54,6 +54,7 @@ test('staff verify, propose and answer a ticket without the mouse', async ({
     await keyboard.type(`${visitor.memberNo}\n`);
     await use(button(desk, 'Verify'), 'Enter');
     await expect(button(desk, 'Close')).toBeFocused();
+    await expect(desk.getByRole('dialog').getByRole('img', { name: /小晴/ }).first()).toBeVisible();
     for (const key of ['Tab', 'Shift+Tab'])
       for (let presses = 0; presses < 6; presses += 1) {
         await keyboard.press(key);

@@ -1,5 +1,5 @@
 import { button, expect, PHONE, test, text } from './support/fixtures.js';
-import { addDesk, addMan, at, group } from './support/matchmaking.js';
+import { addDesk, addMan, addWoman, at, group, radio, tile } from './support/matchmaking.js';
 
 test('the day sheet prints under the content security policy, with names as text', async ({
   standIn,
@@ -54,4 +54,59 @@ test('a closed day leads on to the next, and a late cancellation stays in sight'
   await button(desk, 'The whole day').click();
   await button(group(desk, 'Called off'), /小美 & 阿豪/).click();
   await expect(group(desk, '阿豪')).toContainText('Cancelled');
+});
+
+test('a meeting is under way once both are in, and its outcome is due when it ends', async ({
+  standIn,
+  api,
+  open,
+}) => {
+  const { mei, staff, propose, accept } = await addDesk({ standIn, api });
+  const hao = await addMan(standIn, '阿豪');
+  const meeting = await propose(hao, at('02', '19:00'));
+  for (const member of [mei, hao]) await accept(member, meeting);
+  await standIn.setClock(at('02', '19:05'));
+  const desk = await open(staff, 'console/day-board');
+  const block = button(group(desk, 'Room A'), /小美/);
+
+  await block.click();
+  await tile(desk, '小美 has arrived').click();
+  await expect(tile(desk, '小美 has arrived')).toContainText(/19:0\d/);
+  await expect(block).toContainText('Outcome due');
+  await tile(desk, '阿豪 has arrived').click();
+  await expect(block).toContainText('Under way');
+
+  await standIn.setClock(at('02', '20:01'));
+  await desk.reload();
+  await expect(block).toContainText('Outcome due');
+});
+
+test('with every room taken, Move is the way on, and keeping the time is not called a move', async ({
+  standIn,
+  api,
+  open,
+}) => {
+  const { mei, staff, propose, accept } = await addDesk({ standIn, api });
+  const hao = await addMan(standIn, '阿豪');
+  const meeting = await propose(hao, at('06', '15:00'));
+  for (const member of [mei, hao]) await accept(member, meeting);
+  for (const room of ['B', 'C']) {
+    const woman = await addWoman(standIn, '小芳');
+    const { id: requestId } = await api(woman, 'POST', '/match-requests', { centreId: 'taipei' });
+    await propose(await addMan(standIn, '小凱'), at('06', '15:00'), { requestId, room });
+  }
+  const desk = await open(staff, `console/introductions/${meeting.id}`);
+
+  await button(desk, 'Change room').click();
+  await expect(text(desk, 'No other room is free then')).toBeVisible();
+  await button(desk, 'Close').click();
+
+  await button(desk, 'Move').click();
+  await button(desk, 'Pick a date').click();
+  await radio(desk, 'Sat 6 Mar 17:00').click();
+  await expect(button(desk, 'Send the new time')).toBeVisible();
+  await radio(desk, 'Sat 6 Mar 15:00').click();
+  await button(desk, 'Save with the same time').click();
+  await expect(text(desk, 'The time has not changed')).toBeVisible();
+  expect((await api(staff, 'GET', `/staff/introductions/${meeting.id}`)).state).toBe('accepted');
 });

@@ -47,10 +47,12 @@ test('staff go from an answered ticket to the next, and on to its member', async
   open,
 }) => {
   const [first, second] = [await standIn.member(), await standIn.member({ nickname: '阿豪' })];
-  const { id } = await api(first, 'POST', '/tickets', TICKET);
+  const { id } = await api(first, 'POST', '/tickets', { ...TICKET, body: 'Help.\n'.repeat(40) });
   await api(second, 'POST', '/tickets', TICKET);
   const desk = await open(await standIn.employee('staff'), `console/tickets/${id}`);
   await button(desk, 'Close ticket').click();
+  await text(desk, 'Help.').evaluate((post) => post.scrollIntoView());
+  await expect(button(desk, 'Next waiting')).toBeInViewport();
   await button(desk, 'Next waiting').click();
   await expect(desk.getByRole('heading', { name: second.memberNo })).toBeVisible();
   await button(desk, 'Account and verification').click();

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   brand: {
     minHeight: 56,
     paddingLeft: space.lg,
-    paddingRight: space.xs,
+    gap: 6,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useAuditLogInfiniteQuery } from '../../../store/console/records';
+import { useIsWide } from '../../layout/hooks/useIsWide';
 import PagedList from '../../layout/pagedList';
 import Screen from '../../layout/screen';
 import AuditRow from '../shared/records/auditRow';
 
 export default function AuditScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const memberId = route.params?.memberId;
   const openRecord = (id) => navigation.push('ConsoleMembers', { id });
   return (
@@ -15,6 +17,7 @@ export default function AuditScreen({ navigation, route }) {
         renderItem={(entry) => (
           <AuditRow
             entry={entry}
+            asColumns={isWide}
             about={[entry.nickname, entry.memberNo].filter(Boolean).join(' ')}
             chevron={Boolean(entry.memberId)}
             onPress={entry.memberId ? () => openRecord(entry.memberId) : undefined}

@@ -12,6 +12,7 @@ import Row from '../../layout/row';
 import Screen from '../../layout/screen';
 import Segmented from '../../layout/segmented';
 import Text from '../../layout/text';
+import TightText from '../../layout/tightText';
 import BookingTag from '../../people/bookingTag';
 import CentreChip from '../shared/centreChip';
 import { countOf } from '../shared/countOf';
@@ -55,10 +56,12 @@ export default function BookingList({ selectedId, select }) {
       title={t('visits.title')}
       pinned={<Segmented choices={views} value={view} onChange={setView} />}
     >
-      <Row wrap spread padding="md" gap="xs">
-        <CentreChip orAll value={centreId} onChange={setCentre} />
-        {view === 'day' && <DateStepper value={date} today={today} onChange={setDate} />}
-      </Row>
+      <TightText>
+        <Row wrap spread padding="md" gap="xs">
+          <CentreChip orAll value={centreId} onChange={setCentre} />
+          {view === 'day' && <DateStepper value={date} today={today} onChange={setDate} />}
+        </Row>
+      </TightText>
       {!isLoading && (
         <PagedList
           key={view}

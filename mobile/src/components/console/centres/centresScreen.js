@@ -46,5 +46,12 @@ export default function CentresScreen() {
     );
   }
 
-  return <ListDetail listWidth={280} list={list} detail={detail} />;
+  return (
+    <ListDetail
+      unselected={{ icon: 'business-outline', text: t('unselected.centres') }}
+      listWidth={280}
+      list={list}
+      detail={detail}
+    />
+  );
 }

@@ -32,16 +32,16 @@ export default function HoursField({ value, onChange, ...field }) {
               />
             </Stack>
             {hours && (
-              <Row style={styles.times}>
+              <Row wrap style={styles.times}>
                 {['open', 'close'].map((end) => (
-                  <DateField
-                    key={end}
-                    grow
-                    mode="time"
-                    label={t(`centreForm.${end}`, { day })}
-                    value={hours[end]}
-                    onChange={(time) => change(weekday, { ...hours, [end]: time })}
-                  />
+                  <Stack key={end} style={styles.time}>
+                    <DateField
+                      mode="time"
+                      label={t(`centreForm.${end}`, { day })}
+                      value={hours[end]}
+                      onChange={(time) => change(weekday, { ...hours, [end]: time })}
+                    />
+                  </Stack>
                 ))}
               </Row>
             )}
@@ -52,4 +52,8 @@ export default function HoursField({ value, onChange, ...field }) {
   );
 }
 
-const styles = StyleSheet.create({ day: { minWidth: 90 }, times: { flexGrow: 1, flexBasis: 260 } });
+const styles = StyleSheet.create({
+  day: { minWidth: 90 },
+  times: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  time: { flexGrow: 1 },
+});

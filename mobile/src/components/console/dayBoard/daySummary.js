@@ -22,7 +22,7 @@ function Meetings({ title, meetings, now, onSelect }) {
         onPress={() => onSelect(meeting.id)}
       >
         <Row wrap spread gap="xs">
-          <Text variant="small" bold numberOfLines={1}>
+          <Text variant="small" bold>
             {namesOf(meeting)}
           </Text>
           <Tag tone={tone} label={label} />

@@ -44,12 +44,18 @@ export default function MeetingBlock({ meeting, neighbours, topOf, now, selected
   );
   const [top, end, freeAt] = [meeting.at, meeting.endsAt, meeting.roomFreeAt].map(topOf);
   return (
-    <View style={[styles.place, { top }, halfOf(meeting, neighbours)]}>
+    <View
+      style={[
+        styles.place,
+        { top, minHeight: (meeting.endReason ? end : freeAt - 2) - top },
+        halfOf(meeting, neighbours),
+      ]}
+    >
       <Touchable
         style={[
           styles.block,
           {
-            height: end - top,
+            minHeight: end - top,
             backgroundColor: tint,
             borderColor: selected ? text : tint,
             borderLeftColor: text,
@@ -75,7 +81,7 @@ export default function MeetingBlock({ meeting, neighbours, topOf, now, selected
         )}
         {!isWide && !isShort && standing}
       </Touchable>
-      {!meeting.endReason && <View style={[styles.tidying, { height: freeAt - end - 2 }]} />}
+      {!meeting.endReason && <View style={styles.tidying} />}
     </View>
   );
 }
@@ -98,6 +104,7 @@ const styles = StyleSheet.create({
   roomy: { paddingTop: 3 },
   struck: { textDecorationLine: 'line-through' },
   tidying: {
+    flexGrow: 1,
     marginHorizontal: space.xs,
     borderBottomLeftRadius: 6,
     borderBottomRightRadius: 6,

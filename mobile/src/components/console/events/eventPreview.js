@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { takesAttendance } from '#rules/event.js';
 import { now } from '../../../services/backend';
 import { confirm, toastFailure } from '../../../services/dialogs';
@@ -12,7 +13,6 @@ import Button from '../../layout/button';
 import CheckRow from '../../layout/checkRow';
 import ListRow from '../../layout/listRow';
 import PagedList from '../../layout/pagedList';
-import Row from '../../layout/row';
 import Stack from '../../layout/stack';
 import Text from '../../layout/text';
 import EventFacts from '../../people/eventFacts';
@@ -60,16 +60,21 @@ export default function EventPreview({ item: event }) {
   }
 
   const header = (
-    <Stack padding="lg">
+    <Stack padding="lg" style={styles.header}>
       <Article title={event.title} body={event.description}>
         <EventFacts event={event} />
       </Article>
-      <Row spread>
-        <Text variant="subheading">{t('publishing.registrants', { total: count })}</Text>
-        {canCancel && (
-          <Button compact variant="quietDanger" title={t('publishing.cancel')} onPress={cancel} />
-        )}
-      </Row>
+      {canCancel && (
+        <Button
+          compact
+          variant="quietDanger"
+          icon="close-circle-outline"
+          title={t('publishing.cancel')}
+          style={styles.cancel}
+          onPress={cancel}
+        />
+      )}
+      <Text variant="subheading">{t('publishing.registrants', { total: count })}</Text>
     </Stack>
   );
   return (
@@ -81,3 +86,8 @@ export default function EventPreview({ item: event }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: 0 },
+  cancel: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+});

@@ -6,9 +6,10 @@ import { useIsWide } from '../../layout/hooks/useIsWide';
 import Row from '../../layout/row';
 import Stack from '../../layout/stack';
 import Text from '../../layout/text';
+import { LARGEST_SCALE } from '../../layout/tightText';
 import { NO_FIGURE, percent, STAGES } from './stages';
 
-const COLUMNS = [...STAGES.map(({ name }) => name), 'daysToFirstMeeting'];
+const COLUMNS = [...STAGES, { name: 'daysToFirstMeeting' }];
 
 /** A funnel a row, all to one scale, with its figures. */
 export default function Breakdown({ title, rows }) {
@@ -21,16 +22,18 @@ export default function Breakdown({ title, rows }) {
     <Card title={title}>
       <Stack gap="none" role="table" aria-label={title}>
         <Row role="row" gap="none" align="flex-end" style={[cells, isWide && styles.headings]}>
-          {COLUMNS.map((column) => (
-            <Text
-              key={column}
-              role="columnheader"
-              variant="caption"
-              color="muted"
-              style={styles.cell}
-            >
-              {t(`outcomes.stage.${column}`)}
-            </Text>
+          {COLUMNS.map(({ name, bar }) => (
+            <Stack key={name} role="columnheader" grow gap="xs" align="flex-end">
+              <Text
+                variant="caption"
+                color="muted"
+                maxFontSizeMultiplier={isWide ? LARGEST_SCALE : 1}
+                style={styles.heading}
+              >
+                {t(`outcomes.stage.${name}`)}
+              </Text>
+              <View style={[styles.swatch, bar]} />
+            </Stack>
           ))}
         </Row>
         {rows.map((row) => (
@@ -46,9 +49,9 @@ export default function Breakdown({ title, rows }) {
               </View>
             </Row>
             <Row gap="none" style={cells}>
-              {COLUMNS.map((column) => (
-                <Text key={column} role="cell" variant="small" mono style={styles.cell}>
-                  {row[column] ?? NO_FIGURE}
+              {COLUMNS.map(({ name }) => (
+                <Text key={name} role="cell" variant="small" mono style={styles.cell}>
+                  {row[name] ?? NO_FIGURE}
                 </Text>
               ))}
             </Row>
@@ -69,8 +72,10 @@ const styles = StyleSheet.create({
   wideLine: { flexDirection: 'row' },
   wideCells: { width: '50%' },
   headings: { alignSelf: 'flex-end' },
+  heading: { maxWidth: '100%', textAlign: 'right' },
+  swatch: { width: 24, height: 4, borderRadius: 2 },
   cell: { flex: 1, textAlign: 'right' },
-  name: { width: 124, flexShrink: 0 },
+  name: { width: 148, flexShrink: 0 },
   track: { flex: 1, height: 16 },
   bar: { position: 'absolute', height: '100%', borderRadius: 4 },
 });

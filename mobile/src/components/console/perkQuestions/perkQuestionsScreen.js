@@ -13,6 +13,7 @@ export default function PerkQuestionsScreen() {
   const { t } = useTranslation();
   return (
     <ListDetail
+      unselected={{ icon: 'help-circle-outline', text: t('unselected.perkQuestions') }}
       list={(selection) => (
         <AgentQueue
           queue="perk-questions"

@@ -9,16 +9,22 @@ import ReplyForm from '../../layout/replyForm';
 import Screen from '../../layout/screen';
 import Text from '../../layout/text';
 import PerkThread from '../../people/perkThread';
-import NextButton from '../shared/nextButton';
+import { useNextButton } from '../shared/hooks/useNextButton';
 
 export default function QuestionDetail({ id }) {
   const { t } = useTranslation();
   const waiting = useAgentQueueInfiniteQuery({ queue: 'perk-questions', state: 'open' });
+  const next = useNextButton(waiting, id);
   const item = { queue: 'perk-questions', id };
   const query = useAgentQueueItemQuery(item);
   const [act] = useActOnQueueItemMutation();
   return (
-    <Screen scroll ground="card" title={query.currentData?.nickname ?? t('queues.perkQuestions')}>
+    <Screen
+      scroll
+      ground="card"
+      title={query.currentData?.nickname ?? t('queues.perkQuestions')}
+      footer={query.currentData?.reply && next}
+    >
       <QueryView query={query}>
         {({ earlier, perk, nickname, ...question }) => (
           <>
@@ -28,7 +34,6 @@ export default function QuestionDetail({ id }) {
               names={{ member: nickname, agent: perk.vendorName }}
               reader="agent"
             />
-            {Boolean(question.reply) && <NextButton query={waiting} afterId={id} />}
             {!question.reply && (
               <ReplyForm
                 threadId={id}

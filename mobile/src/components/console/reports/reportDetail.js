@@ -14,7 +14,7 @@ import QueryView from '../../layout/queryView';
 import Row from '../../layout/row';
 import Screen from '../../layout/screen';
 import Text from '../../layout/text';
-import NextButton from '../shared/nextButton';
+import { useNextButton } from '../shared/hooks/useNextButton';
 import DecisionSheet from '../shared/records/decisionSheet';
 import RecordRow from '../shared/records/recordRow';
 import Evidence from './evidence';
@@ -58,11 +58,12 @@ function Summary({ report }) {
 export default function ReportDetail({ id }) {
   const { t } = useTranslation();
   const query = useReportQuery(id);
-  const waiting = useReportQueueInfiniteQuery({ state: 'open' });
+  const next = useNextButton(useReportQueueInfiniteQuery({ state: 'open' }), id);
   const [decideReport] = useDecideReportMutation();
   const [decision, setDecision] = useState(null);
   const actions = query.currentData ? actionsOn(query.currentData) : [];
-  const footer = actions.length > 0 && (
+  const { nickname, state } = query.currentData ?? {};
+  const decisions = actions.length > 0 && (
     <Row>
       {actions.map((action) => (
         <Button
@@ -75,6 +76,13 @@ export default function ReportDetail({ id }) {
       ))}
     </Row>
   );
+  const onward = state === 'closed' && next;
+  const footer = (decisions || onward) && (
+    <>
+      {decisions}
+      {onward}
+    </>
+  );
   const removePhoto = (photo) => setDecision({ action: 'remove-photo', photo });
   const save = (values) =>
     decideReport({
@@ -84,7 +92,7 @@ export default function ReportDetail({ id }) {
     }).unwrap();
 
   return (
-    <Screen scroll title={query.currentData?.nickname ?? t('reports.title')} footer={footer}>
+    <Screen scroll title={nickname ?? t('reports.title')} footer={footer}>
       <QueryView query={query}>
         {(report) => (
           <>
@@ -95,13 +103,19 @@ export default function ReportDetail({ id }) {
                 text={reason}
               />
             ))}
-            {report.state === 'closed' && <NextButton query={waiting} afterId={id} />}
             <Summary report={report} />
             <Evidence report={report} onRemove={report.state === 'open' && removePhoto} />
           </>
         )}
       </QueryView>
-      {decision && <DecisionSheet {...decision} onSave={save} onClose={() => setDecision(null)} />}
+      {decision && (
+        <DecisionSheet
+          {...decision}
+          profile={{ nickname }}
+          onSave={save}
+          onClose={() => setDecision(null)}
+        />
+      )}
     </Screen>
   );
 }

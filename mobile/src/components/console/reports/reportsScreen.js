@@ -45,8 +45,10 @@ function ReportQueue({ memberId, selectedId, select }) {
 }
 
 export default function ReportsScreen({ route }) {
+  const { t } = useTranslation();
   return (
     <ListDetail
+      unselected={{ icon: 'flag-outline', text: t('unselected.reports') }}
       list={(selection) => <ReportQueue memberId={route.params?.memberId} {...selection} />}
       detail={(id) => <ReportDetail id={id} />}
     />

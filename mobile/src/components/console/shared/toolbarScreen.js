@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../../theme';
 import { useIsWide } from '../../layout/hooks/useIsWide';
 import Row from '../../layout/row';
@@ -18,13 +18,9 @@ export default function ToolbarScreen({ tools, actions, pinned, ...screen }) {
       pinned={
         <View style={styles.pinned}>
           {!isWide && tools && (
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              contentContainerStyle={styles.beneath}
-            >
+            <Row wrap gap="xs" style={styles.beneath}>
               {tools}
-            </ScrollView>
+            </Row>
           )}
           {pinned}
         </View>
@@ -36,6 +32,6 @@ export default function ToolbarScreen({ tools, actions, pinned, ...screen }) {
 
 const styles = StyleSheet.create({
   beside: { paddingRight: space.md },
-  beneath: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  beneath: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.sm },
   pinned: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.border },
 });

@@ -16,7 +16,7 @@ import Tag from '../../layout/tag';
 import Text from '../../layout/text';
 import TicketTag from '../../people/ticketTag';
 import TicketThread from '../../people/ticketThread';
-import NextButton from '../shared/nextButton';
+import { useNextButton } from '../shared/hooks/useNextButton';
 
 export const nameOf = ({ nickname, memberNo }) => [nickname, memberNo].filter(Boolean).join(' · ');
 
@@ -25,13 +25,19 @@ export default function TicketDetail({ id }) {
   const navigation = useNavigation();
   const isStaff = useMe().user.role === 'staff';
   const waiting = useAgentQueueInfiniteQuery({ queue: 'tickets', state: 'open' });
+  const next = useNextButton(waiting, id);
   const item = { queue: 'tickets', id };
   const query = useAgentQueueItemQuery(item);
   const [act] = useActOnQueueItemMutation();
   const send = (action, data) => act({ ...item, action, data }).unwrap();
-  const member = query.currentData?.member;
+  const { member, state = 'open' } = query.currentData ?? {};
   return (
-    <Screen scroll ground="card" title={member ? nameOf(member) : t('queues.tickets')}>
+    <Screen
+      scroll
+      ground="card"
+      title={member ? nameOf(member) : t('queues.tickets')}
+      footer={state !== 'open' && next}
+    >
       <QueryView query={query}>
         {(ticket) => (
           <>
@@ -72,7 +78,6 @@ export default function TicketDetail({ id }) {
                 />
               )}
             </Row>
-            {ticket.state !== 'open' && <NextButton query={waiting} afterId={id} />}
           </>
         )}
       </QueryView>

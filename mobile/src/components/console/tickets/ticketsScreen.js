@@ -14,6 +14,7 @@ export default function TicketsScreen() {
   const { t } = useTranslation();
   return (
     <ListDetail
+      unselected={{ icon: 'headset-outline', text: t('unselected.tickets') }}
       list={(selection) => (
         <AgentQueue
           queue="tickets"

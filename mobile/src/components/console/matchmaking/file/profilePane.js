@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { radii } from '../../../../theme';
 import Card from '../../../layout/card';
 import Icon from '../../../layout/icon';
-import Photo from '../../../layout/photo';
 import Row from '../../../layout/row';
 import Tag from '../../../layout/tag';
 import Text from '../../../layout/text';
 import MemberDetails from '../../../people/memberDetails';
 import Columns from '../../shared/columns';
 import Pane from '../../shared/pane';
+import Thumbnails from '../../shared/thumbnails';
 import CriteriaCard from './criteriaCard';
 import NotesCard from './notesCard';
 import RequestCard from './requestCard';
@@ -24,16 +22,7 @@ function AboutMember({ member, noShows }) {
   ];
   return (
     <Card>
-      <Row wrap>
-        {member.photos.map((url, index) => (
-          <Photo
-            key={url.split('?')[0]}
-            url={url}
-            label={t('people.photo', { nickname: member.nickname, number: index + 1 })}
-            style={styles.photo}
-          />
-        ))}
-      </Row>
+      <Thumbnails nickname={member.nickname} photos={member.photos} />
       <MemberDetails member={member}>
         {cautions.filter(Boolean).map((label) => (
           <Tag key={label} large tone="danger" icon="alert-circle-outline" label={label} />
@@ -65,7 +54,3 @@ export default function ProfilePane({ file: { member, criteria, request, notes, 
     </Pane>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { width: 92, height: 115, borderRadius: radii.control },
-});

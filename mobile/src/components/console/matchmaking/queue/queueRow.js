@@ -48,8 +48,8 @@ export default function QueueRow({ item, now, ...row }) {
   );
   return (
     <ListRow leading={<View style={styles.faces}>{faces}</View>} {...row}>
-      <Row spread>
-        <Text variant="small" bold numberOfLines={1}>
+      <Row wrap spread style={styles.heading}>
+        <Text variant="small" bold>
           {introduction ? namesOf(introduction) : nameOf(member)}
         </Text>
         <Wait item={item} now={now} selected={row.selected} />
@@ -65,5 +65,6 @@ export default function QueueRow({ item, now, ...row }) {
 
 const styles = StyleSheet.create({
   faces: { width: 56, alignItems: 'center' },
+  heading: { rowGap: 0 },
   wait: { flexShrink: 0 },
 });

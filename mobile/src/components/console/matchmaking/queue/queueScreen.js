@@ -57,16 +57,18 @@ export default function QueueScreen({ route, navigation }) {
       <ListDetail
         listWidth={330}
         unselected={
-          first && {
-            icon: 'heart-circle-outline',
-            title: t(`matchmaking.task.${first.task}`),
-            text: t(`matchmaking.advice.${first.task}`),
-            action: {
-              title: t('matchmaking.queue.start'),
-              variant: 'primary',
-              onPress: () => select(first),
-            },
-          }
+          first
+            ? {
+                icon: 'heart-circle-outline',
+                title: t(`matchmaking.task.${first.task}`),
+                text: t(`matchmaking.advice.${first.task}`),
+                action: {
+                  title: t('matchmaking.queue.start'),
+                  variant: 'primary',
+                  onPress: () => select(first),
+                },
+              }
+            : { icon: 'heart-circle-outline', text: t('unselected.matchmaking') }
         }
         list={() => <QueueList query={query} isSelected={isSelected} onSelect={select} />}
         detail={(requestId) => (

@@ -67,31 +67,34 @@ export default function CandidateCard({ file, candidate, startsOpen, onPropose }
           </Text>
           <Marks candidate={candidate} />
         </FileLink>
-        <Row wrap gap="xs" style={styles.actions}>
-          <Text mono color="primaryStrong" style={styles.score}>
-            {score}
-            <Text variant="caption" mono color="muted">
-              /{TOP_SCORE}
+        <TightText>
+          <Row wrap gap="xs" style={styles.actions}>
+            <Text mono color="primaryStrong" style={styles.score}>
+              {score}
+              <Text variant="caption" mono color="muted">
+                /{TOP_SCORE}
+              </Text>
             </Text>
-          </Text>
-          <Button
-            compact
-            variant="quiet"
-            icon={isOpen ? 'chevron-up' : 'chevron-down'}
-            title={t('matchmaking.shortlist.compare')}
-            aria-expanded={isOpen}
-            onPress={() => setOpen(!isOpen)}
-          />
-          <IconButton
-            icon={saved ? 'bookmark' : 'bookmark-outline'}
-            label={t(`matchmaking.shortlist.${saved ? 'unsave' : 'save'}`, { nickname })}
-            color="primary"
-            size={20}
-            disabled={isLoading}
-            onPress={toggleSaved}
-          />
-          <Button compact title={t('matchmaking.shortlist.propose')} onPress={onPropose} />
-        </Row>
+            <Button
+              compact
+              variant="quiet"
+              icon={isOpen ? 'chevron-up' : 'chevron-down'}
+              title={t('matchmaking.shortlist.compare')}
+              aria-expanded={isOpen}
+              style={styles.compare}
+              onPress={() => setOpen(!isOpen)}
+            />
+            <IconButton
+              icon={saved ? 'bookmark' : 'bookmark-outline'}
+              label={t(`matchmaking.shortlist.${saved ? 'unsave' : 'save'}`, { nickname })}
+              color="primary"
+              size={20}
+              disabled={isLoading}
+              onPress={toggleSaved}
+            />
+            <Button compact title={t('matchmaking.shortlist.propose')} onPress={onPropose} />
+          </Row>
+        </TightText>
       </Row>
       {isOpen && (
         <TightText>
@@ -111,5 +114,6 @@ const styles = StyleSheet.create({
   card: { padding: space.md },
   person: { flexGrow: 1, flexBasis: 260 },
   actions: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
+  compare: { paddingLeft: space.sm, paddingRight: 0 },
   score: { fontSize: 20, flexShrink: 0 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CRITERIA } from '#rules/criteria.js';
 import { countMet } from '#rules/score.js';
 import { colors, radii, space } from '../../../../theme';
+import { useIsWide } from '../../../layout/hooks/useIsWide';
 import Icon from '../../../layout/icon';
 import Row from '../../../layout/row';
 import Stack from '../../../layout/stack';
@@ -44,6 +45,8 @@ function Cell({ criterion, side: { criteria, person, met } }) {
 /** Each criterion in both directions: what the other person is, beside what was wished for. */
 export default function Comparison({ file, candidate }) {
   const { t } = useTranslation();
+  // On a phone each criterion's name takes a line of its own, which leaves the width to the two sides.
+  const isWide = useIsWide();
   const sides = [
     {
       wisher: file.member,
@@ -61,7 +64,7 @@ export default function Comparison({ file, candidate }) {
   return (
     <Stack gap="none" role="table" style={styles.table}>
       <Row role="row" align="flex-start" style={[styles.row, styles.head]}>
-        <Text role="columnheader" style={styles.name} />
+        <Text role="columnheader" style={isWide ? styles.name : styles.corner} />
         {sides.map(({ wisher, met }) => (
           <Text
             key={wisher.id}
@@ -80,8 +83,19 @@ export default function Comparison({ file, candidate }) {
         ))}
       </Row>
       {CRITERIA.map((criterion) => (
-        <Row key={criterion} role="row" align="flex-start" style={[styles.row, styles.ruled]}>
-          <Text role="rowheader" variant="caption" color="muted" style={styles.name}>
+        <Row
+          key={criterion}
+          role="row"
+          wrap={!isWide}
+          align="flex-start"
+          style={[styles.row, styles.ruled]}
+        >
+          <Text
+            role="rowheader"
+            variant="caption"
+            color="muted"
+            style={isWide ? styles.name : styles.nameAbove}
+          >
             {t(`criterion.${criterion}`)}
           </Text>
           {sides.map((side) => (
@@ -100,11 +114,13 @@ const styles = StyleSheet.create({
     borderColor: colors.fill,
     borderRadius: radii.control,
   },
-  row: { paddingLeft: space.sm, paddingVertical: 6 },
+  row: { rowGap: 0, paddingLeft: space.sm, paddingVertical: 6 },
   head: { backgroundColor: colors.fill },
   ruled: { borderTopWidth: 1, borderTopColor: colors.fill },
-  name: { width: 70, flexShrink: 0, lineHeight: 20 },
-  heading: { flex: 1, lineHeight: 20 },
+  name: { width: 80, flexShrink: 0, lineHeight: 20 },
+  nameAbove: { width: '100%', lineHeight: 20 },
+  corner: { position: 'absolute' },
+  heading: { flex: 1, paddingRight: space.xs, lineHeight: 20 },
   cell: { gap: space.xs },
   trait: { minWidth: 80 },
   wish: { flexGrow: 1, flexBasis: 100 },

@@ -48,7 +48,6 @@ export default function ShortlistPane({ file, onProposed }) {
         <Button
           variant="secondary"
           title={t('matchmaking.shortlist.more')}
-
           onPress={() => setLimit(limit + AT_A_TIME)}
         />
       )}

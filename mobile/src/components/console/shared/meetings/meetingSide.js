@@ -9,6 +9,7 @@ import Row from '../../../layout/row';
 import Stack from '../../../layout/stack';
 import Tag from '../../../layout/tag';
 import Text from '../../../layout/text';
+import TightText from '../../../layout/tightText';
 import FileLink from '../fileLink';
 import { useMeetingActions } from './hooks/useMeetingActions';
 import { nameOf } from './wording';
@@ -36,7 +37,6 @@ function lastWordOf(introduction, { userId, answer, wantsMove, noShow, feedback 
 /** One member's part: their own answer and words, their arrival, and their feedback. */
 export default function MeetingSide({ introduction, side, now }) {
   const { t } = useTranslation();
-
   const { setArrived, isBusy } = useMeetingActions(introduction);
   const { userId, member, reason, arrivedAt, feedback } = side;
   const nickname = nameOf(member);
@@ -48,27 +48,29 @@ export default function MeetingSide({ introduction, side, now }) {
     <Stack gap="sm" padding="md" role="group" aria-label={nickname} style={styles.side}>
       <Row wrap>
         <FileLink member={member} size={touchSize} style={styles.person}>
-          <Text bold numberOfLines={1}>
+          <Text bold numberOfLines={2}>
             {nickname}
           </Text>
-          <Text variant="caption" color="body" mono>
-            {member?.memberNo}
-          </Text>
+          <TightText>
+            <Text variant="caption" color="body" mono>
+              {member?.memberNo}
+            </Text>
+          </TightText>
         </FileLink>
-        {isDue ? (
-          <Chip
-            icon={arrivedAt ? 'checkmark-circle' : 'ellipse-outline'}
-            label={t('matchmaking.side.arrived', {
-              time: arrivedAt ? formatTime(arrivedAt) : '',
-            }).trim()}
-            aria-label={t('matchmaking.side.hasArrived', { nickname })}
-            selected={Boolean(arrivedAt)}
-            disabled={isBusy}
-            onPress={() => setArrived(userId, !arrivedAt)}
-          />
-        ) : (
-          tag(lastWord)
-        )}
+        <TightText>
+          {isDue ? (
+            <Chip
+              icon={arrivedAt ? 'checkmark-circle' : 'ellipse-outline'}
+              label={arrivedAt ? formatTime(arrivedAt) : t('matchmaking.side.arrived')}
+              aria-label={t('matchmaking.side.hasArrived', { nickname })}
+              selected={Boolean(arrivedAt)}
+              disabled={isBusy}
+              onPress={() => setArrived(userId, !arrivedAt)}
+            />
+          ) : (
+            tag(lastWord)
+          )}
+        </TightText>
       </Row>
       {isDue && lastWord !== 'accept' && <Row>{tag(lastWord)}</Row>}
       {feedback?.safetyConcern && <Row>{tag('unsafe')}</Row>}

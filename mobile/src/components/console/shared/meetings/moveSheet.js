@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { moveSchema } from '#rules/introduction.js';
 import { taiwanDate } from '#rules/time.js';
@@ -14,6 +15,8 @@ export default function MoveSheet({ introduction, onClose }) {
   const { id, at, centreId, minutes, room, note, version, sides } = introduction;
   // The form keeps the version that was on screen, so a colleague's move is never overwritten.
   const form = useSchemaForm(moveSchema, { centreId, minutes, room, note, version, at: '' });
+  const chosen = useWatch({ control: form.control });
+  const isSameTime = chosen.at === at && chosen.centreId === centreId && chosen.minutes === minutes;
   const wishes = sides
     .filter(({ wantsMove, reason }) => wantsMove && reason)
     .map(({ member, reason }) => t('matchmaking.said', { name: nameOf(member), words: reason }));
@@ -25,8 +28,12 @@ export default function MoveSheet({ introduction, onClose }) {
       firstDate={taiwanDate(at)}
       names={sides.map(({ member }) => nameOf(member))}
       onSave={(data) => change({ id, action: 'move', data }).unwrap()}
-      done={t('matchmaking.move.sent')}
-      button={{ title: t('matchmaking.move.send'), icon: 'paper-plane-outline' }}
+      done={t(isSameTime ? 'matchmaking.move.kept' : 'matchmaking.move.sent')}
+      button={
+        isSameTime
+          ? { title: t('matchmaking.move.keep') }
+          : { title: t('matchmaking.move.send'), icon: 'paper-plane-outline' }
+      }
       onClose={onClose}
     >
       <Notice title={wishes.join('\n')} text={t('matchmaking.move.hint')} />

@@ -13,6 +13,7 @@ import Field from '../../../layout/field';
 import Notice from '../../../layout/notice';
 import QueryView from '../../../layout/queryView';
 import Row from '../../../layout/row';
+import TightText from '../../../layout/tightText';
 import CentreChip from '../centreChip';
 import MenuChip from '../menuChip';
 import SlotChoices, { suitsBoth } from './slotChoices';
@@ -93,7 +94,9 @@ export default function PlaceFields({ form, search, names, firstDate }) {
         <QueryView query={query}>
           {({ items }) =>
             items.length > 0 ? (
-              <SlotChoices slots={items} value={start.value} onChoose={choose} />
+              <TightText>
+                <SlotChoices slots={items} value={start.value} onChoose={choose} />
+              </TightText>
             ) : (
               <Notice
                 tone="waiting"

@@ -56,20 +56,28 @@ export default function RoomSheet({ introduction, onClose }) {
     };
   }
 
+  function list({ rooms, items }) {
+    const rows = rooms.map((room) => ({ title: roomName(room), ...describe(room, items) }));
+    return (
+      <>
+        <Stack gap="none">
+          {rows.map((row) => (
+            <ListRow key={row.title} flush {...row} />
+          ))}
+        </Stack>
+        {!rows.some(({ onPress }) => onPress) && (
+          <Notice tone="waiting" text={t('matchmaking.rooms.noneFree')} />
+        )}
+      </>
+    );
+  }
+
   return (
     <Sheet title={t('matchmaking.meeting.changeRoom')} onClose={onClose}>
       <Text variant="small" color="muted">
         {t('matchmaking.rooms.hint')}
       </Text>
-      <QueryView query={query}>
-        {({ rooms, items }) => (
-          <Stack gap="none">
-            {rooms.map((room) => (
-              <ListRow key={room} flush title={roomName(room)} {...describe(room, items)} />
-            ))}
-          </Stack>
-        )}
-      </QueryView>
+      <QueryView query={query}>{list}</QueryView>
       {error && <Notice tone="danger" text={describeFailure(error)} />}
     </Sheet>
   );

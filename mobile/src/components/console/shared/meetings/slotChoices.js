@@ -44,5 +44,5 @@ export default function SlotChoices({ slots, value, onChoose }) {
 
 const styles = StyleSheet.create({
   day: { minWidth: 96, paddingTop: (touchSize - 20) / 2 },
-  times: { flexGrow: 1, flexShrink: 1, flexBasis: 208, gap: 6 },
+  times: { flexShrink: 1, gap: 6 },
 });

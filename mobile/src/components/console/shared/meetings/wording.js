@@ -31,6 +31,7 @@ const STANDINGS = {
   anotherTime: { tone: 'waiting', icon: 'time-outline' },
   displaced: { tone: 'danger', icon: 'warning-outline' },
   accepted: { tone: 'primary', icon: 'calendar-outline' },
+  underWay: { tone: 'primary', icon: 'cafe-outline' },
   outcomeDue: { tone: 'waiting', icon: 'flag-outline' },
   held: { tone: 'success', icon: 'checkmark-circle' },
   mutual: { tone: 'success', icon: 'heart' },
@@ -40,11 +41,16 @@ const STANDINGS = {
   cancelled: { tone: 'neutral', icon: 'close' },
 };
 
-function standingCode({ state, at, endReason, mutualAt, displacedAt, moveAskedAt }, now) {
+const isUnderWay = ({ endsAt, sides }, now) =>
+  now < new Date(endsAt) && sides.every(({ arrivedAt }) => arrivedAt);
+
+function standingCode(introduction, now) {
+  const { state, at, endReason, mutualAt, displacedAt, moveAskedAt } = introduction;
   if (endReason) return endReason in STANDINGS ? endReason : 'cancelled';
   if (state === 'held') return mutualAt ? 'mutual' : 'held';
   if (displacedAt) return 'displaced';
-  if (state === 'accepted' && new Date(at) <= now) return 'outcomeDue';
+  if (state === 'accepted' && new Date(at) <= now)
+    return isUnderWay(introduction, now) ? 'underWay' : 'outcomeDue';
   return moveAskedAt ? 'anotherTime' : state;
 }
 

@@ -78,8 +78,10 @@ function Detail({ type: { kind, editorName, describe, isFinal, Preview }, id }) 
 }
 
 export default function PublicationsScreen({ type }) {
+  const { t } = useTranslation();
   return (
     <ListDetail
+      unselected={{ icon: 'eye-outline', text: t('unselected.publishing') }}
       list={(selection) => <List type={type} {...selection} />}
       detail={(id) => <Detail type={type} id={id} />}
     />

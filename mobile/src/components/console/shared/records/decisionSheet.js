@@ -13,6 +13,7 @@ import FormInput from '../../../layout/formInput';
 import FormSheet from '../../../layout/formSheet';
 import { useSchemaForm } from '../../../layout/hooks/useSchemaForm';
 import Text from '../../../layout/text';
+import Thumbnails from '../thumbnails';
 import Facts from './facts';
 import PhotoStrip from './photoStrip';
 import ReasonInput from './reasonInput';
@@ -23,11 +24,12 @@ function Choice({ name, vocabulary, codes, form }) {
   return <FormInput as={ChoiceField} {...{ form, name, label, choices }} />;
 }
 
-function VerifyFields({ form, profile: { gender, birthDate } }) {
+function VerifyFields({ form, profile: { nickname, gender, birthDate, photos } }) {
   const { t } = useTranslation();
   const [year, month, day] = birthDate.split('-').map(Number);
   return (
     <>
+      <Thumbnails nickname={nickname} photos={photos} />
       <Facts
         facts={[
           [t('records.gender'), t(`gender.${gender}`)],
@@ -90,7 +92,6 @@ const DECISIONS = {
 /** A decision about a member, from their record or a report. `profile` is as staff last saw it. */
 export default function DecisionSheet({ action, photo, profile, deskCentreId, onSave, onClose }) {
   const { t } = useTranslation();
-
   const { schema = reasonSchema, Fields = ReasonInput, valuesOf, variant } = DECISIONS[action];
   const form = useSchemaForm(schema, valuesOf?.(profile, deskCentreId) ?? { reason: '' });
   const words = (part) => t(`records.${action}.${part}`);

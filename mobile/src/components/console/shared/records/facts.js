@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { space } from '../../../../theme';
 import Row from '../../../layout/row';
 import Stack from '../../../layout/stack';
 import Text from '../../../layout/text';
@@ -6,7 +7,7 @@ import Text from '../../../layout/text';
 /** `facts` are [label, value] pairs; those with no value are left out. */
 export default function Facts({ facts }) {
   return (
-    <Row wrap gap="md" align="flex-start">
+    <Row wrap gap="md" align="flex-start" style={styles.facts}>
       {facts
         .filter(([, value]) => value)
         .map(([label, value]) => (
@@ -21,4 +22,7 @@ export default function Facts({ facts }) {
   );
 }
 
-const styles = StyleSheet.create({ fact: { minWidth: 140, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  facts: { columnGap: space.xl },
+  fact: { minWidth: 128, maxWidth: '100%' },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isActive } from '#rules/booking.js';
 import Button from '../../../layout/button';
 import Card from '../../../layout/card';
+import Text from '../../../layout/text';
 import AuditRow from './auditRow';
 import VisitRow from './visitRow';
 
@@ -28,6 +29,11 @@ export default function HistoryCard({ record: { id, history, bookings } }) {
         </Card>
       )}
       <Card title={t('records.history')} action={openLog} gap="none">
+        {history.length === 0 && (
+          <Text variant="small" color="muted">
+            {t('records.noHistory')}
+          </Text>
+        )}
         {history.map((entry) => (
           <AuditRow key={entry.id} entry={entry} flush />
         ))}

@@ -34,6 +34,7 @@ export default function VerificationCard({ record, decide }) {
             key={action}
             compact
             variant={variant}
+            style={action === 'revoke' && styles.alone}
             title={t(`records.${action}.title`)}
             onPress={() => decide(action)}
           />
@@ -49,5 +50,7 @@ export default function VerificationCard({ record, decide }) {
 }
 
 const styles = StyleSheet.create({
+  // With no ground of its own, its words line up with the text above.
+  alone: { marginLeft: -space.md },
   visit: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { itemsOf } from '../../../store/api';
-import Button from '../../layout/button';
+import { itemsOf } from '../../../../store/api';
+import Button from '../../../layout/button';
 
-/** Opens the longest wait in `query` other than `afterId`, if there is one. */
-export default function NextButton({ query, afterId }) {
+/** A footer's button that opens the longest wait in `query` other than `afterId`, or null if none. */
+export function useNextButton(query, afterId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const next = itemsOf(query).find(({ id }) => id !== afterId);
