@@ -48,17 +48,17 @@ export async function storePhoto(ctx, ownerId, bytes) {
 
 let nextTurn = Promise.resolve();
 
-// Reading many uploads in one turn of the event loop would hold up chat.
+// Counting and reading many uploads in one turn of the event loop would hold up chat.
 function takeTurn() {
   const turn = nextTurn;
   nextTurn = turn.then(() => sleep(BETWEEN_UPLOADS));
   return turn;
 }
 
-/** The allowance comes first, so that a refused upload is never read. */
+/** An upload past the allowance is never read. */
 export async function receivePhoto(ctx, ownerId, readBytes) {
-  await spend(ctx, UPLOADS, ownerId);
   await takeTurn();
+  await spend(ctx, UPLOADS, ownerId);
   return storePhoto(ctx, ownerId, await readBytes());
 }
 
