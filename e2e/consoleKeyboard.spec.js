@@ -67,6 +67,7 @@ test('staff verify, propose and answer a ticket without the mouse', async ({
     await use(radio(desk, 'ID card'), 'Space');
     await use(button(desk, 'Mark as verified'), 'Enter');
     await expect(button(desk, 'Revoke badge')).toBeVisible();
+    await expect(desk.locator(':focus')).toContainText('Revoke badge');
     expect((await api(visitor, 'GET', '/me')).profile.verification).toBe('verified');
   });
 

@@ -39,6 +39,20 @@ export function FocusArea({ shows, style, ...view }) {
     return () => area.removeEventListener('keydown', goBack);
   }, []);
 
+  // A pressed button often goes, or is disabled, once the server answers, and takes the focus with it.
+  useEffect(() => {
+    const observer = new MutationObserver(() => {
+      const [last] = waysBack;
+      if (!last?.isConnected || last.matches('button')) recoverFocus();
+    });
+    observer.observe(ref.current, {
+      subtree: true,
+      childList: true,
+      attributeFilter: ['disabled'],
+    });
+    return () => observer.disconnect();
+  }, []);
+
   return (
     <View
       ref={ref}
