@@ -534,6 +534,7 @@ CREATE INDEX "profiles_by_age" ON "profiles" USING btree ("birth_date","gender",
 CREATE INDEX "profiles_by_height" ON "profiles" USING btree ("gender","height_cm","birth_date") WHERE listed;--> statement-breakpoint
 CREATE INDEX "profiles_newly_verified" ON "profiles" USING btree ("verified_at","user_id") WHERE listed;--> statement-breakpoint
 CREATE INDEX "profiles_ranking" ON "profiles" USING btree ("gender","popularity" DESC NULLS FIRST,"verified_at","user_id") WHERE listed and show_in_ranking;--> statement-breakpoint
+CREATE INDEX "profiles_names" ON "profiles" USING btree ("user_id","search_name");--> statement-breakpoint
 CREATE INDEX "profiles_hidden" ON "profiles" USING btree ("user_id") WHERE not listed;--> statement-breakpoint
 CREATE INDEX "receipts_by_age" ON "receipts" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "follows_by_target" ON "follows" USING btree ("target_id","created_at","follower_id");--> statement-breakpoint

@@ -57,6 +57,8 @@ export const profiles = pgTable(
     index('profiles_ranking')
       .on(table.gender, table.popularity.desc().nullsFirst(), table.verifiedAt, table.userId)
       .where(sql`listed and show_in_ranking`),
+    // Finds a nickname among someone's chats without reading each profile.
+    index('profiles_names').on(table.userId, table.searchName),
     index('profiles_hidden')
       .on(table.userId)
       .where(sql`not listed`),

@@ -51,7 +51,7 @@ function presentConversation(ctx, row, viewerId) {
 
 /** Those that the viewer may see, by id. Each also serves as their `standing`. */
 export async function conversationsById(ctx, viewerId, ids) {
-  const rows = await findSummaries(ctx, viewerId, ids);
+  const rows = ids.length > 0 ? await findSummaries(ctx, viewerId, ids) : [];
   return new Map(rows.map((row) => [row.id, presentConversation(ctx, row, viewerId)]));
 }
 
