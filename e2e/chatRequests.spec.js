@@ -16,6 +16,8 @@ test('requests are dismissed from the list or the chat, and a scam shows before 
 
   await button(page, 'Dismiss 阿豪').click();
   await expect(chatsTab(page)).toContainText('1');
+  // A tap meant for the tabs under the toast must not undo.
+  await expect(button(page, /Undo/)).toHaveText('Undo');
   await button(page, /Undo/).click();
   await button(page, /阿豪.*嗨/).click();
   await expect(text(page, 'Coffee, films')).toBeInViewport();

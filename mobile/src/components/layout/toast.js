@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '#rules/time.js';
 import { shownToast } from '../../services/dialogs';
@@ -27,17 +27,26 @@ export default function Toast({ toast }) {
     onPress();
   }
 
-  const Body = onPress ? Touchable : Row;
+  // It lies over the tabs, so beside a named action its words let taps through.
+  const isOneButton = Boolean(onPress) && !actionLabel;
+  const Body = isOneButton ? Touchable : Row;
   return (
     <FadingIn role="status" style={[styles.stage, { top: insets.top + BELOW_HEADER }]}>
-      <Body style={[styles.toast, !onPress && styles.passive]} {...(onPress && { onPress: press })}>
-        <Text variant="small" color="inverse">
-          {text}
-        </Text>
-        {Boolean(actionLabel) && (
-          <Text variant="small" color="tint" bold style={styles.action}>
-            {actionLabel}
+      <Body
+        style={[styles.toast, !isOneButton && styles.passive]}
+        {...(isOneButton && { onPress: press })}
+      >
+        <View style={styles.words}>
+          <Text variant="small" color="inverse">
+            {text}
           </Text>
+        </View>
+        {Boolean(actionLabel) && (
+          <Touchable style={styles.action} onPress={press}>
+            <Text variant="small" color="tint" bold style={styles.underlined}>
+              {actionLabel}
+            </Text>
+          </Touchable>
         )}
       </Body>
     </FadingIn>
@@ -59,10 +68,16 @@ const styles = StyleSheet.create({
     maxWidth: phoneWidth - 2 * space.lg,
     minHeight: touchSize,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
     borderRadius: radii.card,
     backgroundColor: colors.strong,
   },
-  passive: { pointerEvents: 'none' },
-  action: { flexShrink: 0, textDecorationLine: 'underline' },
+  passive: { pointerEvents: 'box-none' },
+  words: { flexShrink: 1, paddingVertical: space.md, pointerEvents: 'none' },
+  action: {
+    minWidth: touchSize,
+    minHeight: touchSize,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  underlined: { textDecorationLine: 'underline' },
 });
