@@ -136,6 +136,8 @@ test('a decline, a lapse and a no-show are told apart for staff, and never for t
   await expect(tile(desk, '小美 has arrived')).toBeChecked();
   await button(desk, 'No-show').click();
   await expect(text(desk, 'Record a no-show for 小凱?')).toBeVisible();
+  await desk.keyboard.press('Enter');
+  await expect(button(desk, 'Record no-show')).not.toBeFocused();
   await button(desk, 'Record no-show').click();
   await expect(group(desk, '小凱')).toContainText('Did not come');
   await desk.getByRole('link', { name: '小凱' }).click();

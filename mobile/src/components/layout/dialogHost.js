@@ -1,10 +1,11 @@
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { shownDialog, shownToast } from '../../services/dialogs';
 import { createSignal } from '../../services/signal';
 import { space } from '../../theme';
 import Button from './button';
+import { FocusArea } from './focus';
 import { useSignal } from './hooks/useSignal';
 import ListRow from './listRow';
 import Overlay from './overlay';
@@ -17,11 +18,15 @@ const hosts = createSignal([]);
 
 function Question({ title, body, confirmLabel, cancelLabel, danger, onAnswer }) {
   const { t } = useTranslation();
+  // It takes the dialog's first focus, so that a second Enter cannot agree to what is irreversible.
+  const Heading = danger ? FocusArea : View;
   return (
     <Stack padding="xl">
-      <Text variant="subheading" center>
-        {title}
-      </Text>
+      <Heading>
+        <Text variant="subheading" center>
+          {title}
+        </Text>
+      </Heading>
       {Boolean(body) && (
         <Text color="body" center>
           {body}
