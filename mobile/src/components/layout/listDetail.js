@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
 import { IsDetailPane } from './detailPane';
@@ -13,7 +12,6 @@ import { useIsWide } from './hooks/useIsWide';
  * `unselected` is EmptyState's props, for when nothing is chosen.
  */
 export default function ListDetail({ list, detail, unselected, listWidth = 360 }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, params } = useRoute();
   const selectedId = params?.id;
@@ -37,7 +35,7 @@ export default function ListDetail({ list, detail, unselected, listWidth = 360 }
       )}
       {isWide && !selectedId && (
         <View style={styles.fill}>
-          <EmptyState icon="albums-outline" text={t('common.chooseFromList')} {...unselected} />
+          <EmptyState {...unselected} />
         </View>
       )}
     </View>

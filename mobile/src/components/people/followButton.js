@@ -3,7 +3,8 @@ import { confirm, toastFailure } from '../../services/dialogs';
 import { useSetFollowMutation } from '../../store/relations';
 import Button from '../layout/button';
 
-const ICONS = { follow: 'add', followBack: 'add', following: 'checkmark', friends: 'people' };
+// "Follow back" has none, or it would wrap beside Chat.
+const ICONS = { follow: 'add', following: 'checkmark', friends: 'people' };
 
 /** `member` has `following` and `followsMe`. */
 export default function FollowButton({

@@ -11,7 +11,7 @@ const SHORT_NAME = 8;
 export default function MemberName({ member, variant = 'body', showAge = true }) {
   const isLarge = variant === 'title';
   return (
-    <Row wrap={showAge && lengthOf(member.nickname) <= SHORT_NAME} style={styles.name}>
+    <Row wrap={showAge && (isLarge || lengthOf(member.nickname) <= SHORT_NAME)} style={styles.name}>
       <Text variant={variant} bold={variant === 'body'} numberOfLines={isLarge ? undefined : 1}>
         {member.nickname}
       </Text>
