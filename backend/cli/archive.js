@@ -10,7 +10,7 @@ export const FORMAT = 1;
 export const TABLES_FOLDER = 'tables';
 export const MANIFEST = `${TABLES_FOLDER}/manifest.json`;
 
-export const tableFile = (name) => `${TABLES_FOLDER}/${name}.ndjson`;
+export const tableFile = (name) => `${TABLES_FOLDER}/${name}.ndjson.gz`;
 
 export const manifestSchema = z.object({
   format: z.int(),

@@ -2,6 +2,7 @@ import { constants, createWriteStream, existsSync } from 'node:fs';
 import { copyFile, mkdir, rename, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 import { create as createTar } from 'tar';
 import { openDatabase } from '../app/database/index.js';
 import { versionOf } from '../app/database/migrations.js';
@@ -22,13 +23,14 @@ import {
 
 const AS_IT_IS = 0;
 const PROGRESS_EVERY = 20_000;
+const PIECE = 256 * 1024;
 
 // Each piece goes straight to the disk: flushing gigabytes at once would stall the server's commits.
 const steadyWriter = (file) =>
   createWriteStream(file, {
     flags: constants.O_WRONLY | constants.O_CREAT | constants.O_TRUNC | constants.O_SYNC,
     mode: 0o600,
-    highWaterMark: 256 * 1024,
+    highWaterMark: PIECE,
     flush: true,
   });
 
@@ -37,7 +39,12 @@ async function copyTables(db, folder) {
   const tables = await listTables(db);
   for (const [index, table] of tables.entries()) {
     console.log(`  table ${index + 1} of ${tables.length}: ${table.name}`);
-    await pipeline(readRows(db, table), steadyWriter(path.join(folder, tableFile(table.name))));
+    // Compressed at once: the server's commits wait on the same disk.
+    await pipeline(
+      readRows(db, table),
+      createGzip({ level: 1, chunkSize: PIECE }),
+      steadyWriter(path.join(folder, tableFile(table.name))),
+    );
   }
   return tables.map(({ name }) => tableFile(name));
 }
@@ -61,8 +68,9 @@ async function pack(folder, entries, file) {
     ++packed % PROGRESS_EVERY === 0 && console.log(`  ${packed} of ${entries.length} files`);
   const draft = `${file}.partial`;
   try {
+    // Its files are compressed already, so gzip only adds its checksum.
     const archive = createTar(
-      { cwd: folder, gzip: { level: 1 }, portable: true, strict: true, onWriteEntry },
+      { cwd: folder, gzip: { level: 0 }, portable: true, strict: true, onWriteEntry },
       entries,
     );
     await pipeline(archive, steadyWriter(draft));

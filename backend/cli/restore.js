@@ -1,6 +1,8 @@
-import { existsSync } from 'node:fs';
-import { access, chmod, open, readFile, rename } from 'node:fs/promises';
+import { createReadStream, existsSync } from 'node:fs';
+import { access, chmod, readFile, rename } from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { extract } from 'tar';
 import { openDatabase } from '../app/database/index.js';
@@ -54,8 +56,10 @@ async function loadTables(db, folder, manifest) {
 
 // Not readline, which also breaks lines at U+2028, and members may have typed one.
 async function* linesOf(file) {
+  // The loop throws whatever fails, so the callback has nothing to do.
+  const text = pipeline(createReadStream(file), createGunzip().setEncoding('utf8'), () => {});
   let rest = '';
-  for await (const chunk of (await open(file)).createReadStream({ encoding: 'utf8' })) {
+  for await (const chunk of text) {
     const lines = (rest + chunk).split('\n');
     rest = lines.pop();
     yield* lines;
