@@ -19,6 +19,10 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 20_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? onPath('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? onPath('chromium'),
+      // With no graphics card, emulating one costs more than drawing without.
+      args: ['--disable-gpu'],
+    },
   },
 });

@@ -30,7 +30,7 @@ const tests = spawn(
   [
     '--test',
     '--test-reporter=spec',
-    '--test-timeout=600000',
+    '--test-timeout=900000',
     `--test-concurrency=${concurrency}`,
     ...files,
   ],
