@@ -1,24 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { toast, toastFailure } from '../../services/dialogs';
-import { useMatchRequestQuery, useSetAskedAboutMutation } from '../../store/introductions';
-import { useMe } from '../../store/me';
+import { useSetAskedAboutMutation } from '../../store/introductions';
 import Button from '../layout/button';
-
-// Every card of a list has this button, and one request a minute serves them all.
-const FRESH_SECONDS = 60;
+import { useOwnMatchRequest } from './hooks/useOwnMatchRequest';
 
 /** Shows only when both are verified. */
 export default function AskMatchmakerButton({ member, ...button }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mayAsk = useMe().profile.verification === 'verified' && member.verified;
-  const { data: request } = useMatchRequestQuery(undefined, {
-    skip: !mayAsk,
-    refetchOnMountOrArgChange: FRESH_SECONDS,
-  });
+  const { isVerified, request } = useOwnMatchRequest();
   const [setAskedAbout, { isLoading }] = useSetAskedAboutMutation();
-  if (!mayAsk) return null;
+  if (!isVerified || !member.verified) return null;
 
   const isAsked = request?.state !== 'closed' && request?.asked.some(({ id }) => id === member.id);
   const openRequest = () => navigation.navigate('Introductions');

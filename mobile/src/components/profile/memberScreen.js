@@ -10,6 +10,7 @@ import Stack from '../layout/stack';
 import { hasAnswer } from '../layout/staleNotice';
 import Tag from '../layout/tag';
 import AskMatchmakerButton from '../people/askMatchmakerButton';
+import { useOwnMatchRequest } from '../people/hooks/useOwnMatchRequest';
 import MemberDetails from '../people/memberDetails';
 import PhotoCarousel from '../people/photoCarousel';
 import RelationButtons from '../people/relationButtons';
@@ -19,6 +20,7 @@ export default function MemberScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { id } = route.params;
   const query = useMemberProfileQuery(id);
+  useOwnMatchRequest();
   const distanceInNearby = useDistanceInNearby(id);
   const { user, profile } = useMe();
   const isSelf = user.id === id;
