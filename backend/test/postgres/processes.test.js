@@ -43,8 +43,9 @@ test('typing, notifications, blocks and suspensions cross between processes', as
 
   await onThird(mei, 'PUT', `/follows/${hao.id}`);
   await onThird(hao, 'PUT', `/follows/${mei.id}`);
+  // These servers keep real time, so the noon reminder may come first.
   for (const socket of [hers, his])
-    assert.equal((await socket.next('notification')).notification.kind, 'becameFriends');
+    await socket.next('notification', ({ notification }) => notification.kind === 'becameFriends');
 
   const { id } = await onThird(mei, 'POST', '/conversations', { memberId: hao.id });
   assert.equal((await send(hers, id, '嗨')).state, 'sent');
