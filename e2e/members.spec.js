@@ -186,6 +186,27 @@ test('Report and Block confirm, and the member leaves every cached list at once'
   await expect(text(page, 'You have blocked nobody')).toBeVisible();
 });
 
+test('a profile and a first chat show who it is before the server answers', async ({
+  standIn,
+  open,
+}) => {
+  const mei = await standIn.member({ nickname: '小美', bio: '週末都在山上。' });
+  const page = await open(await standIn.member({ gender: 'male' }), SEARCH);
+  const held = [];
+  await page.route(`**/members/${mei.id}`, (route) => held.push(route));
+  await row(page, '小美').click();
+  await expect(text(page, '週末都在山上。')).toBeVisible();
+  await expect(button(page, 'Follow')).toBeHidden();
+
+  await expect.poll(() => held).toHaveLength(1);
+  await held[0].continue();
+  await expect(button(page, 'Follow')).toBeVisible();
+  await page.route('**/members/*/conversation', (route) => held.push(route));
+  await button(page, 'Chat').click();
+  await expect(button(page, /^小美.*Taipei/)).toBeVisible();
+  await expect(page.getByLabel('Loading').filter({ visible: true })).toBeVisible();
+});
+
 test('following back makes friends, and a favourite is kept', async ({ standIn, api, open }) => {
   const [hao, mei] = await neighbours({ standIn, api });
   await api(mei, 'PUT', `/follows/${hao.id}`);

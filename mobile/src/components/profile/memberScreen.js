@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { formatNumber } from '../../services/format';
+import { useKnownMember } from '../../store/knownMember';
 import { useMe } from '../../store/me';
 import { useDistanceInNearby, useMemberProfileQuery } from '../../store/members';
 import Button from '../layout/button';
@@ -19,7 +20,10 @@ import SafetyButtons from './safetyButtons';
 export default function MemberScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const query = useMemberProfileQuery(id);
+  const fetched = useMemberProfileQuery(id);
+  const isFetched = fetched.currentData !== undefined;
+  const known = useKnownMember(id, { skip: isFetched });
+  const query = { ...fetched, currentData: fetched.currentData ?? known };
   useOwnMatchRequest();
   const distanceInNearby = useDistanceInNearby(id);
   const { user, profile } = useMe();
@@ -34,7 +38,7 @@ export default function MemberScreen({ navigation, route }) {
       ground="card"
       title={t(isSelf ? 'members.ownProfile' : 'members.profile')}
       actions={shown && !isSelf && <SafetyButtons member={shown} onBlocked={navigation.goBack} />}
-      footer={shown && (isSelf ? edit : <RelationButtons member={shown} />)}
+      footer={shown && (isSelf ? edit : isFetched && <RelationButtons member={shown} />)}
     >
       <QueryView query={query}>
         {(member) => (

@@ -50,7 +50,7 @@ function Conversation({ memberId, seq, navigation }) {
     <Screen
       shrinks
       ground="card"
-      title={<ConversationTitle view={view} />}
+      title={<ConversationTitle memberId={memberId} view={view} />}
       actions={<ConversationMenu view={view} onReport={setReport} onBlocked={leave} />}
     >
       {isLoaded && <StaleNotice query={{ isError: failure, error: failure, refetch: retry }} />}

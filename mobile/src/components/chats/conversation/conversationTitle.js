@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKnownMember } from '../../../store/knownMember';
 import { space, touchSize } from '../../../theme';
 import Icon from '../../layout/icon';
 import Row from '../../layout/row';
@@ -10,9 +11,12 @@ import MemberName from '../../people/memberName';
 import Portrait from '../../people/portrait';
 import { factsOf, nameOf } from '../utils/words';
 
-export default function ConversationTitle({ view: { member, conversation } }) {
+export default function ConversationTitle({ memberId, view }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { conversation } = view;
+  const known = useKnownMember(memberId, { skip: view.member || conversation || view.isGone });
+  const member = view.member ?? known;
   if (!member)
     return <Text variant="subheading">{conversation ? nameOf(null) : t('people.chat')}</Text>;
 
