@@ -13,7 +13,6 @@ const sampleQueries = (me) => ({
     where member_id = ${me} order by last_seq desc`,
   introduction: sql`select introduction_id as id from introduction_sides
     where user_id = ${me} order by at desc`,
-  met: sql`select introduction_id as id from introduction_sides where user_id = ${me} order by at`,
   request: sql`select id from match_requests where state = 'open' order by owner_id`,
   event: sql`select id from events where state = 'open' order by start_at desc`,
   news: sql`select id from news where published_at is not null`,

@@ -12,8 +12,7 @@ export default {
     as: 'woman',
     shots: [
       ...MAIN,
-      ...screens(`
-        chats?pane=friends chats/search chats/report match-request introductions/:met/feedback`),
+      ...screens('chats?pane=friends chats/search chats/report match-request'),
       shot('chats', 'menu', ({ press }) => press('common.more')),
       shot('chats/with/:peer', 'menu', ({ press }) => press('common.more')),
       shot('chats/search', 'found', async ({ fill, page }) => {
@@ -33,7 +32,7 @@ export default {
   'dating-large': {
     as: 'woman',
     largeText: true,
-    shots: [...MAIN, ...screens('match-request introductions/:met/feedback')],
+    shots: [...MAIN, ...screens('match-request')],
   },
   ...chatTours,
   ...introductionTours,

@@ -56,7 +56,7 @@ export default {
   introductions: {
     arrange: atEveryStep(60),
     shots: [
-      ...screens('introductions'),
+      ...screens('introductions introductions/:due/feedback'),
       ...EVERY_STEP,
       pressing('introductions/:invited', 'anotherTime'),
       pressing('introductions/:invited', 'decline'),
@@ -73,9 +73,9 @@ export default {
     arrange: atEveryStep(61),
     largeText: true,
     shots: [
-      ...screens(
-        'introductions introductions/:invited introductions/:meet introductions/:answered',
-      ),
+      ...screens(`
+        introductions introductions/:invited introductions/:meet introductions/:answered
+        introductions/:due/feedback`),
       pressing('introductions/:invited', 'anotherTime'),
     ],
   },

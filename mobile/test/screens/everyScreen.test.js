@@ -108,7 +108,14 @@ async function openEach(account, screens, ids) {
 const declaredFor = (audience) => app().screensFor(app().features, audience);
 
 test("every member's screen draws its data", async () => {
-  const { member, ids } = await addOneOfEverything(standIn);
+  const { member, partner, ids } = await addOneOfEverything(standIn);
+  // The feedback form opens only after a meeting.
+  for (const side of [member, partner])
+    await standIn.api(side, 'POST', `/introductions/${ids.introduction}/answer`, {
+      answer: 'accept',
+      version: 1,
+    });
+  await standIn.setClock('2027-03-02T16:00:00+08:00');
   await openEach(member, declaredFor('member'), ids);
 });
 

@@ -38,6 +38,14 @@ test('a member asks for introductions, then wants another time for the invitatio
   expect(sides[0]).toMatchObject({ answer: 'anotherTime', reason: '晚上比較方便' });
 });
 
+test('a link to feedback that is not due opens the introduction', async () => {
+  const { mei, propose } = await addPeople();
+  const request = await standIn.api(mei, 'POST', '/match-requests', { centreId: 'taipei' });
+  await openApp(mei, `introductions/${(await propose(request.id)).id}/feedback`);
+  expect(await screen.findByRole('button', { name: 'Another time' })).toBeOnTheScreen();
+  expect(screen.queryByText('Send feedback', { includeHiddenElements: true })).toBeNull();
+});
+
 test('feedback needs both answers, and a mutual yes offers the chat', async () => {
   const { mei, hao, staff, propose } = await addPeople();
   const { id } = await propose(

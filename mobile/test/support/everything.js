@@ -47,5 +47,5 @@ export async function addOneOfEverything(standIn) {
 
   ids.question = await firstOf('/staff/perk-questions');
   ids.report = await firstOf('/staff/reports');
-  return { member, staff, ids };
+  return { member, partner, staff, ids };
 }

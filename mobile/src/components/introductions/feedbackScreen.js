@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { COMMENTS_LENGTH, feedbackSchema } from '#rules/introduction.js';
@@ -14,8 +15,8 @@ import SubmitButton from '../layout/submitButton';
 export default function FeedbackScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const nickname =
-    useIntroductionQuery(id).currentData?.partner?.nickname ?? t('introductions.someone');
+  const { currentData: introduction, isFetching, isSuccess, error } = useIntroductionQuery(id);
+  const nickname = introduction?.partner?.nickname ?? t('introductions.someone');
   const [act] = useActOnIntroductionMutation();
   const form = useSchemaForm(feedbackSchema, {
     tookPlace: null,
@@ -28,6 +29,14 @@ export default function FeedbackScreen({ route, navigation }) {
     name: ['tookPlace', 'safetyConcern'],
   });
   useLeaveGuard(form);
+
+  // An old link leads to where things stand, unless that would drop something typed.
+  const isNotDue =
+    error?.status === 404 || (isSuccess && !isFetching && introduction.step !== 'feedback');
+  const { isDirty } = form.formState;
+  useEffect(() => {
+    if (isNotDue && !isDirty) navigation.popTo('Introduction', { id });
+  }, [isNotDue, isDirty, navigation, id]);
 
   const words = (key) => t(`introductions.feedback.${key}`, { nickname });
   const yesOrNo = (name) => ({
