@@ -1,4 +1,4 @@
-import { button, expect, PHONE, test, text } from './support/fixtures.js';
+import { button, DESKTOP, expect, field, PHONE, test, text } from './support/fixtures.js';
 import { addDesk, addMan, addWoman, at, group, radio, tile } from './support/matchmaking.js';
 
 test('the day sheet prints under the content security policy, with names as text', async ({
@@ -40,10 +40,9 @@ test('a closed day leads on to the next, and a late cancellation stays in sight'
   api,
   open,
 }) => {
-  const { mei, staff, propose, accept } = await addDesk({ standIn, api });
+  const { staff, confirm } = await addDesk({ standIn, api });
   const hao = await addMan(standIn, '阿豪');
-  const meeting = await propose(hao, at('02', '19:00'));
-  for (const member of [mei, hao]) await accept(member, meeting);
+  const meeting = await confirm(hao, at('02', '19:00'));
   const desk = await open(staff, 'console/day-board', { viewport: PHONE });
 
   await expect(text(desk, 'Closed on Mon 1 Mar')).toBeVisible();
@@ -61,10 +60,8 @@ test('a meeting is under way once both are in, and its outcome is due when it en
   api,
   open,
 }) => {
-  const { mei, staff, propose, accept } = await addDesk({ standIn, api });
-  const hao = await addMan(standIn, '阿豪');
-  const meeting = await propose(hao, at('02', '19:00'));
-  for (const member of [mei, hao]) await accept(member, meeting);
+  const { staff, confirm } = await addDesk({ standIn, api });
+  await confirm(await addMan(standIn, '阿豪'), at('02', '19:00'));
   await standIn.setClock(at('02', '19:05'));
   const desk = await open(staff, 'console/day-board');
   const block = button(group(desk, 'Room A'), /小美/);
@@ -109,4 +106,22 @@ test('with every room taken, Move is the way on, and keeping the time is not cal
   await button(desk, 'Save with the same time').click();
   await expect(text(desk, 'The time has not changed')).toBeVisible();
   expect((await api(staff, 'GET', `/staff/introductions/${meeting.id}`)).state).toBe('accepted');
+});
+
+test('turning a tablet closes no sheet, and loses nothing typed', async ({ standIn, open }) => {
+  const desk = await open(await standIn.employee('staff'), 'console/day-board');
+  const sidebar = desk.getByRole('navigation', { includeHidden: true });
+  await button(desk, /^Date/).click();
+  await desk.setViewportSize(PHONE);
+  await expect(sidebar).toHaveCount(0);
+  await radio(desk, 'Tue 2 Mar').click();
+  await expect(button(desk, 'Date: Tue 2 Mar')).toBeVisible();
+
+  await desk.setViewportSize(DESKTOP);
+  await sidebar.getByRole('button').last().click();
+  await button(desk, 'Change password').click();
+  await field(desk, 'Current password').fill('half typed');
+  await desk.setViewportSize(PHONE);
+  await expect(sidebar).toHaveCount(0);
+  await expect(field(desk, 'Current password')).toHaveValue('half typed');
 });

@@ -24,5 +24,10 @@ export async function addDesk({ standIn, api }, her) {
     });
   const accept = (member, { id }) =>
     api(member, 'POST', `/introductions/${id}/answer`, { answer: 'accept', version: 1 });
-  return { mei, staff, request, propose, accept };
+  async function confirm(partner, when) {
+    const meeting = await propose(partner, when);
+    for (const member of [mei, partner]) await accept(member, meeting);
+    return meeting;
+  }
+  return { mei, staff, request, propose, accept, confirm };
 }

@@ -16,6 +16,7 @@ import TightText from '../../layout/tightText';
 import BookingTag from '../../people/bookingTag';
 import CentreChip from '../shared/centreChip';
 import { countOf } from '../shared/countOf';
+import DateSheet from '../shared/dateSheet';
 import DateStepper from '../shared/dateStepper';
 import RecordRow from '../shared/records/recordRow';
 
@@ -24,7 +25,9 @@ export default function BookingList({ selectedId, select }) {
   const today = taiwanDate(now());
   const [view, setView] = useState('day');
   const [chosenDate, setDate] = useState(null);
+  const [isPicking, setPicking] = useState(false);
   const date = chosenDate ?? today;
+  const shownDate = { value: date, today, onChange: setDate };
   const { centreId, setCentre, isLoading } = useDeskCentre();
   const options = { skip: isLoading };
   const queries = {
@@ -59,7 +62,7 @@ export default function BookingList({ selectedId, select }) {
       <TightText>
         <Row wrap spread padding="md" gap="xs">
           <CentreChip orAll value={centreId} onChange={setCentre} />
-          {view === 'day' && <DateStepper value={date} today={today} onChange={setDate} />}
+          {view === 'day' && <DateStepper {...shownDate} onPick={() => setPicking(true)} />}
         </Row>
       </TightText>
       {!isLoading && (
@@ -71,6 +74,7 @@ export default function BookingList({ selectedId, select }) {
           empty={{ icon: 'calendar-outline', text: t(`visits.empty.${view}`) }}
         />
       )}
+      {isPicking && <DateSheet {...shownDate} onClose={() => setPicking(false)} />}
     </Screen>
   );
 }

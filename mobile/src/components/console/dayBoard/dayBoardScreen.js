@@ -12,6 +12,7 @@ import { useIsWide } from '../../layout/hooks/useIsWide';
 import IconButton from '../../layout/iconButton';
 import QueryView from '../../layout/queryView';
 import CentreChip from '../shared/centreChip';
+import DateSheet from '../shared/dateSheet';
 import DateStepper from '../shared/dateStepper';
 import { useNow } from '../shared/hooks/useNow';
 import ToolbarScreen from '../shared/toolbarScreen';
@@ -23,6 +24,7 @@ export default function DayBoardScreen({ route, navigation }) {
   const now = useNow();
   const isWide = useIsWide();
   const [asList, setAsList] = useState(false);
+  const [isPicking, setPicking] = useState(false);
   const { centreId = CENTRE_IDS[0], setCentre, isLoading } = useDeskCentre();
   const today = taiwanDate(now);
   const date = plainDate.safeParse(route.params?.date).data ?? today;
@@ -30,6 +32,7 @@ export default function DayBoardScreen({ route, navigation }) {
   const board = query.currentData;
 
   const chooseDate = (next) => navigation.setParams({ date: next });
+  const shownDate = { value: date, today, onChange: chooseDate };
   const printing = {
     icon: 'print-outline',
     disabled: !board?.items.length,
@@ -41,7 +44,7 @@ export default function DayBoardScreen({ route, navigation }) {
       title={t('dayBoard.title')}
       tools={
         <>
-          <DateStepper value={date} today={today} onChange={chooseDate} />
+          <DateStepper {...shownDate} onPick={() => setPicking(true)} />
           <CentreChip value={centreId} onChange={setCentre} />
         </>
       }
@@ -72,6 +75,7 @@ export default function DayBoardScreen({ route, navigation }) {
           />
         )}
       </QueryView>
+      {isPicking && <DateSheet {...shownDate} onClose={() => setPicking(false)} />}
     </ToolbarScreen>
   );
 }
