@@ -135,6 +135,14 @@ test('going back closes a screen over the wizard, and then returns to the step b
   expect(await screen.findByLabelText('Nickname')).toBeOnTheScreen();
 });
 
+test("a finished member's leftover draft is erased", async () => {
+  const member = await standIn.member();
+  const key = `wizard.v1:${member.id}`;
+  await AsyncStorage.setItem(key, JSON.stringify({ step: 2 }));
+  await openApp(member);
+  await waitFor(async () => expect(await AsyncStorage.getItem(key)).toBeNull());
+});
+
 test('iOS never stacks or swaps Modals, from a menu to a sheet to a question', async () => {
   const modals = () => screen.UNSAFE_queryAllByType(Modal).length;
   const member = await standIn.member({ verified: true });

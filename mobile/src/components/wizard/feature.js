@@ -1,8 +1,10 @@
+import AfterWizard from './afterWizard';
 import EditCriteriaScreen from './editCriteriaScreen';
 import EditProfileScreen from './editProfileScreen';
 import WizardScreen from './wizardScreen';
 
 export default {
+  Provider: AfterWizard,
   screens: [
     {
       name: 'Wizard',

@@ -4,7 +4,7 @@ import { profileSchema } from '#rules/profile.js';
 import { now } from '../../../services/backend';
 import { useMe, useSaveCriteriaMutation, useSaveProfileMutation } from '../../../store/me';
 import { useSchemaForm } from '../../layout/hooks/useSchemaForm';
-import { discardDraft, renewAddress, saveDraft } from '../utils/draft';
+import { renewAddress, saveDraft } from '../utils/draft';
 import { usePhotoUploads } from './usePhotoUploads';
 
 export const STEPS = ['about', 'photos', 'criteria', 'preview'];
@@ -61,10 +61,7 @@ export function useWizard(draft) {
     setStep(0);
   }
 
-  const finish = (values) =>
-    saveCriteria(values)
-      .unwrap()
-      .then(() => discardDraft(user.id));
+  const finish = (values) => saveCriteria(values).unwrap();
 
   const actions = {
     about: { form: about, onSave: next },
