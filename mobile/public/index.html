@@ -25,6 +25,12 @@
         margin: auto;
         font: 18px monospace;
         color: #5849c2;
+        animation: arriving 1s alternate infinite;
+      }
+      @keyframes arriving {
+        to {
+          opacity: 0.4;
+        }
       }
       :is(input, textarea):focus {
         outline: 2px solid #6c5ce7;

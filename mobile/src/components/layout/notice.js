@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { radii, tones } from '../../theme';
-import Icon from './icon';
+import LineIcon from './lineIcon';
 import Row from './row';
 import Stack from './stack';
 import Text from './text';
@@ -22,7 +22,7 @@ export default function Notice({
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tint }]}
     >
-      <Icon name={icon} color={color} />
+      <LineIcon name={icon} color={color} />
       <Stack gap="xs" grow>
         {Boolean(title) && (
           <Text variant="small" bold style={{ color }}>

@@ -4,7 +4,7 @@ import { taiwanDate } from '#rules/time.js';
 import { GENDERS } from '#rules/vocabulary.js';
 import { formatDayTime, formatNumber, formatTime } from '../../services/format';
 import Facts from '../layout/facts';
-import Icon from '../layout/icon';
+import LineIcon from '../layout/lineIcon';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
 import Tag from '../layout/tag';
@@ -13,7 +13,7 @@ import Text from '../layout/text';
 function Fact({ icon, mono, details, children }) {
   return (
     <Row align="flex-start">
-      <Icon name={icon} size={18} color="primary" />
+      <LineIcon name={icon} size={18} color="primary" />
       <Stack grow gap="none">
         <Text variant="small" color="body" mono={mono}>
           {children}
