@@ -149,6 +149,9 @@ test('photos picked as the signal drops wait, and go on when it is back', async 
   await expect(button(page, 'Continue')).toBeEnabled();
 });
 
+const expectDownloaded = (page) =>
+  expect.poll(() => widestIn(button(page, 'Photo 1'), 'img[src*="/photos/"]')).toBeGreaterThan(100);
+
 test('an uploaded photo stays sharp while its download fails, and loads on reconnecting', async ({
   standIn,
   open,
@@ -164,9 +167,7 @@ test('an uploaded photo stays sharp while its download fails, and loads on recon
 
   await page.unroute('**/list.jpg*');
   standIn.dropSockets();
-  await expect
-    .poll(() => widestIn(button(page, 'Photo 1'), 'img[src*="/photos/"]'))
-    .toBeGreaterThan(100);
+  await expectDownloaded(page);
 });
 
 test('a draft opens without waiting for the server, and renews photos that expired', async ({
@@ -189,9 +190,7 @@ test('a draft opens without waiting for the server, and renews photos that expir
   await page.route('**/me/photos/*', (route) => route.continue());
   await held[0].continue();
   await expect(photo).not.toHaveAttribute('src', expired);
-  await expect
-    .poll(() => widestIn(button(page, 'Photo 1'), 'img[src*="/photos/"]'))
-    .toBeGreaterThan(100);
+  await expectDownloaded(page);
 });
 
 test('editing the profile asks before losing changes, and saves them', async ({

@@ -1,17 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../theme';
-import Button from '../../layout/button';
 import Card from '../../layout/card';
 import Text from '../../layout/text';
 import { describeTraits } from '../../people/criteriaWords';
 import Portrait from '../../people/portrait';
+import ViewProfileButton from '../../people/viewProfileButton';
 
 /** Heads a request, so that it can be answered without opening the profile, which counts as a visit. */
 export default function StrangerCard({ member }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <Card align="center" gap="sm" style={styles.card}>
       <Portrait member={member} size={112} />
@@ -23,12 +19,7 @@ export default function StrangerCard({ member }) {
           {member.bio}
         </Text>
       )}
-      <Button
-        compact
-        variant="secondary"
-        title={t('chat.viewProfile')}
-        onPress={() => navigation.navigate('Member', { id: member.id })}
-      />
+      <ViewProfileButton member={member} />
     </Card>
   );
 }
