@@ -44,7 +44,7 @@ async function shoot(device, name, { wide }) {
   }
   if (wide) problems.push(...(await findViolations(page)));
   problems.push(...(await findRawText(page)));
-  await page.setViewportSize(PHONE);
+  await (wide ? device.resize(PHONE) : page.setViewportSize(PHONE));
   return problems;
 }
 
