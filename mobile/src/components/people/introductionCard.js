@@ -34,11 +34,11 @@ export default function IntroductionCard({ introduction }) {
                 {t(`centre.${centreId}`)}
               </Text>
             </Row>
+            {partner && <MemberName member={partner} />}
+            <Text variant="small" color="body">
+              {step === 'rearranging' ? t('introductions.noTimeYet') : formatDayTime(at)}
+            </Text>
           </TightText>
-          {partner && <MemberName member={partner} />}
-          <Text variant="small" color="body">
-            {step === 'rearranging' ? t('introductions.noTimeYet') : formatDayTime(at)}
-          </Text>
         </Stack>
         <Icon name="chevron-forward" size={18} color="muted" />
       </Row>

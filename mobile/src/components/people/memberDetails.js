@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../services/format';
-import Icon from '../layout/icon';
+import LineIcon from '../layout/lineIcon';
 import Notice from '../layout/notice';
 import Row from '../layout/row';
 import Stack from '../layout/stack';
@@ -17,8 +17,8 @@ export default function MemberDetails({ member, children }) {
     <Stack>
       <Stack gap="xs">
         <MemberName member={member} variant="title" />
-        <Row gap="xs">
-          <Icon name="location" size={16} color="accent" />
+        <Row gap="xs" align="flex-start">
+          <LineIcon variant="body" name="location" size={16} color="accent" />
           <Text color="body">{place.filter(Boolean).join(' · ')}</Text>
         </Row>
       </Stack>

@@ -5,7 +5,7 @@ import { formatDate } from '../../../../services/format';
 import Button from '../../../layout/button';
 import Card from '../../../layout/card';
 import Row from '../../../layout/row';
-import Facts from './facts';
+import Particulars from './particulars';
 import ResetCodeSheet from './resetCodeSheet';
 import StandingTag from './standingTag';
 
@@ -19,7 +19,7 @@ export default function AccountCard({ record, decide }) {
   );
   return (
     <Card title={t('records.account')} action={!profile && <StandingTag member={record} />}>
-      <Facts
+      <Particulars
         facts={[
           [t('records.login'), record.login],
           [t('records.joined'), formatDate(record.createdAt)],

@@ -14,7 +14,7 @@ import FormSheet from '../../../layout/formSheet';
 import { useSchemaForm } from '../../../layout/hooks/useSchemaForm';
 import Text from '../../../layout/text';
 import Thumbnails from '../thumbnails';
-import Facts from './facts';
+import Particulars from './particulars';
 import PhotoStrip from './photoStrip';
 import ReasonInput from './reasonInput';
 
@@ -30,7 +30,7 @@ function VerifyFields({ form, profile: { nickname, gender, birthDate, photos } }
   return (
     <>
       <Thumbnails nickname={nickname} photos={photos} />
-      <Facts
+      <Particulars
         facts={[
           [t('records.gender'), t(`gender.${gender}`)],
           [t('records.birthDate'), formatDate(birthDate)],

@@ -3,7 +3,7 @@ import { formatDate } from '../../../../services/format';
 import Button from '../../../layout/button';
 import Card from '../../../layout/card';
 import Text from '../../../layout/text';
-import Facts from './facts';
+import Particulars from './particulars';
 import PhotoStrip from './photoStrip';
 
 const asPhoto = (url) => ({ id: url.split('/')[2], url, onProfile: true });
@@ -20,7 +20,7 @@ export default function IdentityCard({ profile, decide }) {
   );
   return (
     <Card title={t('records.profile')} action={correct}>
-      <Facts
+      <Particulars
         facts={[
           [t('records.gender'), t(`gender.${profile.gender}`)],
           [t('records.birthDate'), formatDate(profile.birthDate)],

@@ -5,7 +5,7 @@ import Stack from '../../../layout/stack';
 import Text from '../../../layout/text';
 
 /** `facts` are [label, value] pairs; those with no value are left out. */
-export default function Facts({ facts }) {
+export default function Particulars({ facts }) {
   return (
     <Row wrap gap="md" align="flex-start" style={styles.facts}>
       {facts

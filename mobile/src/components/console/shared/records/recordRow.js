@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import Facts from '../../../layout/facts';
 import ListRow from '../../../layout/listRow';
 import Row from '../../../layout/row';
 import Text from '../../../layout/text';
@@ -17,9 +18,7 @@ export default function RecordRow({ member, tag, children, ...row }) {
         </Text>
         {tag ?? <StandingTag member={member} />}
       </Row>
-      <Text variant="caption" color="body" mono numberOfLines={1}>
-        {[member.memberNo, member.maskedLogin].filter(Boolean).join(' · ')}
-      </Text>
+      <Facts variant="caption" color="body" mono facts={[member.memberNo, member.maskedLogin]} />
     </ListRow>
   );
 }
