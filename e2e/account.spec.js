@@ -21,6 +21,13 @@ const widestIn = (tile, selector) =>
     .locator(selector)
     .evaluateAll((images) => Math.max(0, ...images.map((image) => image.naturalWidth)));
 
+async function openAtPhotos({ standIn, open }) {
+  const page = await open(await standIn.account());
+  await fillAbout(page, { nickname: '小安' });
+  await button(page, 'Continue').click();
+  return page;
+}
+
 test('Acceptance check 1: sign-up refuses age 17', async ({ open }) => {
   const page = await open(null);
   await signUp(page, '0912 345 678');
@@ -129,9 +136,7 @@ test('photos picked as the signal drops wait, and go on when it is back', async 
   standIn,
   open,
 }) => {
-  const page = await open(await standIn.account());
-  await fillAbout(page, { nickname: '小安' });
-  await button(page, 'Continue').click();
+  const page = await openAtPhotos({ standIn, open });
   await page.route('**/photos', (route) => route.abort(), { times: 1 });
   await pickPortraits(page, 2);
   await expect(button(page, 'Not uploaded')).toHaveCount(2);
@@ -156,9 +161,7 @@ test('an uploaded photo stays sharp while its download fails, and loads on recon
   standIn,
   open,
 }) => {
-  const page = await open(await standIn.account());
-  await fillAbout(page, { nickname: '小安' });
-  await button(page, 'Continue').click();
+  const page = await openAtPhotos({ standIn, open });
   await page.route('**/list.jpg*', (route) => route.abort());
   const failing = page.waitForEvent('requestfailed');
   await addPortraits(page, 1);
@@ -174,9 +177,7 @@ test('a draft opens without waiting for the server, and renews photos that expir
   standIn,
   open,
 }) => {
-  const page = await open(await standIn.account());
-  await fillAbout(page, { nickname: '小安' });
-  await button(page, 'Continue').click();
+  const page = await openAtPhotos({ standIn, open });
   await addPortraits(page, 1);
   const photo = button(page, 'Photo 1').locator('img[src*="/photos/"]');
   const expired = await photo.getAttribute('src');
