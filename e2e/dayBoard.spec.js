@@ -125,3 +125,19 @@ test('turning a tablet closes no sheet, and loses nothing typed', async ({ stand
   await expect(sidebar).toHaveCount(0);
   await expect(field(desk, 'Current password')).toHaveValue('half typed');
 });
+
+test('Back leads to the menu on a phone, and goes beside the sidebar', async ({
+  standIn,
+  open,
+}) => {
+  const desk = await open(await standIn.employee('staff'), 'console', { viewport: PHONE });
+  await desk.getByText('Day board').click();
+  await expect(text(desk, 'Closed on Mon 1 Mar')).toBeVisible();
+  await expect(button(desk, 'Back')).toBeVisible();
+  await desk.setViewportSize(DESKTOP);
+  await expect(desk.getByRole('navigation')).toBeVisible();
+  await expect(button(desk, 'Back')).toBeHidden();
+  await desk.setViewportSize(PHONE);
+  await button(desk, 'Back').click();
+  await expect(text(desk, 'Audit log')).toBeVisible();
+});

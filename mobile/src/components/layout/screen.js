@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +42,8 @@ export default function Screen({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottom = isTab ? 0 : insets.bottom;
   const isDetailPane = useContext(IsDetailPane);
-  const isFirst = isTab || isDetailPane || navigation.getState().routes[0].key === route.key;
+  const isFoot = useNavigationState(({ routes }) => routes[0].key === route.key);
+  const isFirst = isTab || isDetailPane || isFoot;
   const goBack = onBack ?? (isFirst ? null : () => navigation.goBack());
   // Only a view that starts at the top of the window knows, without asking, where the keyboard meets it.
   const Frame = shrinks ? KeyboardAvoidingView : View;

@@ -38,7 +38,7 @@ export default function MeetingBlock({ meeting, neighbours, topOf, now, selected
   const { text, tint } = tones[tone];
   const isShort = meeting.minutes < ROOM_FOR_TWO_LINES;
   const standing = (
-    <Text variant="caption" bold numberOfLines={1} style={{ color: text }}>
+    <Text variant="caption" bold={isWide} numberOfLines={1} style={{ color: text }}>
       {label}
     </Text>
   );

@@ -11,6 +11,7 @@ import Notice from '../../../layout/notice';
 import Row from '../../../layout/row';
 import Tag from '../../../layout/tag';
 import Text from '../../../layout/text';
+import TightText from '../../../layout/tightText';
 import CriteriaFields from '../../../people/criteriaFields';
 import { describeWish } from '../../../people/criteriaWords';
 
@@ -49,10 +50,12 @@ export default function CriteriaCard({ member, criteria }) {
       }
     >
       {CRITERIA.map((criterion) => (
-        <Row key={criterion} wrap align="flex-start">
-          <Text variant="small" color="muted" style={styles.name}>
-            {t(`criterion.${criterion}`)}
-          </Text>
+        <Row key={criterion} wrap align="baseline">
+          <TightText>
+            <Text variant="small" color="muted" style={styles.name}>
+              {t(`criterion.${criterion}`)}
+            </Text>
+          </TightText>
           <Text variant="small" style={styles.wish}>
             {describeWish(criteria, criterion)}
           </Text>
@@ -69,6 +72,6 @@ export default function CriteriaCard({ member, criteria }) {
 }
 
 const styles = StyleSheet.create({
-  name: { minWidth: 76, flexShrink: 0 },
+  name: { width: 96 },
   wish: { flexGrow: 1, flexBasis: 120 },
 });
