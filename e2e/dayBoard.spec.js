@@ -131,8 +131,9 @@ test('Back leads to the menu on a phone, and goes beside the sidebar', async ({
   open,
 }) => {
   const desk = await open(await standIn.employee('staff'), 'console', { viewport: PHONE });
-  await desk.getByText('Day board').click();
-  await expect(text(desk, 'Closed on Mon 1 Mar')).toBeVisible();
+  // A screen that nothing else redraws.
+  await desk.getByText('Centres', { exact: true }).click();
+  await expect(text(desk, 'Tainan centre')).toBeVisible();
   await expect(button(desk, 'Back')).toBeVisible();
   await desk.setViewportSize(DESKTOP);
   await expect(desk.getByRole('navigation')).toBeVisible();
