@@ -184,5 +184,7 @@ export function devicesForTests(standIn) {
     return { mei, hao, meis: await deviceOf(mei), haos: await deviceOf(hao) };
   }
 
-  return { deviceOf, pair, stopAll };
+  const badgeOf = async (member) => (await standIn.api(member, 'GET', '/chat/unread')).total;
+
+  return { badgeOf, deviceOf, pair, stopAll };
 }
