@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { serverAddress } from '../../env';
 import { socket } from '../../services/backend';
+import { unsigned } from '../../services/photoAddress';
 import { colors } from '../../theme';
 
 function sourcesOf(url, size) {
@@ -13,8 +14,7 @@ function sourcesOf(url, size) {
     .replaceAll('-', '+')
     .replaceAll('_', '/');
   return {
-    // The signature changes daily; the photo does not.
-    source: { uri: serverAddress + address, cacheKey: address.split('?')[0] },
+    source: { uri: serverAddress + address, cacheKey: unsigned(address) },
     placeholder: thumbhash && {
       thumbhash: thumbhash.padEnd(Math.ceil(thumbhash.length / 4) * 4, '='),
     },
@@ -39,7 +39,7 @@ export default function Photo({ url, size = 'list', meanwhile, label = '', style
       {...sourcesOf(url, size)}
       {...(meanwhile && { placeholder: sourcesOf(meanwhile, 'list').source })}
       onError={() => setFailedAttempt(attempt)}
-      recyclingKey={url.split('?')[0]}
+      recyclingKey={unsigned(url)}
       alt={label}
       accessibilityLabel={label}
       contentFit="cover"

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { unsigned } from '../../services/photoAddress';
 import Carousel from '../layout/carousel';
 import Photo from '../layout/photo';
 
@@ -10,7 +11,7 @@ export default function PhotoCarousel({ member, afterList, style }) {
     <Carousel key={member.id} style={[styles.frame, style]}>
       {member.photos.map((url, index) => (
         <Photo
-          key={url.split('?')[0]}
+          key={unsigned(url)}
           url={url}
           size="full"
           meanwhile={afterList && index === 0 && url}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { unsigned } from '../../../services/photoAddress';
 import { radii } from '../../../theme';
 import Photo from '../../layout/photo';
 import Row from '../../layout/row';
@@ -10,7 +11,7 @@ export default function Thumbnails({ nickname, photos }) {
     <Row wrap>
       {photos.map((url, index) => (
         <Photo
-          key={url.split('?')[0]}
+          key={unsigned(url)}
           url={url}
           cachePolicy="memory"
           label={t('people.photo', { nickname, number: index + 1 })}

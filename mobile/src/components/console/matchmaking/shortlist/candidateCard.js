@@ -12,6 +12,7 @@ import Row from '../../../layout/row';
 import Tag from '../../../layout/tag';
 import Text from '../../../layout/text';
 import TightText from '../../../layout/tightText';
+import { describeTraits } from '../../../people/criteriaWords';
 import MemberName from '../../../people/memberName';
 import FileLink from '../../shared/fileLink';
 import Comparison from './comparison';
@@ -41,16 +42,10 @@ function Marks({ candidate: { asked, saved, meetsMustHaves, request, liveInvitat
 
 export default function CandidateCard({ file, candidate, startsOpen, onPropose }) {
   const { t } = useTranslation();
-
   const [setSaved, { isLoading }] = useSetSavedCandidateMutation();
   const [isOpen, setOpen] = useState(startsOpen);
   const { member, score, saved } = candidate;
   const { nickname } = member;
-  const facts = [
-    t(`city.${member.city}`),
-    t('people.height', { cm: member.heightCm }),
-    t(`education.${member.education}`),
-  ];
 
   const toggleSaved = () =>
     setSaved({ requestId: file.request.id, memberId: member.id, on: !saved })
@@ -63,7 +58,7 @@ export default function CandidateCard({ file, candidate, startsOpen, onPropose }
         <FileLink member={member} size={64} style={styles.person}>
           <MemberName member={member} />
           <Text variant="small" color="body">
-            {facts.join(' · ')}
+            {describeTraits(member, ['city', 'height', 'education'])}
           </Text>
           <Marks candidate={candidate} />
         </FileLink>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { unsigned } from '../../../../../services/photoAddress';
 import { useSavePublicationMutation } from '../../../../../store/console/publishing';
 import { useSchemaForm } from '../../../../layout/hooks/useSchemaForm';
 
-// A picture's address is signed afresh each day, so only its path says whether it changed.
-const comparable = (name, value) => String(name === 'pictureUrl' ? value?.split('?')[0] : value);
+const comparable = (name, value) => String(name === 'pictureUrl' ? unsigned(value) : value);
 
 /**
  * The form for one item, or for a new one. When a save is refused because a colleague saved first,
